@@ -1,0 +1,11 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+const threeModule = path.join(path.dirname(require.resolve('three')), 'three.module.js');
+
+// three's CommonJS build calls process.emitWarning, which React Native lacks, so the app would crash at launch.
+config.resolver.resolveRequest = (context, name, platform) =>
+    name === 'three' ? { type: 'sourceFile', filePath: threeModule } : context.resolveRequest(context, name, platform);
+
+module.exports = config;

@@ -1,0 +1,61 @@
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { palette } from '../styles/theme.js';
+import AppText from './AppText.js';
+import Button from './Button.js';
+
+/** Shown while mounted. `buttons` are Button props; more than two are stacked. */
+export default function Dialog({ title, message, buttons = [], onDismiss, children }) {
+    const isStacked = buttons.length > 2;
+    return (
+        <Modal
+            transparent
+            statusBarTranslucent
+            supportedOrientations={['portrait', 'landscape']}
+            aria-label={title}
+            onRequestClose={() => onDismiss?.()}
+        >
+            <KeyboardAvoidingView behavior="padding" style={styles.veil}>
+                <View style={styles.outerBands}>
+                    <ScrollView
+                        style={styles.innerBands}
+                        keyboardShouldPersistTaps="handled"
+                        contentContainerStyle={styles.panel}
+                    >
+                        <AppText role="heading" variant="heading">
+                            {title}
+                        </AppText>
+                        {Boolean(message) && <AppText>{message}</AppText>}
+                        {children}
+                        <View style={[styles.buttons, !isStacked && styles.sideBySide]}>
+                            {buttons.map((button) => (
+                                <Button key={button.label} style={!isStacked && styles.half} {...button} />
+                            ))}
+                        </View>
+                    </ScrollView>
+                </View>
+            </KeyboardAvoidingView>
+        </Modal>
+    );
+}
+
+const styles = StyleSheet.create({
+    veil: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: palette.veil },
+    outerBands: {
+        width: '86%',
+        maxWidth: 420,
+        maxHeight: '88%',
+        paddingVertical: 16,
+        backgroundColor: palette.crimson,
+    },
+    innerBands: {
+        flexGrow: 0,
+        borderTopWidth: 7,
+        borderBottomWidth: 7,
+        borderColor: palette.mint,
+        backgroundColor: palette.white,
+    },
+    panel: { padding: 18, gap: 14 },
+    buttons: { gap: 10 },
+    sideBySide: { flexDirection: 'row' },
+    half: { flex: 1 },
+});

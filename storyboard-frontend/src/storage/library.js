@@ -1,0 +1,3 @@
+import { createStore } from 'zustand/vanilla';
+// PLACEHOLDER: its owner replaces this file.
+export const library = { store: createStore(() => ({ status: 'ready', projects: [] })) };

@@ -1,0 +1,16 @@
+import { createURL } from 'expo-linking';
+
+/** Screens with an address, so that a browser's reload and back button, and links, land in the right place. */
+export const linking = {
+    prefixes: [createURL('/')],
+    config: {
+        initialRouteName: 'ProjectList',
+        screens: {
+            ProjectList: '',
+            Account: 'account',
+            Settings: 'settings',
+            Project: 'project/:projectId',
+            SetEditor: 'project/:projectId/scene/:sceneId',
+        },
+    },
+};

@@ -1,0 +1,31 @@
+import { useActionSheet } from '@expo/react-native-action-sheet';
+import { useCallback } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { fonts, palette } from '../styles/theme.js';
+import { showingErrors } from './messages.js';
+
+/** Returns `showMenu(title, items)`. Items are `{ label, onPress, destructive }`; falsy ones are left out. */
+export default function useMenu() {
+    const { showActionSheetWithOptions } = useActionSheet();
+    const { bottom } = useSafeAreaInsets();
+    return useCallback(
+        (title, offered) => {
+            const items = offered.filter(Boolean);
+            const sheet = {
+                title,
+                options: [...items.map(({ label }) => label), 'Cancel'],
+                cancelButtonIndex: items.length,
+                destructiveButtonIndex: items.flatMap(({ destructive }, index) => (destructive ? [index] : [])),
+                destructiveColor: palette.deepCrimson,
+                textStyle: { fontFamily: fonts.regular, color: palette.charcoal },
+                titleTextStyle: { fontFamily: fonts.bold, color: palette.slate },
+                containerStyle: { paddingBottom: bottom },
+            };
+            showActionSheetWithOptions(
+                sheet,
+                showingErrors((index) => items[index]?.onPress()),
+            );
+        },
+        [showActionSheetWithOptions, bottom],
+    );
+}
