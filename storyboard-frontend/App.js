@@ -25,6 +25,7 @@ import SetEditor from './src/screens/SetEditor.js';
 import Settings from './src/screens/Settings.js';
 import StillStudio from './src/stage/StillStudio.js';
 import { shared } from './src/styles/theme.js';
+import { refreshPlan } from './src/utilities/entitlement.js';
 import { linking } from './src/utilities/linking.js';
 import { navigatorRef } from './src/utilities/navigator.js';
 import { rememberedStoresReady } from './src/utilities/rememberedStore.js';
@@ -37,7 +38,10 @@ export default function App() {
     const [fontsLoaded] = useFonts({ DMSans_400Regular, DMSans_700Bold });
     const [settingsLoaded, setSettingsLoaded] = useState(false);
     useEffect(() => {
-        rememberedStoresReady().then(() => setSettingsLoaded(true));
+        rememberedStoresReady().then(() => {
+            setSettingsLoaded(true);
+            refreshPlan();
+        });
     }, []);
     if (!fontsLoaded || !settingsLoaded) return null;
 

@@ -1,6 +1,68 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../components/AppText.js';
+import Button from '../components/Button.js';
+import Icon from '../components/Icon.js';
+import Notice from '../components/Notice.js';
 import ScreenFrame from '../components/ScreenFrame.js';
+import { palette, shared } from '../styles/theme.js';
+import { billing } from '../utilities/billing.js';
+import { buyPlan, restorePlan } from '../utilities/entitlement.js';
+import { showError, showMessage, showingErrors } from '../utilities/messages.js';
+import { usePaywallRequest } from '../utilities/plan.js';
 
-// PLACEHOLDER: its owner replaces this file.
-export default function Paywall() {
-    return <ScreenFrame title="Paywall" topLevel />;
+const REASONS = {
+    addProject: 'The free tier holds one project.',
+    addScene: 'The free tier holds three scenes.',
+    editScene: 'The free tier edits three scenes. The others can still be read, played and exported.',
+};
+
+const BENEFITS = ['Any number of projects', 'Every scene of the script', 'Boards with no watermark'];
+
+export default function Paywall({ navigation, route }) {
+    const [products, setProducts] = useState([]);
+    useEffect(() => {
+        billing.getProducts().then(setProducts, showError);
+        return () => usePaywallRequest.setState({}, true);
+    }, []);
+
+    const carryOn = () => {
+        const { onUnlocked } = usePaywallRequest.getState();
+        navigation.goBack();
+        showMessage('Everything is unlocked');
+        return onUnlocked?.();
+    };
+    const buy = showingErrors(async (plan) => (await buyPlan(plan)) && carryOn());
+    const restore = showingErrors(async () =>
+        (await restorePlan()) ? carryOn() : showMessage('There is no current purchase to restore'),
+    );
+
+    return (
+        <ScreenFrame title="Unlock everything" scrolls>
+            <AppText variant="title">Board the whole film</AppText>
+            {route.params?.reason && <AppText>{REASONS[route.params.reason]}</AppText>}
+            <View style={styles.benefits}>
+                {BENEFITS.map((benefit) => (
+                    <View key={benefit} style={shared.row}>
+                        <Icon name="check-circle" color={palette.crimson} />
+                        <AppText style={shared.fill}>{benefit}</AppText>
+                    </View>
+                ))}
+            </View>
+            {products.map(({ plan, title, terms }) => (
+                <View key={plan} style={[shared.card, styles.product]}>
+                    <AppText variant="heading">{title}</AppText>
+                    <AppText color={palette.slate}>{terms}</AppText>
+                    <Button label={`Choose ${title.toLowerCase()}`} onPress={() => buy(plan)} />
+                </View>
+            ))}
+            <Notice message="No money is taken in this build." />
+            <Button look="link" label="Restore purchases" onPress={restore} />
+        </ScreenFrame>
+    );
 }
+
+const styles = StyleSheet.create({
+    benefits: { gap: 8 },
+    product: { padding: 16, gap: 8 },
+});
