@@ -1,6 +1,68 @@
+import { useForm, useWatch } from 'react-hook-form';
+import { sceneOf } from 'storyboard-core/project/selectors.js';
+import ActionBar from '../components/ActionBar.js';
+import Button from '../components/Button.js';
+import ChoiceField from '../components/ChoiceField.js';
+import { LAYOUTS, PAPER_SIZES, PRODUCTS, useExportChoices } from '../components/export/exportChoices.js';
+import FieldChecklist from '../components/export/FieldChecklist.js';
+import useExport from '../components/export/useExport.js';
+import Notice from '../components/Notice.js';
 import ScreenFrame from '../components/ScreenFrame.js';
+import { shared } from '../styles/theme.js';
+import { countOf } from '../utilities/countOf.js';
+import { countShots } from '../utilities/export/boardShots.js';
+import { useHasPlan } from '../utilities/plan.js';
+import { useProject, useSessionState } from '../utilities/projectHooks.js';
 
-// PLACEHOLDER: its owner replaces this file.
-export default function Export() {
-    return <ScreenFrame title="Export" topLevel />;
+export default function Export({ navigation, route }) {
+    const { sceneId, shotId } = route.params;
+    const scopes = { shot: { sceneId, shotId }, scene: { sceneId }, project: {} };
+    const { control, handleSubmit } = useForm({
+        defaultValues: { ...useExportChoices.getState(), extent: sceneId ? 'scene' : 'project' },
+    });
+    const [extent, product] = useWatch({ control, name: ['extent', 'product'] });
+    const sceneNumber = useProject((parts) => sceneOf(parts, sceneId)?.displayNumber);
+    const shotCount = useSessionState((state) => countShots(state, scopes[extent]));
+    const hasPlan = useHasPlan();
+    const { start, activity } = useExport();
+
+    const submit = handleSubmit(({ extent: chosenExtent, ...choices }) => {
+        useExportChoices.setState(choices);
+        return start({ ...choices, scope: scopes[chosenExtent] });
+    });
+    const extents = [
+        shotId && { value: 'shot', label: 'This shot' },
+        sceneId && { value: 'scene', label: `Scene ${sceneNumber}` },
+        { value: 'project', label: 'Whole project' },
+    ].filter(Boolean);
+    const footer = (
+        <ActionBar>
+            <Button
+                look="accent"
+                icon="export-variant"
+                label={`Export ${countOf(shotCount, 'shot')}`}
+                disabled={!shotCount}
+                style={shared.fill}
+                onPress={submit}
+            />
+        </ActionBar>
+    );
+
+    return (
+        <ScreenFrame title="Export" scrolls footer={footer}>
+            {!shotCount && <Notice warns message="There are no shots here yet. Open a scene and tap New shot." />}
+            {!hasPlan && (
+                <Notice
+                    message="Pictures carry a watermark without a plan."
+                    action={{ label: 'Remove', onPress: () => navigation.navigate('Paywall') }}
+                />
+            )}
+            {extents.length > 1 && <ChoiceField control={control} name="extent" label="Shots" options={extents} />}
+            <ChoiceField control={control} name="product" label="Make" options={PRODUCTS} />
+            {product === 'board' && <ChoiceField control={control} name="perPage" label="Layout" options={LAYOUTS} />}
+            <ChoiceField control={control} name="paper" label="Paper" options={PAPER_SIZES} />
+            <FieldChecklist control={control} isTable={product !== 'board'} />
+            {activity}
+        </ScreenFrame>
+    );
 }

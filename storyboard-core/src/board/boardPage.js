@@ -1,0 +1,106 @@
+import { letterbox } from '../camera/lens.js';
+import { INK, LINE_SPACING, bodyOf, headerItems, linesNeeded, pageSize, textItem, textWidth } from './page.js';
+
+const GUTTER = 16;
+const GAP = 4;
+
+const LAYOUTS = {
+    1: { columns: 1, rows: 1, isLandscape: true, textSize: 11 },
+    2: { columns: 1, rows: 2, isLandscape: false, textSize: 10 },
+    4: { columns: 2, rows: 2, isLandscape: true, textSize: 8 },
+    6: { columns: 2, rows: 3, isLandscape: false, textSize: 8 },
+};
+
+export const SHOTS_PER_PAGE = Object.keys(LAYOUTS).map(Number);
+
+export const boardPageSize = ({ paper, perPage }) => pageSize(paper, LAYOUTS[perPage].isLandscape);
+
+const DATA_FIELDS = ['size', 'lens', 'fStop', 'sensor', 'ratio', 'height', 'move', 'duration'];
+const TITLE_SCALE = 1.3;
+
+/** The same for every shot of a board, so that its frames line up. */
+function linesReserved(fields) {
+    const dataCount = DATA_FIELDS.filter((field) => fields.includes(field)).length;
+    const title = fields.includes('number') || fields.includes('heading') ? TITLE_SCALE : 0;
+    const prose = ['notes', 'lines'].filter((field) => fields.includes(field)).length * 2;
+    return Math.max(title + Math.ceil(dataCount / 6) + prose, fields.includes('plan') ? 7 : 0);
+}
+
+function titleItems({ number, heading }, { x, y, width }, size) {
+    const numberWidth = number ? textWidth(number, size * TITLE_SCALE) + size : 0;
+    const headingBox = { x: x + numberWidth, y: y + size * 0.33, width: Math.max(0, width - numberWidth) };
+    return [
+        number &&
+            textItem(number, { x, y, width: numberWidth, size: size * TITLE_SCALE, bold: true, color: INK.accent }),
+        heading && textItem(heading, { ...headingBox, size, bold: true }),
+    ].filter(Boolean);
+}
+
+function captionItems(facts, box, size) {
+    const lineHeight = size * LINE_SPACING;
+    const items = titleItems(facts, box, size);
+    let y = box.y + (items.length ? lineHeight * TITLE_SCALE : 0);
+    const linesLeft = () => Math.floor((box.y + box.height - y) / lineHeight + 0.01);
+    const needs = (text) => linesNeeded(text, box.width, size);
+    const write = (text, most, style) => {
+        const lines = Math.min(needs(text), most);
+        if (lines <= 0) return;
+        items.push(textItem(text, { x: box.x, y, width: box.width, size, lines, ...style }));
+        y += lines * lineHeight;
+    };
+    const data = DATA_FIELDS.filter((field) => facts[field]).map((field) =>
+        field === 'height' ? `Height ${facts.height}` : facts[field],
+    );
+    write(data.join(' · '), linesLeft(), { color: INK.soft });
+    // Notes and lines each get half of the room, and whatever the other does not need.
+    write(facts.notes, Math.max(Math.ceil(linesLeft() / 2), linesLeft() - needs(facts.lines)));
+    write(facts.lines, linesLeft(), { italic: true });
+    return items;
+}
+
+function cellItems(shot, cell, fields, size) {
+    const reserved = linesReserved(fields) * size * LINE_SPACING;
+    const fitted = letterbox({ width: cell.width, height: cell.height - (reserved && reserved + GAP) }, shot.aspect);
+    const frame = { ...fitted, x: cell.x + fitted.x, y: cell.y + (reserved ? 0 : fitted.y) };
+    const items = [{ kind: 'picture', uri: shot.uri, ...frame }];
+    if (!reserved) return items;
+    if (fields.includes('move') && shot.arrows) items.push({ kind: 'drawing', svg: shot.arrows, ...frame });
+
+    const top = frame.y + frame.height + GAP;
+    // Under a narrow frame the caption still takes most of the cell.
+    const inset = Math.min(fitted.x, cell.width * 0.06);
+    const caption = { x: cell.x + inset, y: top, width: cell.width - 2 * inset, height: cell.y + cell.height - top };
+    if (fields.includes('plan')) {
+        const side = Math.min(caption.height, caption.width * 0.36);
+        caption.width -= side + GAP;
+        items.push({
+            kind: 'drawing',
+            svg: shot.plan,
+            x: caption.x + caption.width + GAP,
+            y: top,
+            width: side,
+            height: side,
+        });
+    }
+    const facts = Object.fromEntries(fields.map((field) => [field, shot.facts[field]]));
+    return [...items, ...captionItems(facts, caption, size)];
+}
+
+/**
+ * Lays out one page of `shots`, each `{ uri, aspect, facts, arrows, plan }`.
+ * `options` holds `paper`, `perPage` and `fields`, and for the header `title`, `date`, `pageNumber` and `pageCount`.
+ */
+export function boardPage(shots, options) {
+    const { columns, rows, textSize } = LAYOUTS[options.perPage];
+    const size = boardPageSize(options);
+    const hasData = options.fields.length > 0;
+    const body = bodyOf(size, hasData);
+    const width = (body.width - GUTTER * (columns - 1)) / columns;
+    const height = (body.height - GUTTER * (rows - 1)) / rows;
+    const cells = shots.flatMap((shot, index) => {
+        const x = body.x + (index % columns) * (width + GUTTER);
+        const y = body.y + Math.floor(index / columns) * (height + GUTTER);
+        return cellItems(shot, { x, y, width, height }, options.fields, textSize);
+    });
+    return { ...size, items: [...(hasData ? headerItems(size, options) : []), ...cells] };
+}

@@ -1,0 +1,60 @@
+// A page is `{ width, height, items }` in points. Each item is a box, `{ kind, x, y, width, height }`, of the kind
+// text, rule, picture or drawing. Printing and picture export both draw exactly these boxes.
+
+export const PAPERS = {
+    a4: { label: 'A4', short: 595, long: 842 },
+    letter: { label: 'Letter', short: 612, long: 792 },
+};
+
+export const INK = { strong: '#342E37', soft: '#5A535E', accent: '#B80F52', rule: '#BBBBBB' };
+export const LINE_SPACING = 1.35;
+
+const MARGIN = 28;
+const HEADER_HEIGHT = 26;
+
+// Generous widths in ems, so that an estimate errs towards spare room.
+const glyphWidth = (glyph) => (glyph.codePointAt(0) >= 0x2e80 ? 1 : /[A-Z0-9@%]/.test(glyph) ? 0.7 : 0.54);
+
+export const textWidth = (text, size) => [...text].reduce((sum, glyph) => sum + glyphWidth(glyph), 0) * size;
+
+export function linesNeeded(text, width, size) {
+    if (!text) return 0;
+    const wrapped = (paragraph) => Math.max(1, Math.ceil(textWidth(paragraph, size) / width));
+    return text.split('\n').reduce((sum, paragraph) => sum + wrapped(paragraph), 0);
+}
+
+/** Text that runs past its `lines` ends in an ellipsis, so nothing can overflow. */
+export function textItem(text, { size, lines = 1, color = INK.strong, ...rest }) {
+    return { kind: 'text', text, size, lines, color, height: lines * size * LINE_SPACING, ...rest };
+}
+
+export const ruleItem = (x, y, width) => ({ kind: 'rule', x, y, width, height: 0.6, color: INK.rule });
+
+export function pageSize(paper, isLandscape) {
+    const { short, long } = PAPERS[paper];
+    return isLandscape ? { width: long, height: short } : { width: short, height: long };
+}
+
+/** The room inside the margins, below the header if there is one. */
+export function bodyOf({ width, height }, hasHeader) {
+    const top = MARGIN + (hasHeader ? HEADER_HEIGHT : 0);
+    return { x: MARGIN, y: top, width: width - 2 * MARGIN, height: height - top - MARGIN };
+}
+
+export function headerItems(size, { title, date, pageNumber, pageCount }) {
+    const { x, width } = bodyOf(size, true);
+    const stampWidth = 190;
+    const stamp = `${date}  ·  Page ${pageNumber} of ${pageCount}`;
+    return [
+        textItem(title, { x, y: MARGIN - 2, width: width - stampWidth, size: 12, bold: true }),
+        textItem(stamp, {
+            x: x + width - stampWidth,
+            y: MARGIN + 1,
+            width: stampWidth,
+            size: 9,
+            align: 'right',
+            color: INK.soft,
+        }),
+        ruleItem(x, MARGIN + 17, width),
+    ];
+}

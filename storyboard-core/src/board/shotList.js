@@ -1,0 +1,82 @@
+import Papa from 'papaparse';
+import { BOARD_FIELDS } from './fields.js';
+import { INK, LINE_SPACING, bodyOf, headerItems, linesNeeded, pageSize, ruleItem, textItem } from './page.js';
+
+const TEXT_SIZE = 8;
+const PADDING = 4;
+const HEAD_HEIGHT = 28;
+
+// Each column's share of the page.
+const COLUMN_WEIGHTS = {
+    number: 4.5,
+    heading: 12,
+    size: 9,
+    sensor: 8,
+    lens: 5,
+    ratio: 4.5,
+    height: 5,
+    fStop: 4,
+    move: 7,
+    duration: 5.5,
+    notes: 16,
+    lines: 20,
+};
+
+const listedFields = (fields) =>
+    BOARD_FIELDS.filter(({ id }) => id in COLUMN_WEIGHTS && (id === 'number' || fields.includes(id)));
+
+function columnsAcross(body, fields) {
+    const listed = listedFields(fields);
+    const unit = body.width / listed.reduce((sum, { id }) => sum + COLUMN_WEIGHTS[id], 0);
+    let x = body.x;
+    return listed.map(({ id, label }) => {
+        const column = { id, label, x, width: COLUMN_WEIGHTS[id] * unit - PADDING };
+        x += COLUMN_WEIGHTS[id] * unit;
+        return column;
+    });
+}
+
+// Narrow columns lose more to word breaks than an estimate allows for.
+const cellLines = (text, { width }) => linesNeeded(text, width - 2 * TEXT_SIZE, TEXT_SIZE);
+
+/** The pages of a table with a row for each shot's facts. */
+export function shotListPages(allFacts, { paper, fields, title, date }) {
+    const size = pageSize(paper, true);
+    const body = bodyOf(size, true);
+    const columns = columnsAcross(body, fields);
+    const mostLines = Math.floor((body.height - HEAD_HEIGHT - 2 * PADDING) / (TEXT_SIZE * LINE_SPACING));
+    const head = columns.map(({ label, x, width }) =>
+        textItem(label, { x, y: body.y, width, size: TEXT_SIZE, lines: 2, bold: true, color: INK.soft }),
+    );
+    const pages = [];
+    let y = Infinity;
+    for (const facts of allFacts) {
+        const lines = Math.min(mostLines, Math.max(...columns.map((column) => cellLines(facts[column.id], column))));
+        const height = lines * TEXT_SIZE * LINE_SPACING + 2 * PADDING;
+        if (y + height > body.y + body.height) {
+            pages.push([...head]);
+            y = body.y + HEAD_HEIGHT;
+        }
+        const cells = columns.map(({ id, x, width }) =>
+            textItem(facts[id], { x, y: y + PADDING, width, size: TEXT_SIZE, lines, bold: id === 'number' }),
+        );
+        pages.at(-1).push(ruleItem(body.x, y, body.width), ...cells);
+        y += height;
+    }
+    return pages.map((items, index) => ({
+        ...size,
+        items: [...headerItems(size, { title, date, pageNumber: index + 1, pageCount: pages.length }), ...items],
+    }));
+}
+
+// Papa's own test for a formula misses cells that hold a line break.
+const FORMULA_START = /^[=+\-@\t\r]/;
+
+/** Each row is a shot's facts and the name of its `picture` file. The byte-order mark tells Excel that it is UTF-8. */
+export function shotListCsv(rows, fields) {
+    const columns = [{ id: 'scene', label: 'Scene' }, ...listedFields(fields), { id: 'picture', label: 'Picture' }];
+    // A spreadsheet would read 16:9 as a time of day.
+    const cell = (row, id) => (id === 'ratio' ? row.ratio.replace(':', ' to ') : row[id]);
+    const table = [columns.map(({ label }) => label), ...rows.map((row) => columns.map(({ id }) => cell(row, id)))];
+    return `\uFEFF${Papa.unparse(table, { escapeFormulae: FORMULA_START })}\r\n`;
+}
