@@ -14,7 +14,7 @@ import { usePaywallRequest } from '../utilities/plan.js';
 const REASONS = {
     addProject: 'The free tier holds one project.',
     addScene: 'The free tier holds three scenes.',
-    editScene: 'The free tier edits three scenes. The others can still be read, played and exported.',
+    editScenes: 'The free tier edits three scenes. The others can still be read, played and exported.',
 };
 
 const BENEFITS = ['Any number of projects', 'Every scene of the script', 'Boards with no watermark'];

@@ -38,7 +38,7 @@ export function useEdit() {
             try {
                 if (session.store.getState().role === 'view')
                     throw new Refusal('You can view this project, not change it.');
-                if (sceneId && !passPaywall({ action: 'editScene', sceneId }, session)) return null;
+                if (sceneId && !passPaywall({ action: 'editScenes', sceneIds: [sceneId] }, session)) return null;
                 const result = session.edit(label, recipe, options);
                 if (sceneId) countSceneAsEdited(session, sceneId);
                 return { result };

@@ -2,7 +2,7 @@ import { format, isToday } from 'date-fns';
 import { StyleSheet, View } from 'react-native';
 import ProjectCover from '../../stage/ProjectCover.js';
 import { palette, shared } from '../../styles/theme.js';
-import { countOf } from '../../utilities/countOf.js';
+import { counted } from 'storyboard-core/screenplay/words.js';
 import { STORAGE_PLACES } from '../../utilities/storagePlaces.js';
 import AppText from '../AppText.js';
 import Icon from '../Icon.js';
@@ -24,7 +24,7 @@ export default function ProjectCard({ project, onOpen, onMenu }) {
                         {project.title}
                     </AppText>
                     <View style={styles.line}>
-                        <AppText variant="caption">{countOf(project.sceneCount, 'scene')} ·</AppText>
+                        <AppText variant="caption">{counted(project.sceneCount, 'scene')} ·</AppText>
                         <Icon name={place.icon} size={14} color={palette.slate} />
                         <AppText variant="caption">{place.label}</AppText>
                     </View>
