@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { between, catalogueId, hexColor, recordId, vec3 } from './fields.js';
 
+export const characterNameSchema = z.string().trim().min(1, 'Enter a name').max(200, 'Use at most 200 characters');
+
 /** How a character looks: the same in every shot, and shared with a linked cast member. */
 export const lookSchema = z.strictObject({
     heightCm: between(90, 220),
@@ -17,7 +19,7 @@ export const lookSchema = z.strictObject({
     beard: z.boolean(),
 });
 
-/** Joint rotations laid over a catalogue pose, by joint name. */
+/** Changes laid over a catalogue pose: hands, feet and hips moved in limb lengths; head and spine turned in degrees. */
 export const poseAdjustSchema = z.record(catalogueId, vec3);
 
 /** What a character does in one shot. */

@@ -1,0 +1,6 @@
+export { EXPRESSIONS, FACE_SLIDERS, slidersOf } from './figures/expressions.js';
+export { buildFigure, poseFigure } from './figures/Figure.js';
+export { capsulesOf, handMatrix, jointsOf } from './figures/landmarks.js';
+export { DEFAULT_LOOK, lookFor, newCharacter } from './figures/looks.js';
+export { POSES, POSE_GROUPS, poseById } from './figures/poses.js';
+export { seatCharacter, seatsOf } from './figures/seats.js';

@@ -1,0 +1,6 @@
+import CataloguePicture from '../../stage/CataloguePicture.js';
+
+/** A head-and-shoulders picture of a look. */
+export default function Portrait({ look, style }) {
+    return <CataloguePicture objects={[{ kind: 'character', look, poseId: 'stand' }]} framing="bust" style={style} />;
+}
