@@ -25,8 +25,9 @@ const cameraFields = {
             framing: catalogueId,
             size: catalogueId,
             angle: catalogueId,
-            // Where each stood when the shot was framed.
+            // Where each one's eyes were, and the camera, when the shot was framed.
             positions: z.array(vec3).max(50),
+            framedFrom: vec3,
         })
         .nullable(),
     backdropAssetId: contentHash.nullable(),
