@@ -3,7 +3,7 @@ import { palette, shared } from '../styles/theme.js';
 import Icon from './Icon.js';
 import IconButton from './IconButton.js';
 
-export default function SearchField({ label, value, onChange, style }) {
+export default function SearchField({ label, value, onChange, autoFocus, style }) {
     return (
         <View style={[styles.box, style]}>
             <Icon name="magnify" size={20} color={palette.slate} />
@@ -11,6 +11,7 @@ export default function SearchField({ label, value, onChange, style }) {
                 aria-label={label}
                 placeholder={label}
                 placeholderTextColor={palette.slate}
+                autoFocus={autoFocus}
                 autoCapitalize="none"
                 autoCorrect={false}
                 returnKeyType="search"
