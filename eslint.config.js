@@ -32,6 +32,7 @@ export default defineConfig([
         settings: { 'import/ignore': ['node_modules', '\\.(json|png|ttf)$'] },
         rules: {
             ...Object.fromEntries(compilerRules.map((rule) => [rule, 'off'])),
+            'import/named': 'error',
             'import/no-cycle': ['error', { ignoreExternal: true }],
             'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
             'prefer-const': 'error',
