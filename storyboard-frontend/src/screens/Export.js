@@ -9,7 +9,7 @@ import useExport from '../components/export/useExport.js';
 import Notice from '../components/Notice.js';
 import ScreenFrame from '../components/ScreenFrame.js';
 import { shared } from '../styles/theme.js';
-import { countOf } from '../utilities/countOf.js';
+import { counted } from 'storyboard-core/screenplay/words.js';
 import { countShots } from '../utilities/export/boardShots.js';
 import { useHasPlan } from '../utilities/plan.js';
 import { useProject, useSessionState } from '../utilities/projectHooks.js';
@@ -40,7 +40,7 @@ export default function Export({ navigation, route }) {
             <Button
                 look="accent"
                 icon="export-variant"
-                label={`Export ${countOf(shotCount, 'shot')}`}
+                label={`Export ${counted(shotCount, 'shot')}`}
                 disabled={!shotCount}
                 style={shared.fill}
                 onPress={submit}
