@@ -1,6 +1,13 @@
-import ScreenFrame from '../components/ScreenFrame.js';
+import OpenProject from '../components/OpenProject.js';
+import ScriptChooser from '../components/script/ScriptChooser.js';
 
-// PLACEHOLDER: its owner replaces this file.
-export default function ScriptImport() {
-    return <ScreenFrame title="ScriptImport" topLevel />;
+/** With a `projectId` the script is added to that project, or revises its script. Without, it makes a new one. */
+export default function ScriptImport({ route }) {
+    const projectId = route.params?.projectId;
+    if (!projectId) return <ScriptChooser />;
+    return (
+        <OpenProject projectId={projectId}>
+            <ScriptChooser />
+        </OpenProject>
+    );
 }

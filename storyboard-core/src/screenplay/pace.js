@@ -1,0 +1,14 @@
+const SLICE_MS = 30;
+
+/** Cuts long work into slices, so that the screen can draw and take touches between them. */
+export function createPace(onProgress) {
+    let sliceStart = Date.now();
+    return {
+        isDue: () => Date.now() - sliceStart > SLICE_MS,
+        async pause(fraction) {
+            onProgress?.(fraction);
+            await new Promise((resolve) => setTimeout(resolve, 0));
+            sliceStart = Date.now();
+        },
+    };
+}

@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+import { counted } from 'storyboard-core/screenplay/words.js';
+import ScenePicture from '../../stage/ScenePicture.js';
+import { palette, shared } from '../../styles/theme.js';
+import AppText from '../AppText.js';
+import IconButton from '../IconButton.js';
+import Touchable from '../Touchable.js';
+
+export default function SceneCard({ scene, shotCount, height, onOpen, onMenu, handle }) {
+    const { id, displayNumber, omitted, speakers } = scene;
+    const heading = scene.heading || 'Untitled scene';
+    const shots = shotCount ? counted(shotCount, 'shot') : 'No shots';
+    return (
+        <View style={[shared.card, styles.card, { height }]}>
+            <Touchable
+                label={`Scene ${displayNumber}: ${heading}, ${omitted ? 'omitted, ' : ''}${shots}`}
+                style={styles.body}
+                onPress={() => onOpen(scene)}
+                onLongPress={onMenu && (() => onMenu(scene))}
+            >
+                <ScenePicture sceneId={id} style={[styles.picture, omitted && shared.disabled]} />
+                <View style={shared.fill}>
+                    <AppText variant="label" numberOfLines={2} style={[styles.heading, omitted && styles.omitted]}>
+                        <AppText variant="label" color={palette.deepCrimson} style={styles.heading}>
+                            {displayNumber}
+                        </AppText>
+                        {`  ${heading}`}
+                    </AppText>
+                    <AppText variant="caption" numberOfLines={1}>
+                        {[omitted && 'Omitted', shots, speakers.join(', ')].filter(Boolean).join(' · ')}
+                    </AppText>
+                </View>
+            </Touchable>
+            {handle ??
+                (onMenu && (
+                    <IconButton
+                        icon="dots-vertical"
+                        label={`Menu for scene ${displayNumber}`}
+                        onPress={() => onMenu(scene)}
+                    />
+                ))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { flexDirection: 'row', alignItems: 'center' },
+    body: { flex: 1, alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: 10, paddingLeft: 8 },
+    picture: { width: 112, height: 66, borderRadius: 6, overflow: 'hidden' },
+    heading: { fontSize: 15, lineHeight: 20 },
+    omitted: { textDecorationLine: 'line-through', color: palette.slate },
+});

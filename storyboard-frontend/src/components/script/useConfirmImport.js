@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { importScreenplay } from 'storyboard-core/screenplay/importEdits.js';
+import { applyRevision } from 'storyboard-core/screenplay/revisionEdits.js';
+import { library } from '../../storage/library.js';
+import { showingErrors, showMessage } from '../../utilities/messages.js';
+import { passPaywall } from '../../utilities/plan.js';
+import { useEdit, useSession } from '../../utilities/projectHooks.js';
+import { useSettings } from '../../utilities/settings.js';
+import { withEveryScene } from './useScriptReading.js';
+
+/** Returns `confirm({ title, isRevision, skipped, cast })`, which imports into the open project, or a new one. */
+export default function useConfirmImport({ file, screenplay, plan }) {
+    const navigation = useNavigation();
+    const session = useSession();
+    const edit = useEdit();
+
+    async function createProject(title, recipe) {
+        if (!passPaywall({ action: 'addProject' })) return;
+        const { storage, sensor, aspect } = useSettings.getState();
+        const projectId = await library.create({ title, storage, sensor, aspect, assets: [file.bytes], recipe });
+        navigation.replace('Project', { projectId });
+    }
+
+    return showingErrors(async ({ title, isRevision, ...choices }) => {
+        const add = (tx) => importScreenplay(tx, screenplay, { file, ...choices });
+        const revise = (tx) => applyRevision(tx, screenplay, plan, { file, ...choices });
+        if (!session) return createProject(title, add);
+        await session.putAsset(file.bytes);
+        const isDone = isRevision
+            ? await withEveryScene(session, async () => edit('Revise script', revise))
+            : edit('Import script', add);
+        if (!isDone) return;
+        navigation.goBack();
+        showMessage(isRevision ? 'Script revised' : 'Script imported');
+    });
+}

@@ -1,0 +1,63 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { LIMITS } from 'storyboard-core/project/limits.js';
+import Refusal from 'storyboard-core/project/Refusal.js';
+import { projectOf, scenesOf } from 'storyboard-core/project/selectors.js';
+import { readScreenplay } from 'storyboard-core/screenplay/readScreenplay.js';
+import { tooLarge } from 'storyboard-core/screenplay/refusals.js';
+import { planRevision } from 'storyboard-core/screenplay/revisionPlan.js';
+import { showError } from '../../utilities/messages.js';
+import { usePickedScript } from './startScriptImport.js';
+
+export function withEveryScene(session, work) {
+    const sceneIds = scenesOf(session.store.getState().parts).map(({ id }) => id);
+    return session.withScenes(sceneIds, work);
+}
+
+async function readScript({ name, size, read }, session, onProgress) {
+    if (size > LIMITS.screenplayBytes) throw tooLarge();
+    const bytes = await read();
+    const screenplay = await readScreenplay(bytes, { onProgress });
+    const hasScript = session && projectOf(session.store.getState().parts).scriptAssetId;
+    const plan = hasScript ? await withEveryScene(session, async (parts) => planRevision(parts, screenplay)) : null;
+    return { file: { name, bytes }, screenplay, plan };
+}
+
+/**
+ * Reads picked files, starting with any that startScriptImport left. `reading` is empty, `{ fraction }`,
+ * `{ refusal }` or `{ script }`. With a project's `session`, a script comes with the `plan` for revising its own.
+ */
+export default function useScriptReading(session) {
+    const [reading, setReading] = useState(() => (usePickedScript.getState().file ? { fraction: 0 } : {}));
+    const latest = useRef(null);
+
+    const read = useCallback(
+        async (file) => {
+            latest.current = file;
+            const show = (state) => latest.current === file && setReading(state);
+            const onProgress = (fraction) => {
+                if (latest.current !== file) throw new Refusal('Cancelled');
+                show({ fraction });
+            };
+            try {
+                show({ fraction: 0 });
+                show({ script: await readScript(file, session, onProgress) });
+            } catch (error) {
+                if (!(error instanceof Refusal)) showError(error);
+                show(error instanceof Refusal ? { refusal: error } : {});
+            }
+        },
+        [session],
+    );
+
+    useEffect(() => {
+        const { file } = usePickedScript.getState();
+        usePickedScript.setState({ file: null });
+        if (file) read(file);
+    }, [read]);
+
+    const reset = () => {
+        latest.current = null;
+        setReading({});
+    };
+    return { reading, read, reset };
+}
