@@ -13,6 +13,8 @@ const TRANSFORMED = [
     'three',
     '@exodus',
     '@noble',
+    'filename-reserved-regex',
+    'filenamify',
     'fractional-indexing',
     'nanoid',
     'uuid',

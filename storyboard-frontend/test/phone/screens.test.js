@@ -17,6 +17,8 @@ test.each(names)('%s renders with labelled controls and no errors', async (name)
     await renderScreen(name, params);
 
     expect(screen.UNSAFE_getByType(require(path.join(folder, name)).default)).toBeTruthy();
-    for (const button of screen.getAllByRole('button')) expect(button).toHaveAccessibleName();
+    for (const control of screen.getAllByRole(/^(button|tab|checkbox|radio|switch)$/))
+        expect(control).toHaveAccessibleName();
+    expect(screen.queryByText('This project could not be opened')).toBeNull();
     expect(logError).not.toHaveBeenCalled();
 });

@@ -31,6 +31,6 @@ export async function createProject(title = 'Night Ferry') {
 export async function renderScreen(name, params) {
     render(<App />);
     await waitFor(() => expect(navigatorRef.isReady()).toBe(true), PATIENCE);
-    await act(async () => navigatorRef.reset({ routes: [{ name, params }] }));
+    await act(async () => navigatorRef.navigate(name, params));
     await waitFor(() => expect(screen.queryByLabelText('Opening the project')).toBeNull(), PATIENCE);
 }
