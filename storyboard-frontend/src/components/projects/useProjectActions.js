@@ -6,6 +6,7 @@ import { showingErrors } from '../../utilities/messages.js';
 import { passPaywall } from '../../utilities/plan.js';
 import { useSettings } from '../../utilities/settings.js';
 import useMenu from '../../utilities/useMenu.js';
+import { startScriptImport } from '../script/startScriptImport.js';
 
 const titleField = (initial) => ({
     name: 'title',
@@ -39,7 +40,7 @@ export default function useProjectActions() {
         if (answer)
             await asAnotherProject(async () => open(await library.create({ storage, sensor, aspect, ...answer })));
     });
-    const importScript = () => navigation.navigate('ScriptImport');
+    const importScript = () => startScriptImport(navigation);
 
     return {
         open,
