@@ -62,10 +62,15 @@ function followLines(takes) {
 /** For each take, in order, whether it is on the wrong side of the line. */
 export const lineCrossings = (takes) => followLines(takes).crossings;
 
-/** A point on the side that `earlierTakes` have settled for two of the take's characters, or null. */
-export function pointOnSettledSide(earlierTakes, take, pairIds) {
+/**
+ * A point on the side of the line from which to frame two characters next, or null if either will do: where the
+ * camera is if it is framed on them already, or else where `earlierTakes` settled.
+ */
+export function sideToKeep(earlierTakes, take, pairIds) {
     const ids = [...pairIds].sort();
-    const side = followLines(earlierTakes).sides.get(ids.join());
+    const present = rememberedSubject(take) && lineOf(take);
+    const presentSide = present?.ids.join() === ids.join() && present.side;
+    const side = presentSide || followLines(earlierTakes).sides.get(ids.join());
     const [from, to] = objectsWithIds(take, ids).map(({ position }) => position);
     return side && to ? pointOnSide(from, to, side) : null;
 }

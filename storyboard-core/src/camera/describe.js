@@ -11,8 +11,7 @@ const FRAMING_WORDS = { overShoulder: 'over-the-shoulder', twoShot: 'two-shot', 
 // With nobody in the picture, the size is that of the set this far away.
 const EMPTY_FRAME_DEPTH_M = 5;
 
-/** The entry of SIZES that the framing comes nearest to. */
-export function measuredSize(take) {
+function nearestSize(take) {
     const { camera } = take;
     const coverage = coverageOf(camera);
     const [featured] = featuredIn(take);
@@ -27,6 +26,14 @@ export function measuredSize(take) {
     return SIZES[misses.indexOf(Math.min(...misses))];
 }
 
+const sizesByTake = new WeakMap();
+
+/** The entry of SIZES that the framing comes nearest to. */
+export function measuredSize(take) {
+    if (!sizesByTake.has(take)) sizesByTake.set(take, nearestSize(take));
+    return sizesByTake.get(take);
+}
+
 /** The size label that the framing implies, such as "Medium two-shot". */
 export function workedOutSizeOf(take) {
     const framingWords = FRAMING_WORDS[rememberedSubject(take)?.framing];
@@ -34,6 +41,12 @@ export function workedOutSizeOf(take) {
 }
 
 export const shotSizeOf = (take) => take.camera.shotSize || workedOutSizeOf(take);
+
+const FRAMING_CAPTIONS = { overShoulder: 'OTS', twoShot: '2S', pointOfView: 'POV' };
+
+/** The size label as a shot list abbreviates it, such as "MCU" or "OTS". */
+export const sizeCaptionOf = (take) =>
+    take.camera.shotSize || (FRAMING_CAPTIONS[rememberedSubject(take)?.framing] ?? measuredSize(take).caption);
 
 const LEAST_TRAVEL_M = 0.08;
 const LEAST_TURN = toRadians(2.5);
@@ -91,3 +104,6 @@ export function moveNameOf(take) {
         .join(', ');
     return words.charAt(0).toUpperCase() + words.slice(1);
 }
+
+/** Such as "50 mm" or "31.2 mm". */
+export const focalLabel = (focalMm) => `${Number(focalMm.toFixed(1))} mm`;

@@ -2,7 +2,7 @@ import { bodyOf } from './body.js';
 import { SENSORS } from './lens.js';
 import { isInFrame, projectorOf } from './view.js';
 
-export const F_STOPS = [1.4, 2, 2.8, 4, 5.6, 8, 11, 16, 22];
+export const F_STOPS = [1.4, 2, 2.8, 4, 5.6, 8, 11, 16];
 
 // The classic 0.03 mm on a 36 mm frame, in proportion on other sensors.
 const SHARP_FRACTION_OF_WIDTH = 1 / 1200;

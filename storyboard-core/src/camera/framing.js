@@ -12,14 +12,6 @@ import { along, bearing, clamp, distance, middleOf, wrapAngle } from './vectors.
 import { axesOf, coverageOf, rotationTowards } from './view.js';
 import { frameHeightAtShoulder, overShoulder, single, together } from './viewpoints.js';
 
-export const FRAMINGS = [
-    { value: 'single', label: 'Single' },
-    { value: 'overShoulder', label: 'Over the shoulder', needsTwo: true },
-    { value: 'twoShot', label: 'Two-shot', needsTwo: true },
-    { value: 'group', label: 'Master' },
-    { value: 'pointOfView', label: 'Point of view' },
-];
-
 const MOST_SUBJECTS = 50;
 // Clear of the viewer's own nose and hair.
 const AHEAD_OF_THE_EYES_M = 0.2;

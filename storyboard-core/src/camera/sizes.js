@@ -10,6 +10,7 @@ export const SIZES = [
     {
         value: 'extremeWide',
         label: 'Extreme wide',
+        caption: 'EWS',
         reach: REACH.feet,
         top: 0.5,
         bottom: 0.3,
@@ -19,6 +20,7 @@ export const SIZES = [
     {
         value: 'wide',
         label: 'Wide',
+        caption: 'WS',
         reach: REACH.feet,
         top: 0.28,
         bottom: 0.2,
@@ -28,6 +30,7 @@ export const SIZES = [
     {
         value: 'full',
         label: 'Full',
+        caption: 'FS',
         reach: REACH.feet,
         top: 0.09,
         bottom: 0.06,
@@ -37,6 +40,7 @@ export const SIZES = [
     {
         value: 'mediumWide',
         label: 'Medium wide',
+        caption: 'MWS',
         reach: REACH.knees,
         top: 0.08,
         bottom: 0,
@@ -46,6 +50,7 @@ export const SIZES = [
     {
         value: 'medium',
         label: 'Medium',
+        caption: 'MS',
         reach: REACH.waist,
         top: 0.08,
         bottom: 0,
@@ -55,16 +60,25 @@ export const SIZES = [
     {
         value: 'mediumCloseUp',
         label: 'Medium close-up',
+        caption: 'MCU',
         reach: REACH.chest,
         top: 0.07,
         bottom: 0,
         leastHeight: ({ torso, head }) => head * 1.2 + torso * 0.36,
         fullFrameMm: 65,
     },
-    { value: 'closeUp', label: 'Close-up', eyeLine: 0.37, leastHeight: ({ head }) => head * 1.6, fullFrameMm: 85 },
+    {
+        value: 'closeUp',
+        label: 'Close-up',
+        caption: 'CU',
+        eyeLine: 0.37,
+        leastHeight: ({ head }) => head * 1.6,
+        fullFrameMm: 85,
+    },
     {
         value: 'extremeCloseUp',
         label: 'Extreme close-up',
+        caption: 'ECU',
         eyeLine: 0.36,
         leastHeight: ({ head }) => head * 0.7,
         fullFrameMm: 100,

@@ -1,3 +1,5 @@
+import { SENSORS } from '../camera/lens.js';
+import { zoom } from '../camera/operate.js';
 import { blockingId, newId } from './ids.js';
 import { claimOrderKeys, moveInOrder, sortedByOrder } from './order.js';
 import { BLOCKING_FIELDS } from './records/setRecords.js';
@@ -47,4 +49,13 @@ export function removeShotRecords(tx, sceneId, shotId) {
         if (blocking.shotId === shotId) tx.remove(blocking);
     }
     tx.remove(tx.get(sceneId, shotId));
+}
+
+/** Gives every shot of a scene a sensor and a ratio. With `keepsFraming`, focal lengths change to match the sensor. */
+export function applyFormat(tx, sceneId, { sensor, aspect, keepsFraming }) {
+    for (const shot of tx.list(sceneId, 'shot')) {
+        const factor = keepsFraming ? SENSORS[sensor].widthMm / SENSORS[shot.sensor].widthMm : 1;
+        const move = shot.move && zoom(shot.move, factor);
+        tx.update(shot, { sensor, aspect, focalMm: zoom(shot, factor).focalMm, move });
+    }
 }

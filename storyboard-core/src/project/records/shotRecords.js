@@ -34,13 +34,21 @@ const cameraFields = {
     arAnchored: z.boolean(),
 };
 
+export const DURATION_SEC = { min: 0.5, max: 60 };
+export const durationSchema = z
+    .number('Enter a number of seconds')
+    .min(DURATION_SEC.min, 'A shot lasts at least 0.5 s')
+    .max(DURATION_SEC.max, 'A shot lasts at most 60 s');
+export const shotSizeSchema = z.string().max(60, 'Use at most 60 characters');
+export const notesSchema = z.string().max(10000, 'Use at most 10,000 characters');
+
 /** What belongs to one shot alone. */
 const detailFields = {
     move: z.strictObject({ camPosition: vec3, camRotation: vec3, focalMm }).nullable(),
     // Empty means worked out from the framing.
-    shotSize: z.string().max(60),
-    durationSec: between(0.5, 60),
-    notes: z.string().max(10000),
+    shotSize: shotSizeSchema,
+    durationSec: durationSchema,
+    notes: notesSchema,
     lineIds: z.array(recordId).max(5000),
     linesChanged: z.boolean(),
 };

@@ -1,0 +1,85 @@
+import { seatCharacter } from '../../catalogue/figures.js';
+import { isClearSpot, seatMarks, standingMarks } from '../../set/marks.js';
+import { along, bearing, groundDistance, wrapAngle } from '../vectors.js';
+
+const FLOOR_POSES = { sit: 'sit-floor', lie: 'lie-back', kneel: 'kneel' };
+const LISTENING_POSES = ['stand-relaxed', 'stand', 'arms-crossed', 'stand-relaxed', 'hands-on-hips'];
+// Actors cheat their shoulders open to the master's side, which is +Z.
+const CHEAT = 0.22;
+const WALK_LENGTHS = [1.5, 1, 0.6];
+
+/** Hands out marks, and seats as they are first needed. An actor keeps theirs for the whole scene. */
+export function markKeeper(setObjects, actors) {
+    const standing = standingMarks(setObjects, actors.length);
+    const free = seatMarks(setObjects);
+    const taken = { sit: new Map(), lie: new Map() };
+    const seatOf = (member, kind) => {
+        if (!taken[kind].has(member)) {
+            const company = [...taken[kind].values()].find(Boolean)?.position ?? standing[0].position;
+            const nearness = (seat) => groundDistance(seat.position, company);
+            const [nearest] = free.filter((seat) => seat.kind === kind).sort((a, b) => nearness(a) - nearness(b));
+            if (nearest) free.splice(free.indexOf(nearest), 1);
+            taken[kind].set(member, nearest);
+        }
+        return taken[kind].get(member);
+    };
+    const markOf = (member) => standing[actors.indexOf(member)].position;
+    const offMarkOf = (member) => {
+        const mark = markOf(member);
+        const outward = [Math.sign(mark[0]) || 1, 0, -0.25];
+        return WALK_LENGTHS.map((length) => along(mark, outward, length)).find((spot) => isClearSpot(setObjects, spot));
+    };
+    return { seatOf, markOf, offMarkOf };
+}
+
+function placeOf(character, member, state, marks) {
+    const seat = (state.posture === 'sit' || state.posture === 'lie') && marks.seatOf(member, state.posture);
+    if (seat) return seatCharacter(character, seat.prop, seat.index);
+    const mark = marks.markOf(member);
+    const off = (state.enters || state.exits) && state.posture === 'stand' && marks.offMarkOf(member);
+    if (!off) return { position: mark, poseId: FLOOR_POSES[state.posture] ?? state.gesture };
+    const [position, end] = state.enters ? [off, mark] : [mark, off];
+    const rotation = [0, bearing(position, end), 0];
+    return {
+        position,
+        rotation,
+        poseId: state.gesture === 'run' ? 'run' : 'walk',
+        endMark: { position: end, rotation },
+    };
+}
+
+function facing(from, to) {
+    if (!to) return [0, 0.35, 0];
+    const yaw = bearing(from, to);
+    return [0, wrapAngle(yaw - Math.sign(yaw) * Math.min(CHEAT, Math.abs(yaw))), 0];
+}
+
+function expressionOf(member, state, { speakers, subject, lines }) {
+    if (state.expression) return state.expression;
+    if (member !== subject || !speakers.includes(member)) return 'neutral';
+    return lines.some(({ kind, text }) => kind === 'dialogue' && /!{2}|[A-Z]{4}!/.test(text)) ? 'shouting' : 'talking';
+}
+
+/** Each present actor's place, pose, face and gaze in a moment, by object id. `characters` maps members to objects. */
+export function blockingOf(moment, characters, marks) {
+    const { states, subject, partner, speakers } = moment;
+    const places = new Map(
+        [...states].map(([member, state]) => [member, placeOf(characters.get(member), member, state, marks)]),
+    );
+    const entries = [...states].map(([member, state]) => {
+        const place = places.get(member);
+        const watched = member === subject ? partner : subject;
+        const isAwake = state.expression !== 'asleep';
+        const isTalking = member === subject && speakers.includes(member);
+        const restingPose = LISTENING_POSES[[...characters.keys()].indexOf(member) % LISTENING_POSES.length];
+        const acting = {
+            ...place,
+            rotation: place.rotation ?? facing(place.position, places.get(watched)?.position),
+            poseId: place.poseId ?? (isTalking ? 'talk' : restingPose),
+            expressionPreset: expressionOf(member, state, moment),
+            lookAt: watched && isAwake && !state.exits ? characters.get(watched).id : null,
+        };
+        return [characters.get(member).id, acting];
+    });
+    return Object.fromEntries(entries);
+}

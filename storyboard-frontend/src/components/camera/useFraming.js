@@ -1,0 +1,50 @@
+import { useForm, useWatch } from 'react-hook-form';
+import { lineOf, pointOnSide, sideToKeep } from 'storyboard-core/camera/axis.js';
+import { focalLabel } from 'storyboard-core/camera/describe.js';
+import { frameSubject } from 'storyboard-core/camera/framing.js';
+import { choicesOf, requestFor } from 'storyboard-core/camera/framingChoices.js';
+import { shotsOf } from 'storyboard-core/project/selectors.js';
+import { shotTake } from 'storyboard-core/project/take.js';
+import { showingErrors, showMessage } from '../../utilities/messages.js';
+import { useEditor } from '../editor/EditorContext.js';
+import { useCameraSettings } from './cameraSettings.js';
+
+/** The form behind "Frame it for me". It shows how the live camera was framed, and each choice frames it again. */
+export default function useFraming() {
+    const { parts, sceneId, take, shownTake, selection, commitChange } = useEditor();
+    const { control, getValues, reset } = useForm({ values: choicesOf(take, selection) });
+    const choices = useWatch({ control });
+
+    function earlierTakes() {
+        const shots = shotsOf(parts, sceneId);
+        const count = shots.findIndex(({ id }) => id === take.shotId) + 1;
+        return shots.slice(0, count).map(({ id }) => shotTake(parts, sceneId, id));
+    }
+
+    function goTo(request) {
+        const chooseLens = useCameraSettings.getState().choosesLens;
+        const camera = frameSubject(shownTake, { ...request, chooseLens });
+        if (!commitChange('Frame the shot', { camera })) return reset();
+        if (!chooseLens && camera.focalMm !== shownTake.camera.focalMm) {
+            showMessage(`Went to ${focalLabel(camera.focalMm)} to get a clear view`);
+        }
+    }
+
+    const frame = showingErrors((changes) => {
+        const request = requestFor(shownTake, { ...getValues(), ...changes });
+        goTo({ ...request, sideOf: sideToKeep(earlierTakes(), shownTake, request.objectIds.slice(0, 2)) });
+    });
+
+    const line = lineOf(shownTake);
+    const crossLine = showingErrors(() =>
+        goTo({ ...requestFor(shownTake, getValues()), sideOf: pointOnSide(line.from, line.to, -line.side) }),
+    );
+
+    return {
+        control,
+        choices,
+        frame,
+        reverse: showingErrors(() => goTo({ framing: 'reverse' })),
+        crossLine: line?.side ? crossLine : null,
+    };
+}

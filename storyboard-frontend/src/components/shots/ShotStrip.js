@@ -1,0 +1,129 @@
+import { useDeferredValue, useEffect, useRef } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { hasSubjectMoved } from 'storyboard-core/camera/subject.js';
+import { palette, shared } from '../../styles/theme.js';
+import { useEditor } from '../editor/EditorContext.js';
+import IconButton from '../IconButton.js';
+import { reframeLiveShot } from './reframeLiveShot.js';
+import ShotTile, { TILE } from './ShotTile.js';
+import useDragToReorder from './useDragToReorder.js';
+import useSceneShots from './useSceneShots.js';
+import useShotActions from './useShotActions.js';
+
+const MARGIN = 4;
+
+/** How many places a tile gives way, to open a gap where the dragged one would land. */
+function placesShifted(index, drag) {
+    if (!drag) return 0;
+    return Number(index < drag.from && index >= drag.to) - Number(index > drag.from && index <= drag.to);
+}
+
+function HeldTile({ shot, finger, vertical }) {
+    const following = useAnimatedStyle(() => ({
+        transform: [
+            vertical ? { translateY: finger.get() - TILE.height / 2 } : { translateX: finger.get() - TILE.width / 2 },
+            { scale: 1.08 },
+        ],
+    }));
+    return (
+        <Animated.View aria-hidden style={[styles.held, following]}>
+            <ShotTile shot={shot} isCurrent />
+        </Animated.View>
+    );
+}
+
+/** The scene's shots in order. Tap one to load it and again for its menu; hold and drag to reorder. */
+export default function ShotStrip({ vertical }) {
+    const editor = useEditor();
+    const { sceneId, cursor, take, canEdit, showShot } = editor;
+    // The viewport answers an edit first, and the strip catches up.
+    const shots = useSceneShots(useDeferredValue(editor.parts), sceneId);
+    const { move, showMenuOf } = useShotActions(shots);
+    const listRef = useRef(null);
+    const pitch = (vertical ? TILE.height : TILE.width) + 2 * MARGIN;
+    const { gesture, drag, finger, listProps } = useDragToReorder({
+        listRef,
+        axis: vertical ? 'y' : 'x',
+        pitch,
+        count: shots.length,
+        enabled: canEdit,
+        onDrop: (from, to) => from !== to && move(shots[from], to),
+    });
+
+    const currentIndex = shots.findIndex(({ id }) => id === cursor.shotId);
+    useEffect(() => {
+        if (currentIndex < 0) return;
+        // A frame later, when a new shot's tile has its place in the list.
+        const frame = requestAnimationFrame(() =>
+            listRef.current.scrollToOffset({ offset: Math.max(0, (currentIndex - 1) * pitch) }),
+        );
+        return () => cancelAnimationFrame(frame);
+    }, [currentIndex, pitch]);
+
+    const renderShot = ({ item: shot, index }) => {
+        const shift = placesShifted(index, drag) * pitch;
+        const transform = [vertical ? { translateY: shift } : { translateX: shift }];
+        return (
+            <ShotTile
+                shot={shot}
+                isCurrent={index === currentIndex}
+                style={[styles.tile, { transform }, index === drag?.from && styles.lifted]}
+                onPress={() => (index === currentIndex ? showMenuOf(shot) : showShot(shot.id))}
+            />
+        );
+    };
+
+    return (
+        <View style={vertical ? styles.column : styles.row}>
+            <GestureDetector gesture={gesture} touchAction={vertical ? 'pan-y' : 'pan-x'}>
+                <View role="group" aria-label="Shots" style={shared.fill}>
+                    <FlatList
+                        ref={listRef}
+                        horizontal={!vertical}
+                        data={shots}
+                        renderItem={renderShot}
+                        getItemLayout={(_, index) => ({ index, length: pitch, offset: pitch * index })}
+                        initialNumToRender={6}
+                        windowSize={5}
+                        showsHorizontalScrollIndicator={false}
+                        {...listProps}
+                    />
+                    {drag && shots[drag.from] && (
+                        <HeldTile shot={shots[drag.from]} finger={finger} vertical={vertical} />
+                    )}
+                </View>
+            </GestureDetector>
+            <View style={[styles.buttons, vertical && styles.row]}>
+                {canEdit && hasSubjectMoved(take) && (
+                    <IconButton
+                        captioned
+                        icon="image-filter-center-focus"
+                        label="Reframe"
+                        color={palette.mint}
+                        style={styles.reframe}
+                        onPress={() => reframeLiveShot(editor)}
+                    />
+                )}
+                <IconButton
+                    icon="dots-horizontal"
+                    label="Shot menu"
+                    color={palette.white}
+                    disabled={currentIndex < 0}
+                    onPress={() => showMenuOf(shots[currentIndex])}
+                />
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row' },
+    column: { width: TILE.width + 2 * MARGIN },
+    tile: { margin: MARGIN },
+    lifted: { opacity: 0 },
+    held: { position: 'absolute', top: MARGIN, left: MARGIN, pointerEvents: 'none' },
+    buttons: { alignItems: 'center', justifyContent: 'center' },
+    reframe: { paddingHorizontal: 4 },
+});

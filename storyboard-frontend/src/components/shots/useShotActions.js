@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { hasSubjectMoved } from 'storyboard-core/camera/subject.js';
+import { sceneOf } from 'storyboard-core/project/selectors.js';
+import { changeShotDetails, deleteShot } from 'storyboard-core/project/setupEdits.js';
+import { changeShot, duplicateShot, moveShot } from 'storyboard-core/project/shotEdits.js';
+import { askToConfirm } from '../../utilities/dialogs.js';
+import { showingErrors, showMessage } from '../../utilities/messages.js';
+import { useSession } from '../../utilities/projectHooks.js';
+import useMenu from '../../utilities/useMenu.js';
+import { useEditor } from '../editor/EditorContext.js';
+import { reframeLiveShot } from './reframeLiveShot.js';
+import { askShotDetails } from './shotDetails.js';
+
+/** What can be done to the `shots` of useSceneShots: `move(shot, toIndex)` and `showMenuOf(shot)`. */
+export default function useShotActions(shots) {
+    const editor = useEditor();
+    const { projectId, sceneId, parts, cursor, take, canEdit, hasChanges, editScene, setShotId } = editor;
+    const session = useSession();
+    const navigation = useNavigation();
+    const showMenu = useMenu();
+
+    const mayRenumber = () =>
+        !sceneOf(parts, sceneId).exportedAt ||
+        askToConfirm({
+            title: 'Renumber exported shots?',
+            message: 'This scene has been exported. Its shots will get new numbers, unlike the copies people hold.',
+            confirmLabel: 'Renumber',
+        });
+
+    async function move({ id, number }, toIndex) {
+        if (await mayRenumber()) editScene(`Move ${number}`, (tx) => moveShot(tx, sceneId, id, toIndex));
+    }
+
+    async function editDetails(shot) {
+        const isLive = shot.id === cursor.shotId;
+        const names = ['notes', 'durationSec', 'shotSize'];
+        const details = await askShotDetails(`Shot ${shot.number}`, isLive ? take : shot.take, names);
+        if (!details) return;
+        editScene(`Edit ${shot.number}`, (tx) =>
+            isLive ? changeShotDetails(tx, cursor, details) : changeShot(tx, sceneId, shot.id, details),
+        );
+    }
+
+    function duplicate({ id, number }) {
+        const copied = editScene(`Duplicate ${number}`, (tx) => duplicateShot(tx, sceneId, id));
+        if (copied && !hasChanges) setShotId(copied.result.id);
+    }
+
+    function remove({ id, number }) {
+        const removed = editScene(`Delete ${number}`, (tx) => deleteShot(tx, cursor, id));
+        if (!removed) return;
+        setShotId(removed.result);
+        showMessage(`Deleted ${number}`, { label: 'Undo', onPress: showingErrors(() => session.undo()) });
+    }
+
+    function editingItems(shot) {
+        const index = shots.findIndex(({ id }) => id === shot.id);
+        return [
+            shot.id === cursor.shotId &&
+                hasSubjectMoved(take) && { label: 'Reframe', onPress: () => reframeLiveShot(editor) },
+            { label: 'Notes and duration', onPress: () => editDetails(shot) },
+            { label: 'Duplicate', onPress: () => duplicate(shot) },
+            index > 0 && { label: 'Move earlier', onPress: () => move(shot, index - 1) },
+            index < shots.length - 1 && { label: 'Move later', onPress: () => move(shot, index + 1) },
+            { label: 'Delete', destructive: true, onPress: () => remove(shot) },
+        ];
+    }
+
+    const showMenuOf = (shot) =>
+        showMenu([`Shot ${shot.number}`, shot.size, ...shot.flags.map(({ label }) => label)].join(' · '), [
+            {
+                label: 'Compare',
+                onPress: () => navigation.navigate('CompareShots', { projectId, sceneId, shotId: shot.id }),
+            },
+            ...(canEdit ? editingItems(shot) : []),
+        ]);
+
+    return { move, showMenuOf };
+}
