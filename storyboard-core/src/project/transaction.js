@@ -68,22 +68,25 @@ class Transaction {
     }
 }
 
+const COUNTED = {
+    scenes: 'A project holds at most # scenes',
+    objectsPerScene: 'A scene holds at most # objects',
+    shotsPerProject: 'A project holds at most # shots',
+};
+
+export function refuseOverCount(limit, count) {
+    if (count <= LIMITS[limit]) return;
+    throw new Refusal(`${COUNTED[limit].replace('#', LIMITS[limit].toLocaleString('en-US'))}. Nothing was changed.`);
+}
+
 function refuseOverLimits(parts, patches, shotCount) {
     const added = (type) => patches.filter(({ before, after }) => !before && after.type === type);
-    const refuse = (limit, what) => {
-        throw new Refusal(`${what.replace('#', limit.toLocaleString('en-US'))}. Nothing was changed.`);
-    };
-    if (added('scene').length && recordsOfType(parts[INDEX], 'scene').length > LIMITS.scenes) {
-        refuse(LIMITS.scenes, 'A project holds at most # scenes');
-    }
+    if (added('scene').length) refuseOverCount('scenes', recordsOfType(parts[INDEX], 'scene').length);
     for (const partId of new Set(added('object').map(({ part }) => part))) {
-        if (recordsOfType(parts[partId], 'object').length > LIMITS.objectsPerScene) {
-            refuse(LIMITS.objectsPerScene, 'A scene holds at most # objects');
-        }
+        refuseOverCount('objectsPerScene', recordsOfType(parts[partId], 'object').length);
     }
-    if (added('shot').length && shotCount + added('shot').length > LIMITS.shotsPerProject) {
-        refuse(LIMITS.shotsPerProject, 'A project holds at most # shots');
-    }
+    const shotsRemoved = patches.filter(({ before, after }) => !after && before.type === 'shot').length;
+    if (added('shot').length) refuseOverCount('shotsPerProject', shotCount + added('shot').length - shotsRemoved);
 }
 
 /**
@@ -99,4 +102,13 @@ export function runEdit(parts, recipe, { shotCount = 0 } = {}) {
     const edited = tx.parts;
     refuseOverLimits(edited, patches, shotCount);
     return { parts: edited, patches, result };
+}
+
+/** The patches that turn `current` into `wanted`, for each part that `wanted` has. */
+export function patchesBetween(current, wanted) {
+    return Object.entries(wanted).flatMap(([part, records]) =>
+        Object.keys({ ...current[part], ...records })
+            .map((id) => ({ part, id, before: current[part][id] ?? null, after: records[id] ?? null }))
+            .filter(({ before, after }) => !isEqual(before, after)),
+    );
 }

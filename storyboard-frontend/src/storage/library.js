@@ -1,3 +1,10 @@
-import { createStore } from 'zustand/vanilla';
-// PLACEHOLDER: its owner replaces this file.
-export const library = { store: createStore(() => ({ status: 'ready', projects: [] })) };
+import { AppState } from 'react-native';
+import { deviceFiles } from './deviceFiles';
+import ProjectLibrary from './ProjectLibrary.js';
+
+export const library = new ProjectLibrary(deviceFiles);
+
+library.load();
+
+// A failure here is already on the screen, as the project's save status.
+AppState.addEventListener('change', () => library.flush().catch(() => {}));

@@ -1,0 +1,42 @@
+export const STORAGE_LABELS = { local: 'This device', cloud: 'Cloud', filehost: 'File host' };
+
+const PLACES = { local: 'on this device', cloud: 'to the cloud', filehost: 'to the file host' };
+
+const ON_DEVICE = 'Your work is saved on this device.';
+const ON_SERVER = 'Your work is safe on this device and the server, and is copied there when it can be.';
+const IN_MEMORY = 'Your latest changes are kept while the app stays open.';
+
+// `short` fits a top bar. A reason with `long` also gets a notice.
+const REASONS = {
+    diskFull: {
+        short: 'Not saved: device is full',
+        long: () => `This device is full. ${IN_MEMORY} Free some space to save them.`,
+    },
+    writeFailed: { short: 'Not saved', long: ({ detail }) => `Saving failed: ${detail} ${IN_MEMORY}` },
+    unreadable: { short: 'Cannot be opened', long: ({ detail }) => detail },
+    signedOut: { short: 'On this device · sign in to sync' },
+    otherAccount: {
+        short: 'On this device · not syncing',
+        long: ({ email }) =>
+            `This project syncs with ${email ?? 'another account'}, on the server it came from. ${ON_DEVICE}`,
+    },
+    offline: { short: 'Offline · saved on this device', unsent: 'Offline · changes waiting' },
+    busy: { short: 'Server busy · saved on this device', unsent: 'Server busy · changes waiting' },
+    refused: { short: 'On this device · not syncing', long: ({ detail }) => `Syncing failed: ${detail} ${ON_DEVICE}` },
+    hostDown: { short: 'File host is not answering', long: () => `The file host is not answering. ${ON_SERVER}` },
+    hostFull: { short: 'File host is full', long: () => `The file host is full. ${ON_SERVER}` },
+    hostRefused: {
+        short: 'File host refused',
+        long: () => `The file host refused its password or folder. ${ON_SERVER}`,
+    },
+    hostUnlinked: { short: 'No file host linked', long: () => `Link a file host under Account. ${ON_SERVER}` },
+};
+
+export function saveStatusText({ state, storage, reason, hasUnsent }) {
+    if (reason) return (hasUnsent && REASONS[reason].unsent) || REASONS[reason].short;
+    if (state === 'saving') return 'Saving…';
+    return state === 'syncing' ? 'Syncing…' : `Saved ${PLACES[storage]}`;
+}
+
+/** What went wrong and what to do, if anything did. */
+export const saveProblemText = (status) => REASONS[status.reason]?.long?.(status);

@@ -1,0 +1,89 @@
+import { openDB } from 'idb';
+import { newId } from 'storyboard-core/project/ids.js';
+import { joinBytes } from 'storyboard-core/project/joinBytes.js';
+import Refusal from 'storyboard-core/project/Refusal.js';
+import { tell } from '../utilities/dialogs.js';
+
+// The newest tab owns the files. Every write checks that in its own transaction, so tabs cannot overwrite each other.
+const tabId = newId();
+const tabs = new BroadcastChannel('3d-storyboard');
+const blobUris = new Map();
+let hasYielded = false;
+
+const opening = openDB('3d-storyboard', 1, {
+    upgrade(database) {
+        // A file is its chunks, keyed by [path, place], so that appending costs only what is added.
+        database.createObjectStore('chunks');
+        database.createObjectStore('owner');
+    },
+}).then(async (database) => {
+    await database.put('owner', tabId, 'tab');
+    tabs.postMessage(tabId);
+    // Asks the browser not to clear the projects when it runs short of space.
+    navigator.storage?.persist?.();
+    return database;
+});
+
+async function yieldToOtherTab() {
+    if (hasYielded) return;
+    hasYielded = true;
+    await tell({
+        title: 'Open in another tab',
+        message: 'Your projects are now open in another tab, and only one tab can change them. Choose OK to work here.',
+    });
+    window.location.reload();
+}
+
+tabs.onmessage = async () => {
+    if ((await (await opening).get('owner', 'tab')) !== tabId) yieldToOtherTab();
+};
+
+const chunksOf = (path) => IDBKeyRange.bound([path, 0], [path, Infinity]);
+const chunksUnder = (path) => IDBKeyRange.bound([`${path}/`], [`${path}/\uffff`]);
+
+async function change(work) {
+    const transaction = (await opening).transaction(['owner', 'chunks'], 'readwrite');
+    const checkedWork = async () => {
+        if ((await transaction.objectStore('owner').get('tab')) === tabId)
+            return work(transaction.objectStore('chunks'));
+        yieldToOtherTab();
+        throw new Refusal('Your projects are open in another tab.');
+    };
+    await Promise.all([checkedWork(), transaction.done]);
+}
+
+// IndexedDB would store the whole buffer behind a view.
+const tight = (bytes) => (bytes.length === bytes.buffer.byteLength ? bytes : bytes.slice());
+
+const replace = (chunks, path, bytes) =>
+    Promise.all([chunks.delete(chunksOf(path)), chunks.put(tight(bytes), [path, 0])]);
+
+export const deviceFiles = {
+    exists: async (path) => Boolean(await (await opening).getKey('chunks', chunksOf(path))),
+    write: (path, bytes) => change((chunks) => replace(chunks, path, bytes)),
+    append: (path, bytes) =>
+        change(async (chunks) => chunks.put(tight(bytes), [path, await chunks.count(chunksOf(path))])),
+    remove: (path) =>
+        change((chunks) => Promise.all([chunks.delete(chunksOf(path)), chunks.delete(chunksUnder(path))])),
+
+    async list(path) {
+        const keys = await (await opening).getAllKeys('chunks', chunksUnder(path));
+        return [...new Set(keys.map(([file]) => file.slice(path.length + 1).split('/')[0]))];
+    },
+
+    async read(path) {
+        const chunks = await (await opening).getAll('chunks', chunksOf(path));
+        return chunks.length ? joinBytes(chunks) : null;
+    },
+
+    move: (from, to) =>
+        change(async (chunks) => {
+            await replace(chunks, to, joinBytes(await chunks.getAll(chunksOf(from))));
+            await chunks.delete(chunksOf(from));
+        }),
+
+    async uri(path) {
+        if (!blobUris.has(path)) blobUris.set(path, URL.createObjectURL(new Blob([await deviceFiles.read(path)])));
+        return blobUris.get(path);
+    },
+};
