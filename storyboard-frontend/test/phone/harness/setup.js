@@ -24,3 +24,9 @@ jest.mock('expo-gl', () => {
     GLView.takeSnapshotAsync = jest.fn();
     return { GLView };
 });
+
+// Seeing Node's Buffer, this library would trust Expo's UTF-8-only TextDecoder. A phone has no Buffer.
+const nodeBuffer = globalThis.Buffer;
+globalThis.Buffer = undefined;
+require('@exodus/bytes/encoding-lite.js');
+globalThis.Buffer = nodeBuffer;
