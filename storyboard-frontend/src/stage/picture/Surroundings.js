@@ -1,0 +1,61 @@
+import { Color, Mesh, PlaneGeometry, Vector2 } from 'three';
+import { screenMesh, uniformsOf } from './Materials.js';
+import { showsLocation } from './placement.js';
+import { SCREEN_VERTEX } from './shaders/common.js';
+import { BACKDROP_FRAGMENT, SKY_FRAGMENT, SKY_VERTEX } from './shaders/sky.js';
+
+export const GROUND_COLOR = '#8f9087';
+// Floors lie at the ground's own level, and must win.
+const BEHIND_FLOORS = { polygonOffset: true, polygonOffsetFactor: 1, polygonOffsetUnits: 4 };
+const GROUND_LEVEL = -0.004;
+
+/** The ground and the sky, or a backdrop with the set's shadows on it. */
+export default class Surroundings {
+    constructor(scene, materials) {
+        this.uniforms = uniformsOf({ baseColor: new Color(), map: null, crop: new Vector2() });
+        const { uniforms } = this;
+        const ground = (defines) => materials.skin({ GROUND: true, ...defines }, uniforms, BEHIND_FLOORS).surface;
+        const distant = (vertexShader, fragmentShader) =>
+            materials.make({ vertexShader, fragmentShader, uniforms, depthWrite: false });
+        this.materials = {
+            plain: ground(),
+            grid: ground({ GRID: true }),
+            shadows: ground({ SHADOW_ONLY: true }),
+            sky: distant(SKY_VERTEX, SKY_FRAGMENT),
+            photo: distant(SCREEN_VERTEX, BACKDROP_FRAGMENT),
+        };
+        this.ground = new Mesh(new PlaneGeometry(2, 2, 8, 8).rotateX(-Math.PI / 2));
+        this.sky = screenMesh();
+        // Drawn after what hides them, which spares most of their pixels.
+        Object.assign(this.ground, { renderOrder: 2, frustumCulled: false });
+        this.sky.renderOrder = 3;
+        scene.add(this.ground, this.sky);
+    }
+
+    showView({ camera, isPicture, width, height }, take, photo) {
+        const isOnLocation = isPicture && showsLocation(take) && Boolean(photo || take.isSeeThrough);
+        const { materials, uniforms, ground, sky } = this;
+        uniforms.baseColor.value.set(take.scene.groundColor ?? GROUND_COLOR);
+        ground.material = isOnLocation ? materials.shadows : isPicture ? materials.plain : materials.grid;
+        ground.renderOrder = isOnLocation ? -1 : 2;
+        ground.position.set(camera.position.x, GROUND_LEVEL, camera.position.z);
+        ground.scale.setScalar(camera.far * Math.max(2.5, 2 / camera.projectionMatrix.elements[0] / camera.far));
+        ground.updateMatrixWorld();
+        ground.visible = true;
+        sky.material = isOnLocation ? materials.photo : materials.sky;
+        sky.visible = camera.isPerspectiveCamera === true && !take.isSeeThrough;
+        if (!isOnLocation || !photo) return;
+        const stretch = photo.image.width / photo.image.height / (width / height);
+        uniforms.map.value = photo;
+        uniforms.crop.value.set(Math.min(1, 1 / stretch), Math.min(1, stretch));
+    }
+
+    showCasters() {
+        this.ground.visible = this.sky.visible = false;
+    }
+
+    dispose() {
+        this.ground.geometry.dispose();
+        this.sky.geometry.dispose();
+    }
+}
