@@ -1,5 +1,6 @@
-import { INDEX, newId } from './ids.js';
+import { INDEX, blockingId, newId } from './ids.js';
 import { BLOCKING_FIELDS } from './records/setRecords.js';
+import { shotsOf } from './selectors.js';
 import { changeSetup } from './setupEdits.js';
 import { writeBlocking } from './shotEdits.js';
 import { isBlocked, liveTake, objectInTake, pickFields, setupOf } from './take.js';
@@ -29,10 +30,36 @@ export function changeObject(tx, cursor, objectId, changes) {
     if (Object.keys(blocking).length) changeSetup(tx, cursor, { blocking: { [objectId]: blocking } });
 }
 
+/** `changes` holds each object's changes by its id. */
+export function changeObjects(tx, cursor, changes) {
+    for (const [objectId, change] of Object.entries(changes)) changeObject(tx, cursor, objectId, change);
+}
+
+/** Copies objects as the live take shows them, `[x, z]` metres away, and returns the new records. */
+export function duplicateObjects(tx, cursor, objectIds, [x, z]) {
+    const take = liveTake(tx.parts, cursor);
+    return objectIds.map((objectId) => {
+        const { asset: _asset, position, ...fields } = objectInTake(take, objectId);
+        const unset = { hidden: undefined, locked: undefined, heldBy: undefined, endMark: undefined };
+        return addObject(tx, cursor, {
+            ...fields,
+            ...unset,
+            position: [position[0] + x, position[1], position[2] + z],
+        });
+    });
+}
+
+/** How many stored shots show any of these set pieces. */
+export function countShotsShowing(parts, sceneId, objectIds) {
+    const shows = (shot, objectId) => !parts[sceneId][blockingId(shot.id, objectId)]?.state.hidden;
+    return shotsOf(parts, sceneId).filter((shot) => objectIds.some((objectId) => shows(shot, objectId))).length;
+}
+
 /** "Only this shot": a set piece goes back to `earlier` in every other shot, and moves between shots from now on. */
 export function keepChangeToShot(tx, cursor, objectId, earlier) {
     const object = tx.get(cursor.sceneId, objectId);
     const { shotId } = liveTake(tx.parts, cursor);
+    if (!object || !shotId) return;
     tx.update(object, { ...pickFields(earlier, PLACEMENT_FIELDS), moves: true });
     writeBlocking(tx, { sceneId: cursor.sceneId, shotId, objectId }, pickFields(object, PLACEMENT_FIELDS));
 }
@@ -40,7 +67,8 @@ export function keepChangeToShot(tx, cursor, objectId, earlier) {
 /** Turning "Moves between shots" off leaves the prop, in every shot, where it stands now. */
 export function setMovesBetweenShots(tx, cursor, objectId, moves) {
     const { sceneId } = cursor;
-    const standing = pickFields(objectInTake(liveTake(tx.parts, cursor), objectId), PLACEMENT_FIELDS);
+    const live = objectInTake(liveTake(tx.parts, cursor), objectId);
+    const standing = { ...pickFields(live, PLACEMENT_FIELDS), heldBy: undefined, endMark: undefined };
     tx.update(tx.get(sceneId, objectId), { ...(!moves && standing), moves });
     if (moves) return;
     for (const blocking of tx.list(sceneId, 'blocking').filter((record) => record.objectId === objectId)) {
@@ -48,17 +76,20 @@ export function setMovesBetweenShots(tx, cursor, objectId, moves) {
         else tx.remove(blocking);
     }
     dropFromSetup(tx, cursor, objectId);
+    changeSetup(tx, cursor, { blocking: { [objectId]: { hidden: Boolean(live.hidden) } } });
 }
 
 function dropFromSetup(tx, cursor, objectId) {
     const setup = setupOf(tx.parts, cursor);
     if (!setup?.blocking[objectId]) return;
-    tx.update(setup, { blocking: { ...setup.blocking, [objectId]: {} } });
+    const { [objectId]: _dropped, ...blocking } = setup.blocking;
+    tx.update(setup, { blocking });
     changeSetup(tx, cursor, {});
 }
 
 export function deleteFromShot(tx, cursor, objectId) {
     const { shotId } = liveTake(tx.parts, cursor);
+    if (!shotId) return deleteFromScene(tx, cursor, objectId);
     writeBlocking(tx, { sceneId: cursor.sceneId, shotId, objectId }, { hidden: true });
     dropFromSetup(tx, cursor, objectId);
 }

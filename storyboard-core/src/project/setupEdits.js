@@ -74,9 +74,12 @@ export function updateShot(tx, cursor, reach = 'this') {
     const reached = { this: [shots[index]], following: shots.slice(index), all: shots }[reach];
     for (const [objectId, changed] of Object.entries(setup.blocking)) {
         if (!tx.get(sceneId, objectId)) continue;
-        for (const { id: shotId } of reached) {
+        // An end mark belongs to its own shot's move, and is never copied.
+        const isOnlyAMark = Object.keys(changed).every((field) => field === 'endMark');
+        for (const { id: shotId } of isOnlyAMark ? [shots[index]] : reached) {
             const isRemembered = tx.get(sceneId, blockingId(shotId, objectId));
-            const state = isRemembered ? changed : { ...liveBlocking[objectId], ...changed };
+            const state = { ...(!isRemembered && liveBlocking[objectId]), ...changed };
+            if (shotId !== setup.shotId) delete state.endMark;
             writeBlocking(tx, { sceneId, shotId, objectId }, state);
         }
     }

@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sceneOf } from 'storyboard-core/project/selectors.js';
+import { shared } from '../../styles/theme.js';
+import { showingErrors } from '../../utilities/messages.js';
+import { useSession, useSessionState } from '../../utilities/projectHooks.js';
+import PickerDialog from '../project/PickerDialog.js';
+import SaveStatus, { useSaveStatusText } from '../saving/SaveStatus.js';
+import ScreenFrame from '../ScreenFrame.js';
+import ShotStrip from '../shots/ShotStrip.js';
+import { useEditor } from './EditorContext.js';
+import EditorFooter from './EditorFooter.js';
+import PanelSheet from './PanelSheet.js';
+import SceneStepper from './SceneStepper.js';
+import ShotBar from './ShotBar.js';
+import useBackButton from './useBackButton.js';
+import useEditorLayout from './useEditorLayout.js';
+import useNeighbourScenes from './useNeighbourScenes.js';
+import useSceneMenu from './useSceneMenu.js';
+import StageArea from './viewport/StageArea.js';
+
+function useUndoButtons() {
+    const session = useSession();
+    const { changeView } = useEditor();
+    const canUndo = useSessionState(({ undoLabel }) => Boolean(undoLabel));
+    const canRedo = useSessionState(({ redoLabel }) => Boolean(redoLabel));
+    const step = (direction) =>
+        showingErrors(() => {
+            changeView({ setChange: null });
+            return session[direction]();
+        });
+    return [
+        { icon: 'undo', label: 'Undo', disabled: !canUndo, onPress: step('undo') },
+        { icon: 'redo', label: 'Redo', disabled: !canRedo, onPress: step('redo') },
+    ];
+}
+
+// Its own component, so that a change of save status leaves the viewport and the panels alone.
+function EditorFrame({ children }) {
+    const { parts, sceneId, canEdit } = useEditor();
+    const { isShort } = useEditorLayout();
+    const { displayNumber, heading } = sceneOf(parts, sceneId);
+    const title = `Scene ${displayNumber}`;
+    const saveStatus = useSaveStatusText();
+    const neighbourButtons = useNeighbourScenes();
+    const [picker, setPicker] = useState(null);
+    const undoButtons = useUndoButtons();
+    const menuButton = { icon: 'dots-vertical', label: 'Scene menu', onPress: useSceneMenu(title, setPicker) };
+    return (
+        <ScreenFrame
+            dark
+            title={isShort && heading ? `${title} · ${heading}` : title}
+            subtitle={canEdit ? saveStatus : 'View only'}
+            actions={[...(isShort ? neighbourButtons : []), ...(canEdit ? undoButtons : []), menuButton]}
+            footer={<EditorFooter />}
+        >
+            <SaveStatus />
+            {children}
+            {picker && <PickerDialog {...picker} onDismiss={() => setPicker(null)} />}
+        </ScreenFrame>
+    );
+}
+
+/** The viewport keeps its place in the tree in every layout, so that turning the phone keeps its GL context. */
+export default function EditorWorkspace() {
+    const { parts, sceneId, cursor, panel, closePanel } = useEditor();
+    const { isLandscape, isShort, hasOneBar } = useEditorLayout();
+    useBackButton(panel && closePanel);
+    const hasRoom = !panel || (hasOneBar && !isShort);
+    const showsStrip = Boolean(cursor.shotId) && hasRoom;
+    return (
+        <EditorFrame>
+            <View style={[shared.fill, isLandscape && styles.sideBySide]}>
+                <View style={styles.main}>
+                    {hasRoom && !isShort && <SceneStepper heading={sceneOf(parts, sceneId).heading} />}
+                    <StageArea />
+                    {showsStrip && !isShort && <ShotStrip />}
+                    {!hasOneBar && <ShotBar style={styles.shotBar} />}
+                </View>
+                {showsStrip && isShort && <ShotStrip vertical />}
+                {panel && <PanelSheet />}
+            </View>
+        </EditorFrame>
+    );
+}
+
+const styles = StyleSheet.create({
+    sideBySide: { flexDirection: 'row' },
+    main: { flex: 1, minHeight: 160 },
+    shotBar: { padding: 6 },
+});

@@ -1,0 +1,28 @@
+import CameraPanel from '../camera/CameraPanel.js';
+import FramingPanel from '../camera/FramingPanel.js';
+import ScriptPanel from '../script/ScriptPanel.js';
+import AddPanel from './AddPanel.js';
+import InspectorPanel from './inspector/InspectorPanel.js';
+import LightingPanel from './LightingPanel.js';
+import ObjectsPanel from './ObjectsPanel.js';
+
+/** What the sheet can hold. Those with a `button` are on the action bar, in this order. */
+export const PANELS = {
+    library: { title: 'Add to the set', Panel: AddPanel, button: { icon: 'plus-circle-outline', label: 'Add' } },
+    framing: { title: 'Frame it for me', Panel: FramingPanel, button: { icon: 'account-box-outline', label: 'Frame' } },
+    camera: { title: 'Camera', Panel: CameraPanel, button: { icon: 'camera-iris', label: 'Camera' } },
+    lighting: { title: 'Light', Panel: LightingPanel, button: { icon: 'spotlight-beam', label: 'Light' } },
+    objects: {
+        title: 'Objects',
+        Panel: ObjectsPanel,
+        button: { icon: 'format-list-bulleted', label: 'Objects' },
+        isForViewers: true,
+    },
+    script: {
+        title: 'Script',
+        Panel: ScriptPanel,
+        button: { icon: 'script-text-outline', label: 'Script' },
+        isForViewers: true,
+    },
+    inspector: { title: 'Inspector', Panel: InspectorPanel },
+};

@@ -1,0 +1,17 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** While there is an `onBack`, Android's back button calls it in place of leaving the screen. */
+export default function useBackButton(onBack) {
+    useFocusEffect(
+        useCallback(() => {
+            if (!onBack || Platform.OS !== 'android') return;
+            const listening = BackHandler.addEventListener('hardwareBackPress', () => {
+                onBack();
+                return true;
+            });
+            return () => listening.remove();
+        }, [onBack]),
+    );
+}

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { sceneOf, shotsOf } from 'storyboard-core/project/selectors.js';
+import useMenu from '../../utilities/useMenu.js';
+import useSetCopies from '../project/useSetCopies.js';
+import { useEditor } from './EditorContext.js';
+import { useEditorSettings } from './editorSettings.js';
+
+/** Returns the function that shows what can be done with the scene as a whole. `showPicker` takes PickerDialog's props. */
+export default function useSceneMenu(title, showPicker) {
+    const editor = useEditor();
+    const navigation = useNavigation();
+    const showMenu = useMenu();
+    const setCopiesFor = useSetCopies(showPicker);
+    const snaps = useEditorSettings((settings) => settings.snaps);
+    const { projectId, sceneId, cursor, parts, canEdit, hasChanges } = editor;
+    const hasShots = shotsOf(parts, sceneId).length > 0;
+
+    const openWhenSettled = (screen) => async () => {
+        if (await editor.settleSetup()) navigation.navigate(screen, { projectId, sceneId });
+    };
+
+    return () =>
+        showMenu(title, [
+            (hasShots || hasChanges) && { label: 'Export', onPress: openWhenSettled('Export') },
+            hasShots && {
+                label: 'Compare shots',
+                onPress: () => navigation.navigate('CompareShots', { projectId, sceneId, shotId: cursor.shotId }),
+            },
+            ...(canEdit ? setCopiesFor(sceneOf(parts, sceneId)) : []),
+            canEdit && {
+                label: snaps ? 'Turn snapping off' : 'Turn snapping on',
+                onPress: () => useEditorSettings.setState({ snaps: !snaps }),
+            },
+            { label: 'Show the gestures', onPress: () => useEditorSettings.setState({ hintedModes: [] }) },
+            canEdit && hasChanges && { label: 'Discard changes', destructive: true, onPress: editor.discardChanges },
+        ]);
+}

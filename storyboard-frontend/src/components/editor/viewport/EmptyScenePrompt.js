@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import { palette, shared } from '../../../styles/theme.js';
+import AppText from '../../AppText.js';
+import Button from '../../Button.js';
+import { useEditor } from '../EditorContext.js';
+
+/** The first things to do on a bare stage. The first is the main one. */
+function usePrompts() {
+    const { openPanel, setTool } = useEditor();
+    return [
+        {
+            icon: 'account-plus',
+            label: 'Place an actor',
+            onPress: () => openPanel('library', { firstTab: 'characters' }),
+        },
+        { icon: 'sofa-single', label: 'Place a prop', onPress: () => openPanel('library') },
+        { icon: 'vector-rectangle', label: 'Draw a room', onPress: () => setTool('room') },
+    ];
+}
+
+export default function EmptyScenePrompt() {
+    return (
+        <View style={[shared.card, styles.card]}>
+            <AppText variant="strong">Set the scene, then tap New shot</AppText>
+            <View style={shared.wrap}>
+                {usePrompts().map((prompt, index) => (
+                    <Button key={prompt.label} look={index ? 'plain' : 'main'} style={styles.prompt} {...prompt} />
+                ))}
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { alignSelf: 'center', maxWidth: 560, gap: 8, padding: 12, borderColor: palette.white },
+    prompt: { flexGrow: 1, paddingHorizontal: 10 },
+});

@@ -1,0 +1,69 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { shotsOf } from 'storyboard-core/project/selectors.js';
+import { handlesFor } from '../../../stage/gestures/handles.js';
+import TouchSurface from '../../../stage/gestures/TouchSurface.js';
+import Handles from '../../../stage/overlays/Handles.js';
+import PlanOverlay from '../../../stage/overlays/PlanOverlay.js';
+import ScaleBar from '../../../stage/overlays/ScaleBar.js';
+import Viewport from '../../../stage/Viewport.js';
+import { palette } from '../../../styles/theme.js';
+import FrameGuides from '../../camera/FrameGuides.js';
+import { useEditor } from '../EditorContext.js';
+import { useEditorSettings, useGrid, useUnits } from '../editorSettings.js';
+import EmptyScenePrompt from './EmptyScenePrompt.js';
+import GestureHints from './GestureHints.js';
+import Inset from './Inset.js';
+import SelectionBar from './SelectionBar.js';
+import StageNotes from './StageNotes.js';
+import useStageView from './useStageView.js';
+import ViewTools from './ViewTools.js';
+
+function StageControls({ size }) {
+    const editor = useEditor();
+    const { stage, parts, sceneId, take, shownTake, mode, moveEnd, selected, canEdit, tool, question, panel } = editor;
+    const settings = useEditorSettings();
+    const units = useUnits();
+    const grid = useGrid();
+    const handles = useMemo(
+        () => handlesFor({ selected, mode, moveEnd, canEdit, tool, question }),
+        [selected, mode, moveEnd, canEdit, tool, question],
+    );
+    const isAtRest = !panel && !tool && !question;
+    const isBare = !take.objects.length && !take.hiddenObjects.length && !take.shotId && !take.backdrop;
+    return (
+        <>
+            <TouchSurface editor={editor} context={{ stage, take: shownTake, handles, grid, units, settings }} />
+            {mode === 'camera' && <FrameGuides />}
+            <PlanOverlay {...{ stage, mode, take, shownTake, moveEnd }} shots={shotsOf(parts, sceneId)} />
+            <Handles stage={stage} handles={handles} />
+            <Inset size={size} />
+            {canEdit && !(panel && mode === 'camera') && <ViewTools />}
+            <View style={styles.foot}>
+                {mode === 'top' && <ScaleBar stage={stage} units={units} />}
+                {isAtRest && !selected.length && (canEdit || mode !== 'camera') && <GestureHints mode={mode} />}
+                {isAtRest && isBare && canEdit && mode !== 'camera' && <EmptyScenePrompt />}
+                <StageNotes />
+                {selected.length > 0 && !question && (!panel || panel === 'objects') && <SelectionBar />}
+            </View>
+        </>
+    );
+}
+
+/** The picture, and everything that floats over it. Nothing here changes the viewport's size. */
+export default function StageArea() {
+    const editor = useEditor();
+    const [size, setSize] = useState(null);
+    useStageView(editor, Boolean(size));
+    return (
+        <View testID="viewport" style={styles.area} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
+            <Viewport take={editor.shownTake} onStage={editor.setStage} style={StyleSheet.absoluteFill} />
+            {editor.stage && size && <StageControls size={size} />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    area: { flex: 1, overflow: 'hidden', backgroundColor: palette.stage },
+    foot: { position: 'absolute', left: 8, right: 8, bottom: 8, gap: 6, pointerEvents: 'box-none' },
+});

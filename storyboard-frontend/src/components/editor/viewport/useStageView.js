@@ -1,0 +1,30 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { boxAround } from 'storyboard-core/set/footprint.js';
+import { setOutline, viewOfSet } from '../../../stage/gestures/viewMoves.js';
+
+const extentOf = (take) => boxAround(setOutline(take)).size.map(Math.round).join();
+
+/**
+ * Keeps the stage in the editor's view, with its selection. The 3D and top views each come back
+ * as they were left, unless the set has changed size in the meantime; then they take it all in.
+ */
+export default function useStageView({ stage, mode, shownTake, selected }, isMeasured) {
+    const left = useRef({});
+    const enter = useEffectEvent(() => {
+        const before = left.current[mode];
+        const view = before?.extent === extentOf(shownTake) ? before.view : viewOfSet(stage, shownTake, mode);
+        stage.setView(mode === 'camera' ? { mode } : { ...view, mode });
+    });
+    const leave = useEffectEvent((leftMode) => {
+        left.current[leftMode] = { view: { ...stage.view }, extent: extentOf(shownTake) };
+    });
+    useEffect(() => {
+        if (!stage || !isMeasured) return;
+        enter();
+        return () => leave(mode);
+    }, [stage, mode, isMeasured]);
+
+    useEffect(() => {
+        stage?.setSelection(selected.map(({ id }) => id));
+    }, [stage, selected]);
+}

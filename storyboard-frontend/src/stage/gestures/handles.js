@@ -1,0 +1,147 @@
+import { clamp } from 'storyboard-core/camera/vectors.js';
+import { isArchitecture, outlineOf, sizeOf, toWorld } from 'storyboard-core/set/footprint.js';
+import { aimPointOf, isSpot } from 'storyboard-core/set/lights.js';
+import { aheadOfCamera } from 'storyboard-core/set/plan.js';
+import { wallEnds } from 'storyboard-core/set/rooms.js';
+import { TOUCH_SIZE } from '../../styles/theme.js';
+import { aimCamera, carryCamera } from './cameraDrags.js';
+import * as drags from './objectDrags.js';
+import { moveCorner, slideOpening } from './roomDrags.js';
+
+// A handle is `{ id, icon, label, look, locate(stage), begin(context, start) }`. `locate` gives its place on the
+// screen for the frame being drawn, or null while it is out of view, and `begin` starts its drag.
+
+const SPACING = TOUCH_SIZE + 6;
+const EDGE = TOUCH_SIZE / 2 + 4;
+// The selection's bar lies along the foot of the view.
+const FOOT = EDGE + 56;
+
+const previewed = (stage, { id }) => stage.take.objects.find((object) => object.id === id);
+
+export function onScreen(stage, point) {
+    const { x, y, isInFront } = stage.project(point);
+    return isInFront && x > 0 && y > 0 && x < stage.size.width && y < stage.size.height ? { x, y } : null;
+}
+
+/** A handle that sits on a point of one object. */
+const pinned = (object, pointOf) => (stage) => {
+    const current = previewed(stage, object);
+    const point = current && pointOf(current, stage);
+    return point ? onScreen(stage, point) : null;
+};
+
+/** The middle of a row of `count` handles: under the selection, where no finger hides it, and inside the view. */
+function rowUnder(stage, objects, count) {
+    const standing = objects.map((object) => previewed(stage, object)).filter(Boolean);
+    const corners = standing.flatMap(outlineOf).map((point) => stage.project(point));
+    const xs = corners.filter(({ isInFront }) => isInFront).map(({ x }) => x);
+    const ys = corners.filter(({ isInFront }) => isInFront).map(({ y }) => y);
+    const { width, height } = stage.size;
+    const [left, right, top, bottom] = [Math.min(...xs), Math.max(...xs), Math.min(...ys), Math.max(...ys)];
+    if (right < 0 || left > width || bottom < 0 || top > height) return null;
+    const margin = EDGE + ((count - 1) * SPACING) / 2;
+    const clearance = stage.view.mode === 'top' ? SPACING : EDGE;
+    return { x: clamp((left + right) / 2, margin, width - margin), y: clamp(bottom + clearance, EDGE, height - FOOT) };
+}
+
+const MOVE = { id: 'move', icon: 'arrow-all', label: 'Move', look: 'main', drag: drags.slideObjects };
+const TURN = { id: 'rotate', icon: 'rotate-360', label: 'Rotate', drag: drags.turnObjects };
+const LIFT = { id: 'raise', icon: 'arrow-up-down', label: 'Raise', drag: drags.liftObjects };
+const SCALE = { id: 'scale', icon: 'arrow-expand', label: 'Scale', drag: drags.scaleObjects };
+const AIM = { id: 'aim', icon: 'target', label: 'Aim light', look: 'accent', drag: drags.aimSpot };
+const END_MARK = { id: 'end-mark', icon: 'flag', label: 'End mark', look: 'accent', drag: drags.moveEndMark };
+
+const acting = ({ drag, ...handle }, objects, locate) => ({
+    ...handle,
+    locate,
+    begin: (context, start) => drag(context, start, objects),
+});
+
+function rowHandles(kinds, objects) {
+    // The row is worked out once a frame, by whichever of its handles comes first.
+    let row = null;
+    return kinds.map((kind, index) =>
+        acting(kind, objects, (stage) => {
+            if (index === 0) row = rowUnder(stage, objects, kinds.length);
+            return row && { x: row.x + (index - (kinds.length - 1) / 2) * SPACING, y: row.y };
+        }),
+    );
+}
+
+function inFront(object, stage) {
+    const clearance = SPACING * stage.metresPerPoint(object.position);
+    return toWorld(object, [0, 0, sizeOf(object)[2] / 2 + clearance]);
+}
+
+function wallHandles(wall) {
+    const corners = wallEnds(wall).map((corner, index) => ({
+        id: `corner-${index}`,
+        icon: 'vector-point',
+        label: 'Move corner',
+        locate: pinned(wall, (current) => wallEnds(current)[index]),
+        begin: (context) => moveCorner(context, wall, corner),
+    }));
+    const openings = (wall.openings ?? []).map(({ type }, index) => ({
+        id: `opening-${index}`,
+        icon: type === 'door' ? 'door' : 'window-closed-variant',
+        label: `Move ${type}`,
+        look: 'accent',
+        locate: pinned(wall, (current) => toWorld(current, [current.openings?.[index]?.offset ?? 0, 0, 0])),
+        begin: (context, start) => slideOpening(context, start, wall, index),
+    }));
+    return [...corners, ...openings];
+}
+
+function selectionHandles(objects, { mode, moveEnd }) {
+    const only = objects.length === 1 ? objects[0] : null;
+    const isPlan = mode === 'top';
+    if (only?.heldBy) return [];
+    if (only?.kind === 'wall' && isPlan) return wallHandles(only);
+    const turns = only?.kind !== 'light';
+    const turnsInPlace = isPlan && only && !isArchitecture(only);
+    const row = [
+        turns && !turnsInPlace && TURN,
+        // In the plan a lone object is in full view, and is dragged by itself.
+        !turnsInPlace && MOVE,
+        !isPlan && LIFT,
+        objects.some(drags.canScale) && !objects.some(isArchitecture) && !isPlan && SCALE,
+    ];
+    const pins = [
+        turns && turnsInPlace && [TURN, inFront],
+        only && isSpot(only) && [AIM, (spot, stage) => aimPointOf(spot, stage.take.objects)],
+        only?.endMark && !moveEnd && [END_MARK, ({ endMark }) => endMark?.position],
+    ];
+    return [
+        ...rowHandles(row.filter(Boolean), objects),
+        ...pins.filter(Boolean).map(([kind, pointOf]) => acting(kind, objects, pinned(only, pointOf))),
+    ];
+}
+
+const CAMERA_HANDLES = [
+    {
+        id: 'camera',
+        icon: 'video',
+        label: 'Move camera',
+        look: 'main',
+        locate: (stage) => onScreen(stage, stage.take.camera.camPosition),
+        begin: carryCamera,
+    },
+    {
+        id: 'camera-aim',
+        icon: 'target',
+        label: 'Aim camera',
+        locate(stage) {
+            const reach = 1.3 * SPACING * stage.metresPerPoint(stage.view.target);
+            return onScreen(stage, aheadOfCamera(stage.take.camera, reach));
+        },
+        begin: aimCamera,
+    },
+];
+
+/** The handles to show, in the order in which they are to be located. */
+export function handlesFor({ selected, mode, moveEnd, canEdit, tool, question }) {
+    if (!canEdit || tool || question) return [];
+    const unlocked = selected.filter(({ locked }) => !locked);
+    if (unlocked.length) return selectionHandles(unlocked, { mode, moveEnd });
+    return mode === 'top' ? CAMERA_HANDLES : [];
+}

@@ -1,0 +1,41 @@
+import { lineOf } from 'storyboard-core/camera/axis.js';
+import { takeAt } from 'storyboard-core/camera/move.js';
+import { isSpot } from 'storyboard-core/set/lights.js';
+import * as plan from 'storyboard-core/set/plan.js';
+
+// The stage draws floors and props from above as they are. The plan adds what a picture cannot show.
+const MARKED_KINDS = ['wall', 'character', 'light'];
+
+const marksByObject = new WeakMap();
+
+function markOf(object, objects) {
+    // A spot's beam also depends on whom it follows.
+    if (isSpot(object) && object.aimAt) return plan.objectMark(object, objects);
+    if (!marksByObject.has(object)) marksByObject.set(object, plan.objectMark(object, objects));
+    return marksByObject.get(object);
+}
+
+/**
+ * Returns `marksFor(previewedTake, draft)`: the marks over the stage for a take as a finger has left it.
+ * Whatever a drag cannot change, such as whose line it is, is settled here once.
+ */
+export function stageMarks({ mode, take, shots, moveEnd }) {
+    const movesOf = (shown) => (moveEnd ? plan.moveMark(take, shown) : plan.moveMark(shown, takeAt(shown, 1)));
+    if (mode === 'camera') return () => [];
+    if (mode === 'free') return (shown) => [movesOf(shown)];
+
+    const shotMarks = plan.shotMarks(shots);
+    const pair = lineOf(take)?.ids ?? [];
+    return (shown, draft) => {
+        const marked = plan.inDrawingOrder(shown.objects.filter(({ kind }) => MARKED_KINDS.includes(kind)));
+        const [from, to] = marked.filter(({ id }) => pair.includes(id)).map(({ position }) => position);
+        return [
+            ...shotMarks,
+            plan.cameraMark(shown.camera),
+            ...(to ? [plan.lineMark({ from, to })] : []),
+            ...marked.map((object) => markOf(object, marked)),
+            movesOf(shown),
+            ...(draft ? [{ shapes: [{ ink: 'draft', points: draft, isClosed: false }] }] : []),
+        ];
+    };
+}
