@@ -1,9 +1,9 @@
 import { REACH } from './sizes.js';
 import { clamp, dot, middleOf, subtract } from './vectors.js';
 
-const SIDE_MARGIN = 0.07;
+const SIDE_MARGIN = { alone: 0.07, together: 0.13 };
 // Any nearer and the lens would touch the nose.
-const NEAREST_M = 0.28;
+const NEAREST_M = 0.24;
 
 /** What a frame of one size has to hold of some bodies, measured from the point between their eyes. */
 export function targetOf(bodies, size) {
@@ -15,6 +15,7 @@ export function targetOf(bodies, size) {
         anchor,
         eyeLine: hangsFromEyes ? size.eyeLine : null,
         parts: parts.map(({ at, radius }) => ({ offset: subtract(at, anchor), radius })),
+        side: bodies.length > 1 ? SIDE_MARGIN.together : SIDE_MARGIN.alone,
         top: size.top ?? 0.08,
         bottom: size.bottom ?? 0.08,
         // A frame that cuts the body keeps its headroom; one that holds it all shares any spare height.
@@ -50,8 +51,8 @@ function roomAlong(parts, axis, forward, low, high) {
  * `eyeX` is where across the frame the eyes should be, if there is room; without it the target is centred.
  */
 export function fitCamera(target, { right, up, forward }, { width, height }, { eyeX, leastDepth = 0 } = {}) {
-    const { anchor, parts, top, bottom, eyeLine, holdsAll, leastHeight } = target;
-    const halfWidth = width * (0.5 - SIDE_MARGIN);
+    const { anchor, parts, side, top, bottom, eyeLine, holdsAll, leastHeight } = target;
+    const halfWidth = width * (0.5 - side);
     const across = roomAlong(parts, right, forward, -halfWidth, halfWidth);
     const upward = roomAlong(parts, up, forward, height * (bottom - 0.5), height * (0.5 - top));
     const depth = Math.max(across.leastDepth, upward.leastDepth, leastHeight / height, leastDepth, NEAREST_M);

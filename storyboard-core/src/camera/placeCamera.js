@@ -7,7 +7,7 @@ import { standAt } from './viewpoints.js';
 import { coverageOf, isInFrame, projectorOf } from './view.js';
 
 // What each fault costs, in the same units as a compromise.
-const COSTS = { wrongSide: 200, inside: 100, facesHidden: 40, chestHidden: 1, intruder: 1.6, wildWall: 0.5 };
+const COSTS = { wrongSide: 200, inside: 100, facesHidden: 40, chestHidden: 1, intruder: 2.1, wildWall: 0.5 };
 const WILD_WALL_WHEN_CHOOSING = 2.2;
 const MOST_TRIES = 70;
 
@@ -33,10 +33,11 @@ function compromises(lensCost) {
 const KEEPING_THE_LENS = compromises((step) => (step ? 6 + step : 0));
 const CHOOSING_THE_LENS = compromises((step) => step * 0.7);
 
-function intrudes(body, project, depth) {
-    return [body.eyes, body.chest].some((point) => {
+/** Whether someone who is not in the shot shows in front of its subject, if only by a shoulder. */
+function intrudes(body, project, depth, width) {
+    return [body.eyes, body.chest, body.hips].some((point) => {
         const seen = project(point);
-        return seen.depth < depth * 0.85 && isInFrame(seen, 0.12);
+        return seen.depth < depth * 0.85 && isInFrame(seen, body.head / (seen.depth * width));
     });
 }
 
@@ -46,6 +47,7 @@ function faultsOf(camera, shot) {
     if (sight.isInside()) return COSTS.inside;
     const project = projectorOf(camera);
     const { depth } = project(target.anchor);
+    const { width } = coverageOf(camera);
     const [first] = bodies;
     const facesHidden = bodies.reduce((sum, body) => sum + sight.faceHidden(body), 0) / bodies.length;
     const isChestHidden = bodies.length === 1 && size.reach >= REACH.chest && sight.countHidden(first, [first.chest]);
@@ -53,7 +55,7 @@ function faultsOf(camera, shot) {
     return (
         facesHidden * COSTS.facesHidden +
         (isChestHidden ? COSTS.chestHidden : 0) +
-        (bystanders.some((body) => intrudes(body, project, depth)) ? COSTS.intruder : 0) +
+        (bystanders.some((body) => intrudes(body, project, depth, width)) ? COSTS.intruder : 0) +
         (sight.passesWildWall ? wildWall : 0)
     );
 }

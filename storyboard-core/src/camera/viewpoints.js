@@ -9,8 +9,8 @@ import { axesOf } from './view.js';
 // Each framing is a function from a `swing` off its ideal bearing, and the lens's coverage, to a viewpoint.
 
 const THREE_QUARTER = toRadians(27);
-const BESIDE_THE_LYING = toRadians(55);
-const OVER_THE_LYING = toRadians(28);
+const BESIDE_THE_LYING = toRadians(72);
+const OVER_THE_LYING = { body: toRadians(26), face: toRadians(50) };
 const FAVOURING_THE_FIRST = toRadians(76);
 const MASTER_OFF_THE_LINE = toRadians(66);
 const WIDEST_OVER_A_SHOULDER = toRadians(35);
@@ -24,10 +24,11 @@ function turnTowards(from, direction, point) {
     return sideOfLine(from, ahead, point) > 0 ? -1 : 1;
 }
 
-function elevationFor(bodies, angle) {
+function elevationFor(bodies, angle, size) {
     const asked = toRadians(angle.degrees);
     // Level with the eyes of someone lying down, a camera would see only the floor.
-    return angle.value !== 'overhead' && bodies.every(({ isLying }) => isLying) ? asked + OVER_THE_LYING : asked;
+    if (angle.value === 'overhead' || !bodies.every(({ isLying }) => isLying)) return asked;
+    return asked + (size.reach >= REACH.waist ? OVER_THE_LYING.body : OVER_THE_LYING.face);
 }
 
 export function single({ bodies: [body], other, size, angle, sidePoint }) {
@@ -41,11 +42,11 @@ export function single({ bodies: [body], other, size, angle, sidePoint }) {
         const direction = ideal + turn * swing;
         const looksRight = clamp(Math.sin(body.facing - direction) * 2, -1, 1);
         const eyeX = body.isLying || !body.isCharacter ? undefined : 0.5 - looksRight * lookRoom;
-        return { bearing: direction, elevation: elevationFor([body], angle), eyeX };
+        return { bearing: direction, elevation: elevationFor([body], angle, size), eyeX };
     };
 }
 
-export function together({ bodies, angle, sidePoint, framing }) {
+export function together({ bodies, size, angle, sidePoint, framing }) {
     const [first, second] = bodies;
     const facing = bodies.reduce((sum, body) => along(sum, towards(body.facing), 1 / bodies.length), [0, 0, 0]);
     const front = bearing([0, 0, 0], facing);
@@ -55,7 +56,7 @@ export function together({ bodies, angle, sidePoint, framing }) {
     const offTheLine = framing === 'twoShot' ? FAVOURING_THE_FIRST : MASTER_OFF_THE_LINE;
     const squareOn = faceOneWay ? 0 : Math.PI / 2;
     const offset = angle.value === 'overhead' ? squareOn : faceOneWay ? toRadians(14) : offTheLine;
-    return (swing) => ({ bearing: line + turn * (offset + swing), elevation: elevationFor(bodies, angle) });
+    return (swing) => ({ bearing: line + turn * (offset + swing), elevation: elevationFor(bodies, angle, size) });
 }
 
 /** The height of the frame where the near head stands, so that it takes up a little over half. */

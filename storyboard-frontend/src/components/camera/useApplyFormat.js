@@ -51,7 +51,7 @@ export default function useApplyFormat() {
         const { reach, keepsFraming } = answer;
         const { shotCounts } = session.store.getState();
         const sceneIds = reach === 'scene' ? [sceneId] : Object.keys(shotCounts).filter((id) => shotCounts[id]);
-        if (!sceneIds.every((id) => passPaywall({ action: 'editScene', sceneId: id }, session))) return;
+        if (!passPaywall({ action: 'editScenes', sceneIds }, session)) return;
         const recipe = (tx, cursor) => {
             sceneIds.forEach((id) => applyFormat(tx, id, { sensor, aspect, keepsFraming }));
             if (reach === 'project') changeProject(tx, { sensor, aspect });

@@ -1,0 +1,90 @@
+import { newProp } from '../../catalogue/props.js';
+import { covers, sizeOf } from '../../set/footprint.js';
+import { centreOf } from '../../set/marks.js';
+import { mountedNear } from '../../set/mounting.js';
+import { freeSpotFor } from '../../set/placing.js';
+import { topsFor } from '../../set/resting.js';
+import { wallsOf } from '../../set/rooms.js';
+import { add, groundDistance } from '../vectors.js';
+
+const MOST_ADDED = 6;
+const OUTDOOR_CATEGORIES = ['buildings', 'nature', 'exterior', 'vehicles'];
+const FARTHEST_TOP = 4;
+// From the back of the horseshoe of marks to the front of the lens.
+const ACTING_AREA = { offset: [0, 0, 1.2], scale: [3.4, 2, 5.6] };
+
+function belongs(prop, floor) {
+    if (prop.opening || prop.mount?.on === 'ceiling') return false;
+    if (!floor?.ceiling) return !prop.mount;
+    const [width, height, depth] = prop.size;
+    const fits = height < floor.ceiling && Math.max(width, depth) < Math.min(floor.scale[0], floor.scale[2]) / 2;
+    return fits && (!OUTDOOR_CATEGORIES.includes(prop.category) || Math.max(...prop.size) < 1.2);
+}
+
+function spotFor(piece, objects, side) {
+    const centre = centreOf(objects);
+    const floor = objects.find(({ kind }) => kind === 'floor');
+    const search = (position, solids, within) =>
+        freeSpotFor(
+            { ...piece, position },
+            { objects: solids, camera: { camPosition: add(centre, [0, 0, 100]) } },
+            { within },
+        );
+    const nearness = ({ position }) => groundDistance(position, centre);
+    const [width, height, depth] = sizeOf(piece);
+    if (Math.max(width, height, depth) < 0.6) {
+        const tops = topsFor(piece, objects).filter(
+            (top) => top.position[1] > 0.3 && top.position[1] < 1.2 && nearness(top) < FARTHEST_TOP,
+        );
+        for (const top of tops.sort((a, b) => nearness(a) - nearness(b)).slice(0, 3)) {
+            const onTop = search(
+                top.position,
+                objects.filter((other) => other.position[1] >= top.position[1]),
+                top,
+            );
+            if (onTop) return onTop;
+        }
+    }
+    const actingArea = {
+        kind: 'wall',
+        position: add(centre, ACTING_AREA.offset),
+        rotation: [0, 0, 0],
+        scale: ACTING_AREA.scale,
+    };
+    const upstage = add(centre, [side * (1.2 + width / 2), 0, -1.8 - depth / 2]);
+    const spot = search(
+        floor && !covers(floor, upstage) ? add(centre, [side * 1.9, 0, -1]) : upstage,
+        [...objects, actingArea],
+        floor,
+    );
+    return spot;
+}
+
+/** Object fields for the props that the action names and the set lacks, placed where they block no mark. */
+export function dressingFor(beats, setObjects) {
+    const floor = setObjects.find(({ kind }) => kind === 'floor');
+    const heldIds = beats.flatMap(({ directions }) =>
+        directions.filter(({ kind }) => kind === 'holds').map(({ value }) => value),
+    );
+    const named = [...new Set(beats.flatMap(({ props }) => props))].sort(
+        (a, b) => heldIds.includes(b.id) - heldIds.includes(a.id),
+    );
+    const added = [];
+    for (const prop of named) {
+        const objects = [...setObjects, ...added];
+        const isHeld = heldIds.includes(prop.id);
+        const isThere = !isHeld && objects.some(({ assetId }) => assetId === prop.id);
+        if (added.length === MOST_ADDED || isThere || !belongs(prop, floor)) continue;
+        const side = added.length % 2 ? -1 : 1;
+        // Long things, such as cars and horses, read best from the side.
+        const turn = prop.size[2] > 1.5 * prop.size[0] ? -side * 1.1 : -side * 0.25;
+        const piece = { ...newProp(prop.id), rotation: [0, turn, 0], scale: [1, 1, 1], ...(isHeld && { moves: true }) };
+        const position = spotFor(piece, objects, side);
+        if (!position) continue;
+        const hung =
+            prop.mount &&
+            mountedNear({ ...piece, position: add(position, [0, prop.mount.height, 0]) }, wallsOf(objects), Infinity);
+        added.push({ ...piece, position, ...hung });
+    }
+    return added;
+}
