@@ -31,5 +31,5 @@ function fillOpening(object, type, walls, reach) {
 export function mountedNear(object, walls, reach) {
     const { opening, mount } = catalogueEntry(object) ?? {};
     const fitted = opening && fillOpening(object, opening, walls, reach);
-    return fitted || (mount?.on === 'wall' ? hangOnWall(object, walls, reach) : null);
+    return fitted || (opening || mount?.on === 'wall' ? hangOnWall(object, walls, reach) : null);
 }
