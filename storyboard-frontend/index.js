@@ -1,4 +1,4 @@
-import './src/utilities/randomValues.js';
+import './src/utilities/platformGaps';
 import { registerRootComponent } from 'expo';
 import App from './App.js';
 
