@@ -1,9 +1,19 @@
 import { useEffect, useState } from 'react';
 import { library } from '../storage/library.js';
-import { SessionContext } from '../utilities/projectHooks.js';
+import { SessionContext, useSessionState } from '../utilities/projectHooks.js';
 import Busy from './Busy.js';
 import EmptyState from './EmptyState.js';
 import ScreenFrame from './ScreenFrame.js';
+
+function WhileThere({ children }) {
+    const goneMessage = useSessionState((state) => state.goneMessage);
+    if (!goneMessage) return children;
+    return (
+        <ScreenFrame title="">
+            <EmptyState icon="alert-circle-outline" title="This project is no longer here" message={goneMessage} />
+        </ScreenFrame>
+    );
+}
 
 /** Keeps a project open while mounted, and gives its session to the hooks in projectHooks.js. */
 export default function OpenProject({ projectId, children }) {
@@ -25,7 +35,12 @@ export default function OpenProject({ projectId, children }) {
     }, [projectId]);
 
     const { session, error } = opened.projectId === projectId ? opened : {};
-    if (session) return <SessionContext value={session}>{children}</SessionContext>;
+    if (session)
+        return (
+            <SessionContext value={session}>
+                <WhileThere>{children}</WhileThere>
+            </SessionContext>
+        );
     return (
         <ScreenFrame title="">
             {error ? (

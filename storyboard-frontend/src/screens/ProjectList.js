@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlatList, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import AddButton, { ADD_BUTTON_CLEARANCE } from '../components/AddButton.js';
@@ -11,8 +12,9 @@ import { library } from '../storage/library.js';
 import { shared } from '../styles/theme.js';
 
 function Projects() {
-    const { status, error, projects } = useStore(library.store);
+    const { status, error, projects, deleted } = useStore(library.store);
     const actions = useProjectActions();
+    const navigation = useNavigation();
     if (status === 'loading') return <Busy label="Loading projects" />;
     if (status === 'failed') {
         return (
@@ -28,7 +30,13 @@ function Projects() {
                 buttons={[
                     { label: 'Import script', icon: 'file-document-outline', onPress: actions.importScript },
                     { label: 'New', icon: 'plus', look: 'plain', onPress: actions.create },
-                ]}
+                    { label: 'Open project file', look: 'link', onPress: actions.openFile },
+                    deleted.length > 0 && {
+                        label: 'Recently deleted',
+                        look: 'link',
+                        onPress: () => navigation.navigate('RecentlyDeleted'),
+                    },
+                ].filter(Boolean)}
             />
         );
     }

@@ -3,6 +3,7 @@ import { ASPECTS, SENSORS } from 'storyboard-core/camera/lens.js';
 import AppText from '../components/AppText.js';
 import ChoiceField from '../components/ChoiceField.js';
 import LinkRow from '../components/LinkRow.js';
+import StorageField from '../components/saving/StorageField.js';
 import ScreenFrame from '../components/ScreenFrame.js';
 import { describePlan } from '../utilities/entitlement.js';
 import { useEntitlement } from '../utilities/plan.js';
@@ -22,6 +23,7 @@ export default function Settings({ navigation }) {
         <ScreenFrame title="Settings" topLevel scrolls>
             <ChoiceField label="Units" options={UNIT_OPTIONS} {...setting('units')} />
             <AppText variant="heading">New projects start with</AppText>
+            <StorageField label="Default storage" {...setting('storage')} />
             <ChoiceField label="Default sensor" options={SENSOR_OPTIONS} {...setting('sensor')} />
             <ChoiceField label="Default ratio" options={ASPECTS} {...setting('aspect')} />
             <LinkRow

@@ -7,6 +7,7 @@ import { STORAGE_PLACES } from '../../utilities/storagePlaces.js';
 import AppText from '../AppText.js';
 import Icon from '../Icon.js';
 import IconButton from '../IconButton.js';
+import CardStatus from '../saving/CardStatus.js';
 import Touchable from '../Touchable.js';
 
 const SHARED_AS = { view: 'Shared with you to view', edit: 'Shared with you to edit' };
@@ -29,7 +30,10 @@ export default function ProjectCard({ project, onOpen, onMenu }) {
                         <AppText variant="caption">{place.label}</AppText>
                     </View>
                     {project.role in SHARED_AS && <AppText variant="caption">{SHARED_AS[project.role]}</AppText>}
-                    <AppText variant="caption">Modified {modified(project.updatedAt)}</AppText>
+                    {project.updatedAt > 0 && (
+                        <AppText variant="caption">Modified {modified(project.updatedAt)}</AppText>
+                    )}
+                    <CardStatus project={project} />
                 </View>
             </Touchable>
             <IconButton icon="dots-vertical" label={`Actions for ${project.title}`} onPress={onMenu} />

@@ -6,6 +6,9 @@ import { showingErrors } from '../../utilities/messages.js';
 import { passPaywall } from '../../utilities/plan.js';
 import { useSettings } from '../../utilities/settings.js';
 import useMenu from '../../utilities/useMenu.js';
+import openProjectFile from '../saving/openProjectFile.js';
+import StorageField from '../saving/StorageField.js';
+import useSavingMenu from '../saving/useSavingMenu.js';
 import { startScriptImport } from '../script/startScriptImport.js';
 
 const titleField = (initial) => ({
@@ -24,37 +27,65 @@ async function rename({ id, title }) {
     if (answer) await library.rename(id, answer.title);
 }
 
-async function remove({ id, title }) {
-    const message = 'You can bring it back from Recently deleted for 30 days.';
-    if (await askToConfirm({ title: `Delete “${title}”?`, message, confirmLabel: 'Delete' })) await library.remove(id);
+function whatDeletingDoes({ problem, remoteId, role }) {
+    if (problem) return 'It cannot be read, so it will be gone for good.';
+    const comesBack = 'You can bring it back from Recently deleted for 30 days.';
+    if (!remoteId) return comesBack;
+    return `${role === 'owner' ? 'It also leaves your other devices and everyone you shared it with.' : 'You will leave the shared project.'} ${comesBack}`;
+}
+
+async function remove(project) {
+    const question = {
+        title: `Delete “${project.title}”?`,
+        message: whatDeletingDoes(project),
+        confirmLabel: 'Delete',
+    };
+    if (await askToConfirm(question)) await library.remove(project.id);
 }
 
 export default function useProjectActions() {
     const navigation = useNavigation();
     const showMenu = useMenu();
+    const savingItems = useSavingMenu();
     const open = (projectId) => navigation.navigate('Project', { projectId });
 
     const create = showingErrors(async () => {
         const { storage, sensor, aspect } = useSettings.getState();
-        const answer = await askForm({ title: 'New project', fields: [titleField('')], confirmLabel: 'Create' });
-        if (answer)
-            await asAnotherProject(async () => open(await library.create({ storage, sensor, aspect, ...answer })));
+        const answer = await askForm({
+            title: 'New project',
+            fields: [titleField('')],
+            extraValues: { storage },
+            renderExtras: (control) => <StorageField control={control} />,
+            confirmLabel: 'Create',
+        });
+        if (answer) await asAnotherProject(async () => open(await library.create({ sensor, aspect, ...answer })));
     });
     const importScript = () => startScriptImport(navigation);
+    const openFile = showingErrors(async () => {
+        const projectId = await openProjectFile();
+        if (projectId) open(projectId);
+    });
+
+    const itemsFor = (project) => [
+        project.role !== 'view' && { label: 'Rename', onPress: () => rename(project) },
+        { label: 'Duplicate', onPress: () => asAnotherProject(() => library.duplicate(project.id)) },
+        ...savingItems(project),
+    ];
 
     return {
         open,
         create,
         importScript,
+        openFile,
         showAddMenu: () =>
             showMenu('Add a project', [
-                { label: 'New', onPress: create },
                 { label: 'Import script', onPress: importScript },
+                { label: 'New', onPress: create },
+                { label: 'Open project file', onPress: openFile },
             ]),
         showProjectMenu: (project) =>
             showMenu(project.title, [
-                project.role !== 'view' && { label: 'Rename', onPress: () => rename(project) },
-                { label: 'Duplicate', onPress: () => asAnotherProject(() => library.duplicate(project.id)) },
+                ...(project.problem ? [] : itemsFor(project)),
                 { label: 'Delete', destructive: true, onPress: () => remove(project) },
             ]),
     };
