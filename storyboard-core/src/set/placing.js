@@ -2,12 +2,17 @@ import { add, along, bearing, groundDistance } from '../camera/vectors.js';
 import { axesOf } from '../camera/view.js';
 import { covers, overlaps, sizeOf } from './footprint.js';
 import { faceOf, isSpot, newLight, shiningAt } from './lights.js';
+import { standingMarks } from './marks.js';
 import { mountedNear } from './mounting.js';
 import { catalogueEntry, landingOf, topsFor } from './resting.js';
 import { wallsOf } from './rooms.js';
 import { snapAngle, snapToGrid } from './snapping.js';
 
 const ELBOW_ROOM = { character: 0.35, other: 0.08 };
+const MARK_COUNT = 4;
+const MARK_CLEARANCE = 0.55;
+// A mark further than this from the middle of the view is not what the person is looking at.
+const MARK_REACH = 3;
 const RINGS = 14;
 const OPEN_AIR_HEIGHT = 2.7;
 // Beside the wanted spot first, as the camera sees it, then behind it, and in front of it last.
@@ -63,6 +68,16 @@ function placeLight(light, take, point, grid) {
     return { position, rotation: shiningAt(position, lit), aimAt: subject?.id ?? null };
 }
 
+/** The first few of a dressed set's marks for actors, less those that someone is standing on. */
+export function freeMarks({ objects }) {
+    const isDressed = ['floor', 'prop'].every((wanted) => objects.some(({ kind }) => kind === wanted));
+    if (!isDressed) return [];
+    const actors = objects.filter(({ kind }) => kind === 'character');
+    const scenery = objects.filter(({ kind }) => kind !== 'character');
+    const isFree = (mark) => actors.every(({ position }) => groundDistance(position, mark.position) > MARK_CLEARANCE);
+    return standingMarks(scenery, MARK_COUNT).filter(isFree);
+}
+
 function mountHeight(object, room) {
     const { mount } = catalogueEntry(object) ?? {};
     if (mount?.on === 'ceiling') return Math.max(0, (room?.ceiling ?? OPEN_AIR_HEIGHT) - sizeOf(object)[1]);
@@ -86,6 +101,7 @@ function placePiece(object, take, { ray, point, grid }) {
 
 /**
  * A new object's fields with a place for it: where the view is looking, facing the camera, and inside nothing.
+ * On a dressed set a character takes a free mark.
  * `ray` runs through the middle of the view, and `point` is the place on the ground that the view is about.
  */
 export function placeNew(take, fields, { ray, point, grid }) {
@@ -94,7 +110,9 @@ export function placeNew(take, fields, { ray, point, grid }) {
     const defaults = fields.kind === 'light' ? newLight(fields.lightType) : {};
     const object = { ...defaults, scale: [1, 1, 1], rotation: [0, yaw, 0], ...fields, position: point };
     if (object.kind === 'light') return { ...object, ...placeLight(object, take, point, grid) };
-    return { ...object, ...placePiece(object, take, { ray, point, grid }) };
+    const marks = object.kind === 'character' ? freeMarks(take) : [];
+    const mark = marks.find(({ position }) => groundDistance(position, point) < MARK_REACH);
+    return { ...object, ...(mark ?? placePiece(object, take, { ray, point, grid })) };
 }
 
 /** How far, as `[x, z]`, copies of `objects` go so as to stand clear of them. */

@@ -27,6 +27,7 @@ export const PLAN_INKS = {
     camera: { stroke: '#e41366', width: 1.5, fill: '#e41366', opacity: 0.12 },
     cameraMove: { stroke: '#e41366', width: 2.5 },
     line: { stroke: '#1f5fd6', width: 1.5 },
+    tape: { stroke: '#ffffff', width: 2.5 },
     draft: { stroke: '#e41366', width: 3 },
 };
 
@@ -131,6 +132,15 @@ export function moveMark(start, end) {
     });
     return { id: 'moves', shapes };
 }
+
+/** A T of tape at each place where an actor could stand. */
+export const tapeMark = (marks) => ({
+    id: 'tape',
+    shapes: marks.flatMap((mark) => [
+        path('tape', [toWorld(mark, [-0.13, 0, 0.1]), toWorld(mark, [0.13, 0, 0.1])]),
+        path('tape', [toWorld(mark, [0, 0, 0.1]), toWorld(mark, [0, 0, -0.12])]),
+    ]),
+});
 
 /** The 180° line, dashed, running on past the two people that it joins. */
 export function lineMark({ from, to }) {

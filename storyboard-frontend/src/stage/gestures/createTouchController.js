@@ -22,8 +22,11 @@ export function createTouchController(session) {
     let editor = null;
     let context = null;
     let current = null;
+    let start = null;
+    let hasDragged = false;
 
     function begin(drag) {
+        hasDragged = true;
         if (!drag) return;
         current = { drag, change: null, releaseRemoteChanges: session.holdRemoteChanges() };
         context.stage.setInteracting(true);
@@ -66,8 +69,13 @@ export function createTouchController(session) {
             editor = latestEditor;
             context = latestContext;
         },
-        tap: (handler, point) => !current && handler(editor, context, point),
-        move(start, step) {
+        touchDown(point) {
+            start = point;
+            hasDragged = false;
+        },
+        // A finger that rested before it dragged has also made a long press, which is then no longer meant.
+        tap: (handler, point) => !hasDragged && handler(editor, context, point),
+        move(step) {
             if (step.fingers > 1) giveWayToTwoFingers();
             else if (!current) begin(chooseDrag(editor, context, start));
             show(current?.drag.move(step));
@@ -76,7 +84,6 @@ export function createTouchController(session) {
             giveWayToTwoFingers();
             show(current?.drag.pinch(factor, focus));
         },
-        finish: () => end({ keeps: true }),
-        cancel: () => end({ keeps: false }),
+        end,
     };
 }

@@ -15,6 +15,7 @@ const SPACING = TOUCH_SIZE + 6;
 const EDGE = TOUCH_SIZE / 2 + 4;
 // The selection's bar lies along the foot of the view.
 const FOOT = EDGE + 56;
+const NAME_ROOM = 22;
 
 const previewed = (stage, { id }) => stage.take.objects.find((object) => object.id === id);
 
@@ -40,8 +41,10 @@ function rowUnder(stage, objects, count) {
     const [left, right, top, bottom] = [Math.min(...xs), Math.max(...xs), Math.min(...ys), Math.max(...ys)];
     if (right < 0 || left > width || bottom < 0 || top > height) return null;
     const margin = EDGE + ((count - 1) * SPACING) / 2;
-    const clearance = stage.view.mode === 'top' ? SPACING : EDGE;
-    return { x: clamp((left + right) / 2, margin, width - margin), y: clamp(bottom + clearance, EDGE, height - FOOT) };
+    // In the plan the handle that aims something is in front of it, so the row keeps behind it.
+    const isAbove = stage.view.mode === 'top' && standing.length === 1 && Math.cos(standing[0].rotation[1]) > 0.1;
+    const y = isAbove ? top - NAME_ROOM - EDGE : bottom + EDGE + 4;
+    return { x: clamp((left + right) / 2, margin, width - margin), y: clamp(y, EDGE, height - FOOT) };
 }
 
 const MOVE = { id: 'move', icon: 'arrow-all', label: 'Move', look: 'main', drag: drags.slideObjects };
@@ -101,10 +104,9 @@ function selectionHandles(objects, { mode, moveEnd }) {
     const turnsInPlace = isPlan && only && !isArchitecture(only);
     const row = [
         turns && !turnsInPlace && TURN,
-        // In the plan a lone object is in full view, and is dragged by itself.
-        !turnsInPlace && MOVE,
+        MOVE,
         !isPlan && LIFT,
-        objects.some(drags.canScale) && !objects.some(isArchitecture) && !isPlan && SCALE,
+        objects.some(drags.canScale) && !objects.some(isArchitecture) && SCALE,
     ];
     const pins = [
         turns && turnsInPlace && [TURN, inFront],

@@ -12,8 +12,8 @@ const DISTANCE = { min: 0.4, max: 400 };
 const GLIDE_MS = 260;
 const OPENING_ANGLE = { yaw: 0.55, pitch: 0.55 };
 const EMPTY_SET = [
-    [-2.5, 0, -2.5],
-    [2.5, 1, 2.5],
+    [-1.6, 0, -1.6],
+    [1.6, 1.6, 1.6],
 ];
 
 export function rayThrough(stage, { x, y }) {
@@ -59,7 +59,7 @@ export function viewHolding(stage, points, mode) {
     const { width, height } = stage.size;
     const shape = width && height ? width / height : 1;
     const span = Math.max(size[0] / Math.max(1, shape), size[2] * Math.min(1, shape));
-    const distance = mode === 'top' ? span * 1.25 + 1.5 : Math.hypot(...size) * 1.15 + 0.6;
+    const distance = mode === 'top' ? span * 1.35 + 2.5 : Math.hypot(...size) * 1.15 + 0.6;
     return { target: centre, distance: clamp(distance, DISTANCE.min, DISTANCE.max) };
 }
 

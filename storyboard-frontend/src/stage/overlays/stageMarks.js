@@ -1,6 +1,7 @@
 import { lineOf } from 'storyboard-core/camera/axis.js';
 import { takeAt } from 'storyboard-core/camera/move.js';
 import { isSpot } from 'storyboard-core/set/lights.js';
+import { freeMarks } from 'storyboard-core/set/placing.js';
 import * as plan from 'storyboard-core/set/plan.js';
 
 // The stage draws floors and props from above as they are. The plan adds what a picture cannot show.
@@ -24,13 +25,13 @@ export function stageMarks({ mode, take, shots, moveEnd }) {
     if (mode === 'camera') return () => [];
     if (mode === 'free') return (shown) => [movesOf(shown)];
 
-    const shotMarks = plan.shotMarks(shots);
+    const stillMarks = [plan.tapeMark(freeMarks(take)), ...plan.shotMarks(shots)];
     const pair = lineOf(take)?.ids ?? [];
     return (shown, draft) => {
         const marked = plan.inDrawingOrder(shown.objects.filter(({ kind }) => MARKED_KINDS.includes(kind)));
         const [from, to] = marked.filter(({ id }) => pair.includes(id)).map(({ position }) => position);
         return [
-            ...shotMarks,
+            ...stillMarks,
             plan.cameraMark(shown.camera),
             ...(to ? [plan.lineMark({ from, to })] : []),
             ...marked.map((object) => markOf(object, marked)),

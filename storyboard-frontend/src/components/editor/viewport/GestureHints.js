@@ -19,9 +19,12 @@ export default function GestureHints({ mode }) {
     useEffect(() => {
         if (!isDue) return;
         const remember = () =>
-            useEditorSettings.setState(({ hintedModes }) => ({ hintedModes: [...hintedModes, mode] }));
+            useEditorSettings.setState(({ hintedModes }) => ({ hintedModes: [...new Set([...hintedModes, mode])] }));
         const timer = setTimeout(remember, SHOWN_MS);
-        return () => clearTimeout(timer);
+        return () => {
+            clearTimeout(timer);
+            remember();
+        };
     }, [isDue, mode]);
     if (!isDue) return null;
     return (
