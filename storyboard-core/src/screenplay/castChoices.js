@@ -1,4 +1,4 @@
-import { castLookup } from './speakers.js';
+import { castLookup, speakerKey } from './speakers.js';
 
 /**
  * The script's characters as the import preview offers them: each with `aliases`, `isKnown` if the project's cast
@@ -23,6 +23,15 @@ export function mergeNames(offered, name, intoName) {
     return offered
         .filter((character) => character !== merged)
         .map((character) => (character.name === intoName ? absorb(character) : character));
+}
+
+/** `INES'S VOICE` is Ines, where she also speaks. */
+export function mergeVoices(offered) {
+    const byKey = new Map(offered.map((character) => [speakerKey(character.name), character]));
+    return offered.reduce((merged, { name, isKnown }) => {
+        const owner = !isKnown && byKey.get(/^(.+)'S VOICE$/.exec(speakerKey(name))?.[1]);
+        return owner && !owner.name.endsWith(' VOICE') ? mergeNames(merged, name, owner.name) : merged;
+    }, offered);
 }
 
 /** Undoes the merges into `name`, given the list as it was first offered. */

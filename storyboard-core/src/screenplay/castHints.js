@@ -1,52 +1,32 @@
+import { hintsIn } from '../catalogue/figures/nameHints.js';
 import { groupedBy, plain, wordsOf } from './words.js';
 
-const wordSet = (words) => new Set(words.split(' '));
-
-const GENDERED = {
-    female: wordSet(
-        'woman girl lady mother mom mum mama daughter sister wife aunt niece grandmother grandma granny queen princess ' +
-            'bride widow nun waitress actress hostess girlfriend female mrs ms miss madame madam frau señora',
-    ),
-    male: wordSet(
-        'man boy guy gentleman father dad papa son brother husband uncle nephew grandfather grandpa king prince ' +
-            'groom widower monk priest waiter policeman boyfriend male mr sir lord monsieur herr señor',
-    ),
-};
-const FIRST_NAMES = {
-    female: wordSet(
-        'alice amy ann anne beth carol charlotte chloe claire eleanor elizabeth ellen emily eve grace hannah helen ines ' +
-            'jane jen jennifer jill judy julie karen kate kay lily lucy maggie margaret marie mary megan molly nancy ' +
-            'rachel rose ruth sally sarah sophie sue susan zoe',
-    ),
-    male: wordSet(
-        'adam andrew ben bill bob brian carl charles dan daniel dave david ed edward eric frank fred george harry ' +
-            'henry jack jake james jim joe john joshua luca luke mark matt michael mike nick paul pete peter richard ' +
-            'robert ryan scott steve thomas tim tom tomas tony will william',
-    ),
-};
+const GENDERS = new Map([
+    ...'woman girl lady mother daughter sister wife mrs ms miss'.split(' ').map((word) => [word, 1]),
+    ...'man boy guy father son brother husband mr sir'.split(' ').map((word) => [word, -1]),
+]);
 // "Him" is left out and "her" counts for little: as objects, they mean someone other than the sentence's subject.
 const PRONOUNS = new Map([
     ...['she', "she's", 'herself'].map((word) => [word, 1]),
     ...['he', "he's", 'himself', 'his'].map((word) => [word, -1]),
     ['her', 0.5],
 ]);
-const CHILDREN = wordSet('boy girl kid child toddler baby schoolboy schoolgirl');
 const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve thirteen'.split(' ');
-const NOT_A_NAME = wordSet('the a an old young little big dr');
+const NOT_A_NAME = new Set('the a an old young little big dr mr mrs ms miss'.split(' '));
 const STATED_AGE = new RegExp(
-    `^(?: [a-z'-]+)?(?:,| ?\\(| is| -+) ?(?:an? |aged? |about |early |mid[- ]?|late )?(\\d{1,2}|${NUMBER_WORDS.join('|')})(?:'?s)?(?=[,.);]|[ -]years?|$)`,
+    `^(?: [a-z'-]+)?(?:,| ?\\(| is| -+) ?(?:an? |aged? |now |about |early |mid[- ]?|late )?(\\d{1,2}|${NUMBER_WORDS.join('|')})(?:'?s)?(?=[,.);]|[ -]years?|$)`,
 );
+// What is set off right after the name: "PIA (9), a girl in boots, waves".
+const DESCRIPTION = /^(?: [a-z'-]+)?(?: ?\([^)]*\),?|,| is )[^,]*(?:, an? [^,]*)?/;
 const OLDEST_CHILD = 13;
 const MOST_SENTENCES = 30;
 
-const signOf = (words, sets) =>
-    Number(words.some((word) => sets.female.has(word))) - Number(words.some((word) => sets.male.has(word)));
+const escaped = (word) => word.replace(/[\\^$*+?.|[\]{}()]/g, '\\$&');
 
 const nameWordsOf = (name) => wordsOf(plain(name)).map((word) => word.replace(/^.*'s$/, ''));
 
 /** The word by which the action calls someone: RUTH for DR. RUTH OKAFOR. */
-const calledBy = (name) =>
-    nameWordsOf(name).find((word) => word && !NOT_A_NAME.has(word) && !/^m(?:rs?|s)$/.test(word));
+const calledBy = (name) => nameWordsOf(name).find((word) => word && !NOT_A_NAME.has(word));
 
 /** For each naming word, the first sentences of action in which it comes before any other character's. */
 function sentencesAbout(scenes, namingWords) {
@@ -67,30 +47,33 @@ function sentencesAbout(scenes, namingWords) {
     return about;
 }
 
-const escaped = (word) => word.replace(/[\\^$*+?.|[\]{}()]/g, '\\$&');
-
 function pronounScore({ after, next, isAlone }) {
     const words = isAlone ? [...wordsOf(after), ...wordsOf(next).slice(0, 1)] : [];
     return words.reduce((score, word) => score + (PRONOUNS.get(word) ?? 0), 0);
 }
 
+function statedAge({ after }) {
+    const [, stated] = STATED_AGE.exec(after) ?? [];
+    return Number(stated) || NUMBER_WORDS.indexOf(stated) + 1;
+}
+
 function hintFor(name, sentences) {
-    const nameWords = nameWordsOf(name);
+    const fromName = hintsIn(name);
     const introduction = sentences[0]?.after ?? '';
-    // What is set off right after the name: "PIA (9), a girl in boots, waves".
-    const described = wordsOf(
-        /^(?: [a-z'-]+)?(?: ?\([^)]*\),?|,| is )[^,]*(?:, an? [^,]*)?/.exec(introduction)?.[0] ?? '',
-    );
-    const describedAs = described.filter((word) => GENDERED.female.has(word) || GENDERED.male.has(word)).slice(0, 1);
+    const description = wordsOf(DESCRIPTION.exec(introduction)?.[0] ?? '');
+    const firstGendered = (words) => words.find((word) => GENDERS.has(word)) ?? '';
+    const noun = firstGendered(description);
+    // Above zero is female. A name that suggests nothing reads as male, and so that guess weighs least.
     const score =
-        10 * signOf(nameWords, GENDERED) +
-        3 * signOf(describedAs, GENDERED) +
-        (1.5 * signOf(nameWords, FIRST_NAMES) || 0.4 * calledBy(name)?.endsWith('a') || 0) +
+        20 * (GENDERS.get(firstGendered(nameWordsOf(name))) ?? 0) +
+        3 * (GENDERS.get(noun) ?? 0) +
+        (fromName.gender === 'female' ? 2.2 : -0.4) +
         sentences.reduce((sum, sentence) => sum + pronounScore(sentence), 0);
-    const [, stated] = STATED_AGE.exec(introduction) ?? [];
-    const age = stated && (Number(stated) || NUMBER_WORDS.indexOf(stated) + 1);
-    const isChild = age ? age <= OLDEST_CHILD : [...nameWords, ...describedAs].some((word) => CHILDREN.has(word));
-    return { ...(score !== 0 && { gender: score > 0 ? 'female' : 'male' }), ageGroup: isChild ? 'child' : 'adult' };
+    // Someone met at several ages is cast at the oldest.
+    const age = Math.max(0, ...sentences.map(statedAge));
+    const soundsYoung = fromName.ageGroup === 'child' || hintsIn(noun).ageGroup === 'child';
+    const isChild = age ? age <= OLDEST_CHILD : soundsYoung;
+    return { gender: score > 0 ? 'female' : 'male', ageGroup: isChild ? 'child' : 'adult' };
 }
 
 /** A Map from each name to `{ gender, ageGroup }`, guessed from the name, its introduction and the pronouns near it. */

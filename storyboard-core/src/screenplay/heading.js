@@ -4,10 +4,10 @@ const INSIDE = 'INT[EÉ]RIEUR|INTERI[OÖ]R|INTERNO|INT|ИНТЕРЬЕР|[ИІ]Н
 const OUTSIDE = 'EXT[EÉ]RIEUR|EXTERI[OÖ]R|ESTERNO|EXT|EST|НАТУРА|НАТ|[ЭЕ]КСТ|AUSSEN|AUßEN|BUITEN|PLENER|ΕΞΩΤ|DIŞ|外景';
 const EITHER = `(?:${INSIDE}|${OUTSIDE})`;
 const BOTH = `${EITHER}(?:\\.? ?[/\\\\&-] ?|\\. ?)${EITHER}|I\\.?/E|E\\.?/I`;
-const PREFIX = new RegExp(`^(?:(${BOTH})|(${INSIDE})|(${OUTSIDE}))([.:,/] ?| |$)`, 'i');
+const PREFIX = new RegExp(`^(?:(${BOTH})|(${INSIDE})|(${OUTSIDE}))([.:,/。] ?| |$)`, 'i');
 const DASH = / [-–—]+ ?|[-–—]+ |--+|[–—]/;
 
-const NUMBER = '[A-Z]{0,2}\\d{1,4}[A-Z]{0,3}(?:[-.]\\d{1,3}[A-Z]?)?';
+const NUMBER = '(?:[A-Z]{1,3}-?)?\\d{1,4}[A-Z]{0,3}(?:[-.]\\d{1,3}[A-Z]?|-[A-Z])?';
 const LEADING_NUMBER = new RegExp(`^(?:(?:SCENE|SC\\.?) ?)?(${NUMBER})(?: ?[-–—:.)] ?| )(.*)$`, 'i');
 const FOUNTAIN_NUMBER = / ?#([^#\s]{1,20})#$/;
 const LONGEST_HEADING = 200;
@@ -58,6 +58,10 @@ export function splitSceneNumber(typed) {
     return isHeading ? { number, heading } : { number: '', heading: text };
 }
 
+/** `INT.` with nothing after it, numbered or not. */
+export const isBarePrefix = (text) =>
+    text.length < 24 && text.endsWith('.') && !looksLikeHeading(text) && looksLikeHeading(`${text} ROOM`);
+
 /** The stub that keeps a cut scene's number in a locked script. */
 export const isOmission = (heading) => /^\(?(?:SCENE )?OMIT(?:TED)?\)?\.?$/i.test(heading);
 
@@ -75,10 +79,18 @@ function isTimeOrAside(part) {
     return NOT_A_PLACE.test(part) || (words && part.replace(words, ' ').replace(TIME_FILLER, '') === '');
 }
 
-/** "KITCHEN, NIGHT" and "KITCHEN NIGHT" have no dash before the time. */
-function splitLastWord(part) {
-    const [, place, word] = /^(.*[^ .,/-])[ .,/-]+([^ .,/-]+)$/.exec(part) ?? [];
-    return word && timeIn(word) ? [place, word] : [part];
+const tidyParts = (parts) => parts.map((part) => squeeze(part).replace(/^[-–—] ?|[.:]$/g, '')).filter(Boolean);
+
+/** Dashes divide most headings. Others have full stops or commas, or only a space before the time. */
+function partsOf(text) {
+    const dashed = tidyParts(text.split(DASH));
+    if (dashed.length !== 1) return dashed;
+    const pieces = dashed[0].split(/(?<=[.,]) /);
+    const end = pieces.findIndex((piece, place) => place > 0 && isTimeOrAside(piece.replace(/[.,]$/, '')));
+    if (end > 0)
+        return tidyParts([pieces.slice(0, end).join(' '), ...pieces.slice(end)]).map((part) => part.replace(/,$/, ''));
+    const [, place, word] = /^(.*[^ ./-])[ ./-]+([^ ./-]+)$/.exec(dashed[0]) ?? [];
+    return word && timeIn(word) ? [place, word] : dashed;
 }
 
 /**
@@ -90,12 +102,7 @@ export function parseHeading(heading) {
     const [prefix = '', both, inside, outside] = PREFIX.exec(text) ?? [];
     const body = text.slice(prefix.length);
     const asides = body.match(/\([^()]*\)|\[[^[\]]*\]/g) ?? [];
-    const parts = asides
-        .reduce((rest, aside) => rest.replace(aside, ' '), body)
-        .split(DASH)
-        .map((part) => squeeze(part).replace(/^[-–—] ?|[.:]$/g, ''))
-        .filter(Boolean);
-    if (parts.length === 1) parts.splice(0, 1, ...splitLastWord(parts[0]));
+    const parts = partsOf(asides.reduce((rest, aside) => rest.replace(aside, ' '), body));
     const places = parts.filter((part, index) => index === 0 || !isTimeOrAside(part));
     const rest = parts.filter((part) => !places.includes(part));
     return {

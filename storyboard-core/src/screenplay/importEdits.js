@@ -3,7 +3,7 @@ import { addCastMember, changeCastMember } from '../project/castEdits.js';
 import { contentHash } from '../project/contentHash.js';
 import { INDEX, PROJECT_RECORD_ID, newId, scriptId } from '../project/ids.js';
 import { addScenes, changeProject } from '../project/sceneEdits.js';
-import { offeredCast } from './castChoices.js';
+import { mergeVoices, offeredCast } from './castChoices.js';
 import { castHints } from './castHints.js';
 import { timesOfDay } from './heading.js';
 import { castLookup } from './speakers.js';
@@ -46,9 +46,10 @@ export function addScriptScenes(tx, screenplay, scenes, overrides) {
     return records;
 }
 
-/** `offered` is offeredCast's list, as the person left it. */
-export function addScriptCast(tx, screenplay, offered) {
+/** `choices` is offeredCast's list, as the person left it. Without it, everyone offered is added. */
+export function addScriptCast(tx, screenplay, choices) {
     const cast = tx.list(INDEX, 'castMember');
+    const offered = choices ?? mergeVoices(offeredCast(screenplay.characters, cast));
     const membersFor = castLookup(cast);
     for (const { name, aliases } of offered.filter((character) => character.isKnown && character.aliases.length)) {
         const [member] = membersFor(name);
@@ -77,6 +78,6 @@ export function importScreenplay(tx, screenplay, { file, skipped = new Set(), ca
         ...(isSecond && { scriptIndex: null }),
         ...(hasClash && { number: '', numberFromScript: false }),
     };
-    addScriptCast(tx, screenplay, cast ?? offeredCast(screenplay.characters, tx.list(INDEX, 'castMember')));
+    addScriptCast(tx, screenplay, cast);
     return addScriptScenes(tx, screenplay, scenes, overrides);
 }

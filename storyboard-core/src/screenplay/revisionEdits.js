@@ -1,7 +1,6 @@
 import { INDEX, newId, scriptId } from '../project/ids.js';
 import { claimOrderKeys, sortedByOrder } from '../project/order.js';
 import { changeScene } from '../project/sceneEdits.js';
-import { offeredCast } from './castChoices.js';
 import { parseHeading } from './heading.js';
 import { addScriptCast, addScriptScenes, keepScriptFile, writeLines } from './importEdits.js';
 import { reviseLines, shotsCovering } from './revisionPlan.js';
@@ -82,5 +81,5 @@ export function applyRevision(tx, screenplay, plan, { file, skipped = new Set(),
         [...kept, ...added].sort((a, b) => a.scriptIndex - b.scriptIndex),
     );
     freeNumbers(tx, screenplay);
-    addScriptCast(tx, screenplay, cast ?? offeredCast(screenplay.characters, tx.list(INDEX, 'castMember')));
+    addScriptCast(tx, screenplay, cast);
 }

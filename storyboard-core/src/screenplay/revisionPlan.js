@@ -14,10 +14,15 @@ const wordPairsOf = ({ lines }) =>
  * lines that were reworded or removed.
  */
 export function reviseLines(earlier, revised) {
+    const earlierKeys = new Set(earlier.map(lineKey));
+    const lastingKeys = new Set(revised.map(lineKey).filter((key) => earlierKeys.has(key)));
+    const wordsIfReworded = (line) =>
+        lastingKeys.has(lineKey(line)) ? [] : wordsOf(line.text).map((word) => `${line.speaker} ${word}`);
+    // Reworded lines are paired early, since they too show where each of several "Yes." belongs.
     const pairing = new Pairing(earlier, revised)
+        .byLikeness(wordsIfReworded, { least: 0.5 })
         .byIdentity(lineKey)
         .byKey(({ text }) => text, { uniqueOnly: true })
-        .byLikeness(({ speaker, text }) => wordsOf(text).map((word) => `${speaker} ${word}`), { least: 0.5 })
         .byKeyInPlace(({ kind, speaker }) => speaker ?? kind);
     const isChanged = (line) => !pairing.partnerOf(line) || lineKey(line) !== lineKey(pairing.partnerOf(line));
     return {

@@ -1,13 +1,14 @@
 import { looksLikeHeading } from '../heading.js';
 import { isUpperCase } from '../words.js';
 import { isTransition, layoutOf, looksLikeCue } from './textLayout.js';
-import { readLine } from './textLines.js';
+import { readLine, withHeadingsJoined } from './textLines.js';
 
 const SENTENCE_END = /(?:[.!?…]|--|—)["”')]?$/;
 const PAGE_NUMBER = /^\d{1,3}[A-Z]?\.?$/;
-const CREDIT = /^(?:(?:an? .{0,30})?(?:written|screenplay|story|created|teleplay)\b|by\b|based on\b)/i;
-// In characters, on a page set in 12-point Courier.
-const SPEECH_WIDTH = { least: 30, most: 45 };
+const CREDIT =
+    /^(?:(?:.{0,30}(?:written|screenplay|story|created|teleplay|script) )?by(?: \S+){0,4}(?<![.,!?])$|based on )/i;
+// A line of speech wraps no sooner than this.
+const LEAST_SPEECH_WIDTH = 30;
 const LINES_PER_PAUSE = 500;
 const GAP = { text: '', indent: 0, isBlank: true };
 
@@ -66,13 +67,15 @@ class TextReader {
     }
 
     #isAtCue() {
-        const { isAiry, isIndented, actionIndent } = this.#layout;
+        const { isAiry, isTight, isIndented, isWrapped, actionIndent, regulars, speechWidth } = this.#layout;
         const { text, indent } = this.#peek();
         const speech = this.#peek(isAiry && this.#peek(1).isBlank ? 2 : 1);
         if (speech.isBlank || !looksLikeCue(text) || looksLikeHeading(speech.text)) return false;
         // A title page has no speakers, though a title above its credit looks like one.
         if (!this.#hasScene && [1, 2, 3].some((ahead) => CREDIT.test(this.#peek(ahead).text))) return false;
-        if (!isIndented) return true;
+        // With no gaps or margins to go by, a line of capitals above a full line of action is not a name.
+        const isAboveAction = isTight && isWrapped && speech.text.length > speechWidth && !/\)$/.test(text);
+        if (!isIndented) return regulars.has(text) || !isAboveAction;
         return indent > actionIndent + 2 && (this.#hasScene || speech.indent < indent || speech.text[0] === '(');
     }
 
@@ -86,11 +89,11 @@ class TextReader {
     }
 
     #readAction(first) {
-        const { isTight, isWrapped } = this.#layout;
+        const { isTight, isWrapped, speechWidth } = this.#layout;
         const pieces = [first];
         while (!this.#peek().isBlank && !this.#isAtBreak() && !/^[#=]/.test(this.#peek().text)) {
             const previous = pieces.at(-1);
-            if (isTight && SENTENCE_END.test(previous) && (!isWrapped || previous.length < SPEECH_WIDTH.most)) break;
+            if (isTight && SENTENCE_END.test(previous) && (!isWrapped || previous.length < speechWidth)) break;
             pieces.push(this.#take().replace(/^[!~]/, ''));
         }
         return pieces.join(' ');
@@ -98,15 +101,13 @@ class TextReader {
 
     /** With no blank line to end a speech, its margin or the length of its lines has to. */
     #hasSpeechEnded(previous, speechIndent) {
-        const { isTight, isIndented, isWrapped, actionIndent } = this.#layout;
+        const { isTight, isIndented, isWrapped, actionIndent, speechWidth } = this.#layout;
         const { text, indent } = this.#peek();
         if (this.#isAtBreak() && (!isIndented || SENTENCE_END.test(previous) || indent !== speechIndent)) return true;
         if (isIndented && speechIndent > actionIndent + 2) return indent <= actionIndent + 2;
         if (!isTight || text[0] === '(' || !SENTENCE_END.test(previous)) return false;
-        const wouldHaveFitted = previous.length + text.split(' ', 1)[0].length < SPEECH_WIDTH.least;
-        return (
-            !isWrapped || wouldHaveFitted || (text.length > SPEECH_WIDTH.most && previous.length <= SPEECH_WIDTH.most)
-        );
+        const wouldHaveFitted = previous.length + text.split(' ', 1)[0].length < LEAST_SPEECH_WIDTH;
+        return !isWrapped || wouldHaveFitted || (text.length > speechWidth && previous.length <= speechWidth);
     }
 
     #readSpeech() {
@@ -115,7 +116,7 @@ class TextReader {
         for (;;) {
             const last = paragraphs.at(-1);
             const isAwaited = last?.kind !== 'dialogue';
-            if (this.#peek().isBlank && this.#goesOnAfterGap(isAwaited)) this.#place += 1;
+            if (this.#peek().isBlank && this.#goesOnAfterGap(last, speechIndent)) this.#place += 1;
             const { text, indent, isBlank } = this.#peek();
             if (isBlank || (!isAwaited && this.#hasSpeechEnded(last.latest, speechIndent))) return paragraphs;
             this.#place += 1;
@@ -128,10 +129,12 @@ class TextReader {
         }
     }
 
-    #goesOnAfterGap(isAwaited) {
-        const { text } = this.#peek(1);
+    #goesOnAfterGap(last, speechIndent) {
+        const { isAiry, isIndented, actionIndent } = this.#layout;
+        const { text, indent } = this.#peek(1);
+        if (isAiry && isIndented && last?.kind === 'dialogue' && indent === speechIndent) return indent > actionIndent;
         if (looksLikeHeading(text) || looksLikeCue(text)) return false;
-        if (this.#layout.isAiry) return isAwaited || /^\(.*\)$/.test(text);
+        if (isAiry) return last?.kind !== 'dialogue' || /^(?:\(.*\)$|[a-z])/.test(text);
         return this.#peek().holdsSpeech && !this.#layout.padsBlankLines;
     }
 }
@@ -148,7 +151,7 @@ export function* fountainParagraphs(typedLines) {
         );
         yield { kind: 'skipped', text: '', fraction: start / typedLines.length / 2 };
     }
-    const reader = new TextReader(lines);
+    const reader = new TextReader(withHeadingsJoined(lines));
     while (!reader.isDone) {
         for (const paragraph of reader.readBlock()) yield { ...paragraph, fraction: (1 + reader.fraction) / 2 };
     }

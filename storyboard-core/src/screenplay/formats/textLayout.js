@@ -1,12 +1,16 @@
 import { looksLikeHeading } from '../heading.js';
-import { isUpperCase } from '../words.js';
+import { groupedBy, isUpperCase } from '../words.js';
 
 const TRANSITION = /(?: TO:$|^(?:FADE|CUT|DISSOLVE|SMASH CUT|MATCH CUT|WIPE|IRIS)(?: (?:IN|OUT|UP|TO)\b.*|[:.])?$)/;
 // Capitals that direct the camera or divide the script, and name nobody.
 const DIRECTION =
     /^(?:(?:(?:EXTREME|NEW|ANOTHER|REVERSE|WIDER?|HIGH|LOW|MEDIUM|MED\.|LONG|FULL|TWO) )*(?:ANGLE|CLOSE(?:[- ]?UP)?|SHOT|CLOSER)|E?CU|ON|INSERT|INTERCUT|BACK (?:TO|ON|IN)|SERIES OF|MONTAGE|FLASH ?BACK|(?:BEGIN|END)(?: OF)?|THE END|OVER BLACK|SUPER(?=:|IMPOSE)|SUPERIMPOSE|TITLES?|(?:MOMENTS )?LATER|CONTINUOUS|ACT|TEASER|COLD OPEN|OMITTED|CAST|CHARACTERS)\b|\b(?:POV|P\.O\.V)\b/;
+// Punctuation, or more words, than a name has.
+const SENTENCE = /[!,;…—”]$|\w\?|[^ .]{5}\.|\.\.$|-$| - |: | .*:$|^["“]|(?: [^ ]+){6}/;
 const SAMPLE_LINES = 3000;
+// In characters, on a page set in 12-point Courier.
 const PAGE_WIDTH = 85;
+const USUAL_SPEECH_WIDTH = 40;
 
 export const isTransition = (text) => text.length < 60 && TRANSITION.test(text) && isUpperCase(text);
 
@@ -16,11 +20,10 @@ export function looksLikeCue(text) {
     const [, name] = /^([^(（]+?) ?(?:[(（][^]*[)）] ?)?\^?$/.exec(text) ?? [];
     if (!name || name.length > 50 || !isUpperCase(name.replace(/\b(?:Ma?c|De|Di|La|Le)(?=[A-Z])| and /g, '')))
         return false;
-    const isSentence = /[!,;…]$|\w\?$|(?:[^ .]{4}|\.)\.$|--?$|—$|: |^["“]/.test(name);
-    return !isSentence && !DIRECTION.test(name) && !isTransition(name) && !looksLikeHeading(text);
+    return !SENTENCE.test(name) && !DIRECTION.test(name) && !isTransition(name) && !looksLikeHeading(text);
 }
 
-const median = (numbers) => [...numbers].sort((a, b) => a - b)[numbers.length >> 1] ?? 0;
+const quantile = (numbers, share) => [...numbers].sort((a, b) => a - b)[Math.floor(numbers.length * share)] ?? 0;
 
 /**
  * How a text was laid out, judged from its first pages. Fountain has a blank line before each cue and none after.
@@ -33,14 +36,23 @@ export function layoutOf(allLines) {
         looksLikeCue(line.text) ? [{ ...line, before: lines[place - 1], after: lines[place + 1] }] : [],
     );
     const share = (test) => cues.filter(test).length / (cues.length || 1);
-    const margin = written.filter(({ text }) => !/^\d/.test(text)).map(({ indent }) => indent);
-    margin.sort((a, b) => a - b);
-    const actionIndent = margin[Math.floor(margin.length / 10)] ?? 0;
-    const isIndented = median(cues.map(({ indent }) => indent)) >= actionIndent + 8;
-    const hasRegulars = new Set(cues.map(({ text }) => text)).size < cues.length * 0.8;
+    const indentsOf = (some) => some.map(({ indent }) => indent);
+    // Scene numbers hang outside the margin.
+    const actionIndent = quantile(indentsOf(written.filter(({ text }) => !/^\d/.test(text))), 0.05);
+    const isIndented = quantile(indentsOf(cues), 0.5) >= actionIndent + 8;
+    const repeated = [...groupedBy(cues, ({ text }) => text).values()].filter(({ length }) => length > 1).flat();
+    const hasRegulars = repeated.length > cues.length * 0.4;
     return {
         actionIndent,
         isIndented,
+        regulars: new Set(repeated.map(({ text }) => text)),
+        speechWidth: Math.max(
+            USUAL_SPEECH_WIDTH,
+            quantile(
+                repeated.map(({ after }) => after?.text.length ?? 0),
+                0.95,
+            ),
+        ),
         isTight: share(({ before }) => before && !before.isBlank) > 0.6,
         isAiry: share(({ after }) => after?.isBlank) > 0.85 && (isIndented || hasRegulars),
         // Two spaces keep a speech going over a gap, unless an editor has left them on every blank line.

@@ -1,8 +1,12 @@
+import { isBarePrefix } from '../heading.js';
+import { looksLikeCue } from './textLayout.js';
+
 const TITLE_KEY = /^\s*(?:title|credit|authors?|source|draft date|date|contact|copyright|notes|revision|format) ?:/i;
 // What a page adds to a script: MORE and CONTINUED, and rules.
 const PAGE_FURNITURE =
     /^(?:page \d+(?: of \d+)?\.?|\(MORE\)|(?:\d\w{0,4} )?\(?CONTINUED\)?:?(?: \(\d+\))?(?: \d\w{0,4}\.?){0,2}|[-=_]{3,})$/i;
 const TAB_WIDTH = 8;
+const STACKED_MARGINS = { cue: ' '.repeat(40), speech: ' '.repeat(30) };
 const REMOVED = '\0';
 
 function withoutBoneyards(text) {
@@ -22,10 +26,25 @@ export function withoutEmphasis(text) {
         .replace(/ \*$/, '');
 }
 
+/** Dual dialogue saved as text stands side by side. This puts the second speech under the first. */
+function withColumnsStacked(text) {
+    const block = /^( {4,40})([A-Z](?:[^\sa-z]| (?! )){1,40}) {8,50}([A-Z][^\na-z]{1,40})\n((?:.+\n){1,30})/gm;
+    return text.replace(block, (whole, margin, leftCue, rightCue, speeches) => {
+        if (!looksLikeCue(leftCue) || !looksLikeCue(rightCue.trim())) return whole;
+        const middle = (margin.length + whole.indexOf('\n') - rightCue.length) / 2;
+        const pieces = speeches.split('\n').flatMap((line) => [...line.matchAll(/\S+(?: {1,2}\S+)*/g)]);
+        const column = (cue, isLeft) => [
+            STACKED_MARGINS.cue + cue,
+            ...pieces.filter(({ index }) => index < middle === isLeft).map(([piece]) => STACKED_MARGINS.speech + piece),
+        ];
+        return [...column(leftCue, true), '', ...column(rightCue, false), ''].join('\n');
+    });
+}
+
 /** Splits a Fountain or plain text script into its title and its lines, without notes and boneyards. */
 export function splitText(typed) {
     const unified = typed.replace(/\r*\n|[\r\f\v\u0085\u2028\u2029]/g, '\n').replace(/[\u200b\ufeff\u00ad]/g, '');
-    const lines = withoutNotes(withoutBoneyards(unified)).split('\n');
+    const lines = withColumnsStacked(withoutNotes(withoutBoneyards(unified))).split('\n');
     const first = lines.findIndex((line) => line.trim() !== '');
     if (!TITLE_KEY.test(lines[first] ?? '')) return { title: '', lines };
     const length = lines.findIndex((line, place) => place > first && !/^(?:\s+\S|[\w ]+:)/.test(line));
@@ -42,4 +61,15 @@ export function readLine(typed) {
     const indent = kept.slice(0, kept.search(/\S/)).replaceAll('\t', ' '.repeat(TAB_WIDTH)).length;
     if (text.length < 30 && PAGE_FURNITURE.test(text)) return null;
     return { text, indent, isBlank: false };
+}
+
+/** A PDF viewer takes the wide space after INT. for the end of a line. */
+export function withHeadingsJoined(lines) {
+    let prefix = '';
+    return lines.flatMap((line) => {
+        if (line.isBlank) return prefix ? [] : line;
+        const text = prefix + line.text;
+        prefix = !prefix && isBarePrefix(text) ? `${text} ` : '';
+        return prefix ? [] : { ...line, text };
+    });
 }

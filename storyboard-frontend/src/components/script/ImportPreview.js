@@ -10,7 +10,6 @@ import ActionBar from '../ActionBar.js';
 import AppText from '../AppText.js';
 import Button from '../Button.js';
 import ChoiceField from '../ChoiceField.js';
-import IconButton from '../IconButton.js';
 import PickerDialog from '../project/PickerDialog.js';
 import ScreenFrame from '../ScreenFrame.js';
 import Tabs from '../Tabs.js';
@@ -63,7 +62,12 @@ export default function ImportPreview({ script, onBack }) {
     const mergeButton = ({ key: name, isMerged, isOptional }) => {
         if (isMerged)
             return (
-                <IconButton icon="call-split" label={`Separate ${name}`} onPress={() => castChoices.separate(name)} />
+                <Button
+                    look="link"
+                    label="Separate"
+                    aria-label={`Separate ${name}`}
+                    onPress={() => castChoices.separate(name)}
+                />
             );
         if (!isOptional || rows.length < 2) return null;
         return <Button look="link" label="Merge" aria-label={`Merge ${name}`} onPress={() => setMerging(name)} />;

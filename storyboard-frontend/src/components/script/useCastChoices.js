@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { castOf } from 'storyboard-core/project/selectors.js';
-import { mergeNames, offeredCast, separateNames } from 'storyboard-core/screenplay/castChoices.js';
+import { mergeNames, mergeVoices, offeredCast, separateNames } from 'storyboard-core/screenplay/castChoices.js';
 import { counted } from 'storyboard-core/screenplay/words.js';
 import { useSession } from '../../utilities/projectHooks.js';
 
@@ -18,7 +18,7 @@ function detailOf({ aliases, isKnown, isJoint, lineCount }) {
 export default function useCastChoices(characters) {
     const session = useSession();
     const [original] = useState(() => offeredCast(characters, session ? castOf(session.store.getState().parts) : []));
-    const [cast, setCast] = useState(original);
+    const [cast, setCast] = useState(() => mergeVoices(original));
     const choose = (names, isChosen) => {
         const wanted = new Set(names);
         setCast(cast.map((character) => (wanted.has(character.name) ? { ...character, isChosen } : character)));
