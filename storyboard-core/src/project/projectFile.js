@@ -4,7 +4,6 @@ import { z } from 'zod';
 import { contentHashInSlices } from './contentHash.js';
 import { refuseNewerFormat } from './formatVersion.js';
 import { INDEX, PROJECT_RECORD_ID } from './ids.js';
-import { joinBytes } from './joinBytes.js';
 import { LIMITS } from './limits.js';
 import { FORMAT_VERSION, recordSchema, recordsOfType } from './records.js';
 import Refusal from './Refusal.js';
@@ -37,8 +36,8 @@ function refuseOverSize(bytes) {
     if (bytes > LIMITS.projectFileBytes) throw new Refusal('A project file holds at most 1 GB. Nothing was changed.');
 }
 
-/** Zips `contents`, which yields `{ partId, records }` and `{ hash, bytes }`. `breathe` is awaited between steps. */
-export async function writeProjectFile(contents, breathe = () => {}) {
+/** Zips `contents`, which yields `{ partId, records }` and `{ hash, bytes }`, and yields the zip piece by piece. */
+export async function* writeProjectFile(contents, breathe = () => {}) {
     const chunks = [];
     const zip = new Zip((error, chunk) => {
         if (error) throw error;
@@ -52,11 +51,12 @@ export async function writeProjectFile(contents, breathe = () => {}) {
         zip.add(entry);
         for (let start = 0; start === 0 || start < bytes.length; start += SLICE_BYTES) {
             entry.push(bytes.subarray(start, start + SLICE_BYTES), start + SLICE_BYTES >= bytes.length);
+            yield* chunks.splice(0);
             await breathe();
         }
     }
     zip.end();
-    return joinBytes(chunks);
+    yield* chunks;
 }
 
 const notAProject = () => new Refusal('This file is not a 3D Storyboard project.');

@@ -1,32 +1,49 @@
 import isEqual from 'fast-deep-equal';
+import { depthOf, parentIdsOf } from './family.js';
 import { INDEX } from './ids.js';
 
-const parentIds = (record) => (record.type === 'blocking' ? [record.shotId, record.objectId] : []);
+// These hold a value for each of many things, which two people can change apart.
+const MAP_FIELDS = ['state', 'shot', 'blocking', 'look'];
 
-function revertFields(current, { before, after }) {
+function revertValues(current, before, after, mapFields = []) {
     const reverted = { ...current };
     for (const field of Object.keys({ ...before, ...after })) {
-        if (isEqual(current[field], after[field])) reverted[field] = before[field];
+        if (isEqual(current[field], after[field])) {
+            if (field in before) reverted[field] = before[field];
+            else delete reverted[field];
+        } else if (mapFields.includes(field) && current[field] && before[field] && after[field]) {
+            reverted[field] = revertValues(current[field], before[field], after[field]);
+        }
     }
     return reverted;
 }
 
-function holdsWork(tx, record) {
-    if (record.type === 'scene') return tx.list(record.id).some(({ type }) => type !== 'setup');
-    if (record.type !== 'shot' && record.type !== 'object') return false;
-    return tx.list(record.sceneId, 'blocking').some((blocking) => parentIds(blocking).includes(record.id));
-}
-
 const hasParents = (tx, record) =>
-    !record.sceneId || (tx.get(INDEX, record.sceneId) && parentIds(record).every((id) => tx.get(record.sceneId, id)));
+    parentIdsOf(record).every((id) => tx.get(id === record.sceneId ? INDEX : record.sceneId, id));
 
-const DEPTH = { scene: 0, blocking: 2 };
-const depthOf = ({ before, after }) => DEPTH[(before ?? after).type] ?? 1;
+/** Removes records, children before parents, but none that something else still rests on. */
+function removeUnused(tx, records) {
+    const inUse = new Map();
+    const parentsInUse = (partId) => {
+        const work = tx.list(partId).filter(({ type }) => type !== 'setup');
+        return new Set(work.flatMap(parentIdsOf));
+    };
+    for (const record of records) {
+        const partId = record.type === 'scene' ? record.id : record.sceneId;
+        if (partId && record.type !== 'blocking') {
+            const key = `${depthOf(record)} ${partId}`;
+            if (!inUse.has(key)) inUse.set(key, parentsInUse(partId));
+            if (inUse.get(key).has(record.id)) continue;
+        }
+        if (record.type === 'scene') tx.list(record.id).forEach((setup) => tx.remove(setup));
+        tx.remove(record);
+    }
+}
 
 /** The scenes that must be loaded before these patches can be reverted. */
 export function scenesTouchedBy(patches) {
     const sceneIds = patches.map(({ part, id, before, after }) => {
-        const addsOrRemovesScene = !(before && after) && (before ?? after).type === 'scene';
+        const addsOrRemovesScene = !(before && after) && (before ?? after)?.type === 'scene';
         return addsOrRemovesScene ? id : part;
     });
     return [...new Set(sceneIds)].filter((id) => id !== INDEX);
@@ -37,14 +54,15 @@ export function scenesTouchedBy(patches) {
  * and a record that has come to hold someone else's work stays.
  */
 export function revertPatches(tx, patches) {
-    const parentsFirst = [...patches].sort((a, b) => depthOf(a) - depthOf(b));
-    for (const patch of parentsFirst.filter(({ before }) => before)) {
-        const current = tx.get(patch.part, patch.id);
-        if (current && patch.after) tx.put(revertFields(current, patch));
-        else if (!current && !patch.after && hasParents(tx, patch.before)) tx.put(patch.before);
+    const parentsFirst = patches
+        .filter(({ before, after }) => before || after)
+        .map((patch) => ({ ...patch, depth: depthOf(patch.before ?? patch.after) }))
+        .sort((a, b) => a.depth - b.depth);
+    for (const { part, id, before, after } of parentsFirst.filter((patch) => patch.before)) {
+        const current = tx.get(part, id);
+        if (current && after) tx.put(revertValues(current, before, after, MAP_FIELDS));
+        else if (!current && !after && hasParents(tx, before)) tx.put(before);
     }
-    for (const patch of parentsFirst.filter(({ before }) => !before).reverse()) {
-        const current = tx.get(patch.part, patch.id);
-        if (isEqual(current, patch.after) && !holdsWork(tx, current)) tx.remove(current);
-    }
+    const untouched = parentsFirst.filter(({ part, id, before, after }) => !before && isEqual(tx.get(part, id), after));
+    removeUnused(tx, untouched.map(({ after }) => after).reverse());
 }

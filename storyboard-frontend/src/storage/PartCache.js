@@ -20,6 +20,8 @@ export default class PartCache {
 
     entries = () => [...this.#states];
 
+    isHeld = (partId) => this.#holds.get(partId) > 0;
+
     hold(partIds) {
         const count = (step) => partIds.forEach((id) => this.#holds.set(id, (this.#holds.get(id) ?? 0) + step));
         let isHeld = true;
@@ -35,7 +37,7 @@ export default class PartCache {
     }
 
     trim(spare = SPARE_PARTS) {
-        const unheld = [...this.#states.keys()].filter((id) => !this.#holds.get(id));
+        const unheld = [...this.#states.keys()].filter((id) => !this.isHeld(id));
         if (unheld.length <= spare) return;
         unheld.slice(0, unheld.length - spare).forEach((id) => this.#states.delete(id));
         this.#onChange();

@@ -10,7 +10,7 @@ import { cardOf, unreadableCard } from './projectCard.js';
 import { contentsOf, listProjectFolders, removeProjectFolder, retitled, writeProjectFolder } from './projectFolders.js';
 import RemoteHolds from './RemoteHolds.js';
 import Replica from './Replica.js';
-import { DAY_MS, KEPT_DAYS } from './restorePoints.js';
+import { daysLeft } from './restorePoints.js';
 import { refusingWhenFull, roleOf } from './saveStatus.js';
 import Session from './Session.js';
 
@@ -125,7 +125,7 @@ export default class ProjectLibrary {
     /** Says where the project should be kept. Sync moves it, and removes the old copy once the new one is whole. */
     move = (id, storage) => this.#change(id, { storage });
 
-    allowEditing = (id) => this.#change(id, { isViewOnly: false, isExempt: false });
+    allowEditing = (id) => this.#change(id, { isViewOnly: false, isExempt: false, notice: null });
 
     /** For good. One that the server has yet to hear of is hidden, and erased once it has. */
     async erase(id) {
@@ -145,7 +145,7 @@ export default class ProjectLibrary {
 
     async ensureAsset(replica, hash) {
         if (await replica.folder.hasAsset(hash)) return;
-        if (await this.sync?.fetchAsset(replica, hash)) return;
+        if (await this.sync?.fetchAsset(replica, hash).catch(() => false)) return;
         throw new Refusal('A picture or model in this project has not reached this device yet.');
     }
 
@@ -175,7 +175,7 @@ export default class ProjectLibrary {
         for (const id of await listProjectFolders(this.#files)) {
             try {
                 const { meta } = this.#adopt(await Replica.read(this.#files, id));
-                const hasExpired = meta.deletedAt && Date.now() - meta.deletedAt > KEPT_DAYS * DAY_MS;
+                const hasExpired = meta.deletedAt && daysLeft(meta.deletedAt) === 0;
                 if (meta.link) continue;
                 if (hasExpired || meta.isToBeErased) await this.discard(id);
             } catch (error) {
@@ -187,8 +187,8 @@ export default class ProjectLibrary {
 
     #adopt(replica) {
         const refresh = () => {
-            if (replica.isErased) return;
             this.#openings.get(replica.id)?.session?.refresh();
+            if (replica.isErased) return;
             this.sync?.noticeChange(replica);
             const card = cardOf(replica);
             if (isEqual(card, this.#cards.get(replica.id))) return;

@@ -5,7 +5,9 @@ import PartCache from './PartCache.js';
 import { EMPTY_PART, applyChanges, groupByPart, headlineOf, summaryOf } from './partState.js';
 import ProjectFolder from './ProjectFolder.js';
 
+// A checkpoint rewrites the index, so the journal may grow with the project before one is worth it.
 const CHECKPOINT_BYTES = 512 * 1024;
+const CHECKPOINT_BYTES_PER_SCENE = 4096;
 const REPAIRED = 'A damaged file was found and repaired from its second copy. Nothing was lost.';
 const FELL_BACK = 'A damaged file was found, so part of this project went back to its last good state.';
 
@@ -65,6 +67,8 @@ export default class Replica {
     loadedRecords = () => Object.fromEntries(this.#cache.entries().map(([id, { records }]) => [id, records]));
 
     hold = (partIds) => this.#cache.hold(partIds);
+
+    isHeld = (partId) => this.#cache.isHeld(partId);
 
     letGo = () => this.#cache.trim(0);
 
@@ -173,7 +177,8 @@ export default class Replica {
     }
 
     #afterWrite() {
-        if (this.#journal.bytes > CHECKPOINT_BYTES && !this.#isCheckpointDue && !this.writeError) {
+        const limit = Math.max(CHECKPOINT_BYTES, this.meta.sceneCount * CHECKPOINT_BYTES_PER_SCENE);
+        if (this.#journal.bytes > limit && !this.#isCheckpointDue && !this.writeError) {
             this.#isCheckpointDue = true;
             this.tidy();
         }

@@ -12,6 +12,11 @@ import UndoHistory from './UndoHistory.js';
 const haveSameEntries = (a, b) =>
     Object.keys(a).length === Object.keys(b).length && Object.keys(a).every((key) => a[key] === b[key]);
 
+function goneMessageOf({ isErased, meta }) {
+    if (isErased) return 'This project is no longer shared with you.';
+    return meta.deletedAt ? 'This project was deleted or moved on another device. It is in Recently deleted.' : null;
+}
+
 /** An open project, shared by the screens that show it. */
 export default class Session {
     store = createStore(() => ({ parts: {} }));
@@ -102,6 +107,7 @@ export default class Session {
             restorePoints: replica.meta.points,
             notice: replica.meta.notice,
             role: roleOf(replica),
+            goneMessage: goneMessageOf(replica),
             undoLabel: this.#history.undo.at(-1)?.label ?? null,
             redoLabel: this.#history.redo.at(-1)?.label ?? null,
         };
@@ -109,7 +115,7 @@ export default class Session {
     }
 
     #refuseViewer() {
-        if (this.#replica.isErased) throw new Refusal('This project is no longer on this device.');
+        if (goneMessageOf(this.#replica)) throw new Refusal(goneMessageOf(this.#replica));
         if (roleOf(this.#replica) === 'view') throw new Refusal('You can view this project, not change it.');
     }
 

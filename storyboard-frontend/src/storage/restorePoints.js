@@ -1,10 +1,12 @@
 import { INDEX } from 'storyboard-core/project/ids.js';
 import Refusal from 'storyboard-core/project/Refusal.js';
 
-export const DAY_MS = 24 * 60 * 60 * 1000;
+const DAY_MS = 24 * 60 * 60 * 1000;
 export const KEPT_DAYS = 30;
 export const POINT_INTERVAL_MS = 10 * 60 * 1000;
 const RECENT_POINTS = 12;
+
+export const daysLeft = (deletedAt) => Math.max(0, Math.ceil(KEPT_DAYS - (Date.now() - deletedAt) / DAY_MS));
 
 const dayOf = ({ savedAt }) => new Date(savedAt).toDateString();
 

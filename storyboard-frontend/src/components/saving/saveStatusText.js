@@ -1,5 +1,3 @@
-export const STORAGE_LABELS = { local: 'This device', cloud: 'Cloud', filehost: 'File host' };
-
 const PLACES = { local: 'on this device', cloud: 'to the cloud', filehost: 'to the file host' };
 
 const ON_DEVICE = 'Your work is saved on this device.';
