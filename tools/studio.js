@@ -17,12 +17,13 @@ export async function openPage(source, { args = [] } = {}) {
         bundle: true,
         write: false,
         globalName: 'bundle',
+        define: { 'process.env.NODE_ENV': '"production"' },
         resolveExtensions: ['.web.js', '.js'],
     });
     const options = chromiumOptions();
     const browser = await chromium.launch({ ...options, args: [...options.args, ...args] });
     const page = await browser.newPage();
-    page.on('console', (message) => ['error', 'warning'].includes(message.type()) && console.error(message.text()));
+    page.on('console', (message) => message.type() === 'error' && console.error(message.text()));
     await page.addScriptTag({ content: outputFiles[0].text });
     return { page, close: () => browser.close() };
 }

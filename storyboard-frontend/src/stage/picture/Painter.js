@@ -109,7 +109,7 @@ export default class Painter {
     /** Draws a view (see views.js) into `output`: `{ target, rect }`, where no target means the screen. */
     draw(view, output) {
         const { renderer, scene, take } = this;
-        this.shadows.update(() => this.casters(), this.extent, view);
+        this.shadows.update(() => this.casters(view.isFine), this.extent, view);
         fitDepthRange(view.camera, this.extent.bounds);
         this.lighting.showView(view);
         this.scenery.showView(view, take);
@@ -125,8 +125,8 @@ export default class Painter {
         this.finisher.finish(drawn, view, take, output);
     }
 
-    casters() {
-        for (const part of [this.scenery, this.actors, this.imports, this.surroundings]) part.showCasters();
+    casters(isFine) {
+        for (const part of [this.scenery, this.actors, this.imports, this.surroundings]) part.showCasters(isFine);
         return this.scene;
     }
 

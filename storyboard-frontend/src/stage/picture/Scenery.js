@@ -11,6 +11,7 @@ const REDUCED = 1;
 const ABSENT = 2;
 // Keeps a prop at the limit from flickering between its variants.
 const STAYING_NEAR = 1.25;
+const MOST_DETAILED_CASTERS = 150;
 
 const builtByScale = new WeakMap();
 
@@ -79,7 +80,7 @@ function variantInView(view, { part, ownerId, sphere }, before) {
 }
 
 // Dropped walls and ceilings still cast, so the light stays as it was when the camera steps outside.
-const variantAsCaster = ({ part }) => (part === 'prop' ? REDUCED : part === 'floor' ? ABSENT : FULL);
+const variantAsCaster = ({ part }, propVariant) => (part === 'prop' ? propVariant : part === 'floor' ? ABSENT : FULL);
 
 /** Props, walls, floors, lamps and the camera's body, merged into a handful of draw calls. */
 export default class Scenery {
@@ -118,9 +119,12 @@ export default class Scenery {
         }
     }
 
-    showCasters() {
+    showCasters(isFine) {
+        const propVariant =
+            isFine && this.batches['props-solid'].items.length <= MOST_DETAILED_CASTERS ? FULL : REDUCED;
+        const variantOf = (item) => variantAsCaster(item, propVariant);
         for (const [name, batch] of Object.entries(this.batches)) {
-            if (name.endsWith('solid')) batch.show('shadow', variantAsCaster, batch.skin.caster);
+            if (name.endsWith('solid')) batch.show(`shadow ${propVariant}`, variantOf, batch.skin.caster);
             else batch.mesh.visible = false;
         }
     }

@@ -45,11 +45,16 @@ export default class Shadows {
     expire() {
         this.sunSize = 0;
         this.freshLamps = 0;
+        this.isRough = false;
     }
 
     /** `casters()` readies the scene for a shadow pass and returns it. */
     update(casters, { focus, bounds }, { isFine, sunMapSize }) {
-        if (this.sunSize < sunMapSize) this.drawSun(casters(), focus, bounds, sunMapSize);
+        if (isFine && this.isRough) this.expire();
+        if (this.sunSize < sunMapSize) {
+            this.drawSun(casters(), focus, bounds, sunMapSize);
+            this.isRough = !isFine;
+        }
         const lamps = this.lighting.lamps.filter(({ tile }) => tile >= 0);
         // Under a moving finger the lamps take turns, so that many of them cost no more than a few.
         let tiles = isFine ? Infinity : TILES_PER_QUICK_FRAME;

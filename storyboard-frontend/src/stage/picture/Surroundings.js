@@ -1,20 +1,31 @@
-import { Color, Mesh, PlaneGeometry, Vector2 } from 'three';
+import { Color, Mesh, RingGeometry, Vector2 } from 'three';
 import { screenMesh, uniformsOf } from './Materials.js';
 import { showsLocation } from './placement.js';
 import { SCREEN_VERTEX } from './shaders/common.js';
 import { BACKDROP_FRAGMENT, SKY_FRAGMENT, SKY_VERTEX } from './shaders/sky.js';
 
 export const GROUND_COLOR = '#8f9087';
-// Floors lie at the ground's own level, and must win.
-const BEHIND_FLOORS = { polygonOffset: true, polygonOffsetFactor: 1, polygonOffsetUnits: 4 };
-const GROUND_LEVEL = -0.004;
+// Just under the floors, which lie at zero.
+const GROUND_LEVEL = -0.006;
+
+/** A disc whose rings widen away from the camera: huge triangles beside it would get imprecise depths. */
+function groundDisc() {
+    const disc = new RingGeometry(0, 1, 12, 7).rotateX(-Math.PI / 2);
+    const { position } = disc.attributes;
+    for (let at = 0; at < position.count; at++) {
+        const [x, z] = [position.getX(at), position.getZ(at)];
+        const shrink = Math.hypot(x, z) ** 2.5;
+        position.setXYZ(at, x * shrink, 0, z * shrink);
+    }
+    return disc;
+}
 
 /** The ground and the sky, or a backdrop with the set's shadows on it. */
 export default class Surroundings {
     constructor(scene, materials) {
         this.uniforms = uniformsOf({ baseColor: new Color(), map: null, crop: new Vector2() });
         const { uniforms } = this;
-        const ground = (defines) => materials.skin({ GROUND: true, ...defines }, uniforms, BEHIND_FLOORS).surface;
+        const ground = (defines) => materials.skin({ GROUND: true, ...defines }, uniforms).surface;
         const distant = (vertexShader, fragmentShader) =>
             materials.make({ vertexShader, fragmentShader, uniforms, depthWrite: false });
         this.materials = {
@@ -24,7 +35,7 @@ export default class Surroundings {
             sky: distant(SKY_VERTEX, SKY_FRAGMENT),
             photo: distant(SCREEN_VERTEX, BACKDROP_FRAGMENT),
         };
-        this.ground = new Mesh(new PlaneGeometry(2, 2, 8, 8).rotateX(-Math.PI / 2));
+        this.ground = new Mesh(groundDisc());
         this.sky = screenMesh();
         // Drawn after what hides them, which spares most of their pixels.
         Object.assign(this.ground, { renderOrder: 2, frustumCulled: false });
@@ -39,7 +50,7 @@ export default class Surroundings {
         ground.material = isOnLocation ? materials.shadows : isPicture ? materials.plain : materials.grid;
         ground.renderOrder = isOnLocation ? -1 : 2;
         ground.position.set(camera.position.x, GROUND_LEVEL, camera.position.z);
-        ground.scale.setScalar(camera.far * Math.max(2.5, 2 / camera.projectionMatrix.elements[0] / camera.far));
+        ground.scale.setScalar(camera.isPerspectiveCamera ? 2.6 * camera.far : 2 * (camera.right + camera.top));
         ground.updateMatrixWorld();
         ground.visible = true;
         sky.material = isOnLocation ? materials.photo : materials.sky;

@@ -112,7 +112,7 @@ void main() {
         vec3 normal = normalize(gl_FrontFacing ? vNormal : -vNormal);
         vec3 room = abs(vRoomPlace);
         bool isIndoors = max(room.x, max(room.y, room.z)) < 1.0;
-        vec3 light = isIndoors ? roomLight * (1.0 + 0.15 * normal.y) : openAirLight(normal);
+        vec3 light = isIndoors ? roomLight * (1.0 + 0.35 * normal.y * normal.y) : openAirLight(normal);
         light += (isIndoors ? roomKey : keyColor) * softKey(normal);
     #endif
     #ifdef TEXTURED
