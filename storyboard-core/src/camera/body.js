@@ -41,7 +41,8 @@ function figureBody(character, take) {
         torso: distance(headTop, neck) + Math.hypot(...spine),
         stature: character.look.heightCm / 100,
         parts: [
-            { at: mix(headTop, chin, 0.5), radius: head / 2, reach: REACH.head },
+            // With room for hair.
+            { at: mix(headTop, chin, 0.45), radius: head * 0.55, reach: REACH.head },
             ...PARTS.map(([joint, reach, heads]) => ({ at: joints[joint], radius: heads * head, reach })),
         ],
     };

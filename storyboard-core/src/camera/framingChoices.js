@@ -1,4 +1,7 @@
+import { poseById } from '../catalogue/figures.js';
+import { bodyOf } from './body.js';
 import { charactersInFrame, charactersOf, objectsWithIds, partnerOf, rememberedSubject } from './subject.js';
+import { bearing } from './vectors.js';
 
 // Choices are what a person picks: `{ who, other, framing, size, angle }`. `who` is the one that a framing is named
 // for, so in a point of view it is the one who looks. A choice that has not been made is null.
@@ -48,4 +51,17 @@ export function requestFor(take, choices) {
         size: choices.size ?? USUAL_SIZES[framing] ?? 'medium',
         angle: choices.angle ?? 'eye',
     };
+}
+
+/** The changes, by id, that turn two characters to each other. Null if they are not two, or nothing would change. */
+export function turnsToFace(take, pairIds) {
+    const pair = objectsWithIds(take, pairIds).filter(({ kind }) => kind === 'character');
+    if (pair.length !== 2) return null;
+    const turns = [pair, [...pair].reverse()].flatMap(([one, other]) => {
+        const towards = bearing(one.position, other.position);
+        if (one.lookAt === other.id || Math.cos(bodyOf(one, take).facing - towards) > 0.7) return [];
+        const staysPut = ['sitting', 'lying'].includes(poseById(one.poseId).group);
+        return [[one.id, { lookAt: other.id, ...(!staysPut && { rotation: [0, towards, 0] }) }]];
+    });
+    return turns.length ? Object.fromEntries(turns) : null;
 }

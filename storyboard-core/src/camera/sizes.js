@@ -64,15 +64,15 @@ export const SIZES = [
         reach: REACH.chest,
         top: 0.07,
         bottom: 0,
-        leastHeight: ({ torso, head }) => head * 1.2 + torso * 0.36,
+        leastHeight: ({ torso, head }) => head * 1.3 + torso * 0.36,
         fullFrameMm: 65,
     },
     {
         value: 'closeUp',
         label: 'Close-up',
         caption: 'CU',
-        eyeLine: 0.37,
-        leastHeight: ({ head }) => head * 1.6,
+        eyeLine: 0.39,
+        leastHeight: ({ head }) => head * 1.7,
         fullFrameMm: 85,
     },
     {

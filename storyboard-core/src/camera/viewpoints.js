@@ -77,7 +77,7 @@ export function overShoulder({ bodies: [body], other: near, angle, sidePoint, ta
         const leeway = (coverage.height * (depth - apart)) / apart;
         return {
             bearing: line + turn * clamp(offTheLine, toRadians(4), WIDEST_OVER_A_SHOULDER) * (1 + swing * 0.6),
-            elevation: slope + Math.min(leeway, 1) * (0.02 + Math.sign(angle.degrees) * 0.2),
+            elevation: slope + Math.min(leeway, 1) * (0.08 + Math.sign(angle.degrees) * 0.2),
             eyeX: 0.5 + turn * 0.13,
             leastDepth,
         };

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { letterbox } from 'storyboard-core/camera/lens.js';
@@ -18,15 +19,14 @@ const safePath = ({ width, height }) =>
         return `M${(width - across) / 2} ${(height - down) / 2}h${across}v${down}h${-across}Z`;
     }).join('');
 
-/** What the viewfinder draws over the camera view of a viewport of this size. None of it reaches a picture. */
-export default function FrameGuides({ width, height }) {
+function Guides({ view }) {
     const { take, moveEnd } = useEditor();
     const { thirds, safeAreas } = useCameraSettings();
     const isMovePlaying = useIsMovePlaying();
-    const { x, y, ...size } = letterbox({ width, height }, take.camera.aspect);
+    const { x, y, ...size } = letterbox(view, take.camera.aspect);
     const lines = (thirds ? thirdsPath(size) : '') + (safeAreas ? safePath(size) : '');
     return (
-        <View testID="camera-frame" style={[styles.frame, { left: x, top: y }, size]}>
+        <View style={[styles.frame, { left: x, top: y }, size]}>
             {Boolean(lines) && (
                 <Svg aria-hidden {...size}>
                     <Path d={lines} fill="none" stroke={palette.charcoal} strokeOpacity={0.3} strokeWidth={2.5} />
@@ -34,6 +34,19 @@ export default function FrameGuides({ width, height }) {
                 </Svg>
             )}
             {!moveEnd && !isMovePlaying && <MoveArrows take={take} {...size} />}
+        </View>
+    );
+}
+
+/** What the viewfinder draws over the camera view, which it fills. None of it reaches a picture. */
+export default function FrameGuides() {
+    const [view, setView] = useState(null);
+    return (
+        <View
+            style={[StyleSheet.absoluteFill, styles.frame]}
+            onLayout={({ nativeEvent }) => setView(nativeEvent.layout)}
+        >
+            {view?.height > 0 && <Guides view={view} />}
         </View>
     );
 }

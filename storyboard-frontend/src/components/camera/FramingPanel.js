@@ -6,6 +6,7 @@ import { ANGLES, SIZES } from 'storyboard-core/camera/sizes.js';
 import { hasSubjectMoved } from 'storyboard-core/camera/subject.js';
 import { palette, shared } from '../../styles/theme.js';
 import AppText from '../AppText.js';
+import Button from '../Button.js';
 import CheckRow from '../CheckRow.js';
 import { useEditor } from '../editor/EditorContext.js';
 import IconButton from '../IconButton.js';
@@ -39,7 +40,7 @@ function NameRow({ label, objects, ...field }) {
 export default function FramingPanel() {
     const editor = useEditor();
     const { take, shownTake, selection, moveEnd } = editor;
-    const { control, choices, frame, reverse, crossLine } = useFraming();
+    const { control, choices, frame, reverse, crossLine, faceEachOther } = useFraming();
     const choosesLens = useCameraSettings((settings) => settings.choosesLens);
     const subjects = take.objects.filter(
         (object) =>
@@ -93,11 +94,14 @@ export default function FramingPanel() {
                 />
                 <IconButton captioned icon="swap-horizontal" label="Reverse" style={styles.turn} onPress={reverse} />
             </View>
-            <AppText variant="label" color={problem ? palette.warning : palette.charcoal}>
-                {[workedOutSizeOf(shownTake), focalLabel(shownTake.camera.focalMm), problem]
-                    .filter(Boolean)
-                    .join(' · ')}
-            </AppText>
+            <View style={shared.row}>
+                <AppText variant="label" color={problem ? palette.warning : palette.charcoal} style={shared.fill}>
+                    {[workedOutSizeOf(shownTake), focalLabel(shownTake.camera.focalMm), problem]
+                        .filter(Boolean)
+                        .join(' · ')}
+                </AppText>
+                {faceEachOther && <Button look="link" label="Face each other" onPress={faceEachOther} />}
+            </View>
         </PanelPage>
     );
 }

@@ -2,8 +2,6 @@ import { View } from 'react-native';
 import { focalLabel } from 'storyboard-core/camera/describe.js';
 import { ASPECTS, FOCAL_MM, SENSORS, horizontalFov, toDegrees } from 'storyboard-core/camera/lens.js';
 import { commonPrimes } from 'storyboard-core/camera/primes.js';
-import { shared } from '../../styles/theme.js';
-import AppText from '../AppText.js';
 import Button from '../Button.js';
 import RatioSlider from './RatioSlider.js';
 import SegmentField from './SegmentField.js';
@@ -24,6 +22,9 @@ const SENSOR_OPTIONS = Object.entries(SENSORS).map(([value, { label }]) => ({
     caption: SENSOR_CAPTIONS[value],
 }));
 
+const lensReadout = (lens) =>
+    `${focalLabel(lens.focalMm)} · Field of view ${toDegrees(horizontalFov(lens)).toFixed(1)}°`;
+
 export default function LensTab() {
     const { control, camera, restingTake, preview, commit } = useCameraForm();
     const applyFormat = useApplyFormat();
@@ -36,7 +37,7 @@ export default function LensTab() {
                     value={restingTake.camera.focalMm}
                     {...FOCAL_MM}
                     round={Math.round}
-                    format={focalLabel}
+                    format={(focalMm) => lensReadout({ ...camera, focalMm })}
                     onPreview={(focalMm) => preview({ focalMm })}
                     onChange={(focalMm) => changeLens({ focalMm })}
                 />
@@ -62,12 +63,7 @@ export default function LensTab() {
                 options={ASPECTS}
                 onChosen={(fields) => commit('Change aspect ratio', fields)}
             />
-            <View style={shared.row}>
-                <AppText variant="label" style={shared.fill}>
-                    Field of view {toDegrees(horizontalFov(camera)).toFixed(1)}°
-                </AppText>
-                <Button look="link" label="Use for all shots" onPress={applyFormat} />
-            </View>
+            <Button look="link" label="Use this sensor and ratio for all shots" onPress={applyFormat} />
         </>
     );
 }

@@ -4,6 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { hasSubjectMoved } from 'storyboard-core/camera/subject.js';
 import { palette, shared } from '../../styles/theme.js';
+import { useSession, useSessionState } from '../../utilities/projectHooks.js';
 import { useEditor } from '../editor/EditorContext.js';
 import IconButton from '../IconButton.js';
 import { reframeLiveShot } from './reframeLiveShot.js';
@@ -41,6 +42,8 @@ export default function ShotStrip({ vertical }) {
     // The viewport answers an edit first, and the strip catches up.
     const shots = useSceneShots(useDeferredValue(editor.parts), sceneId);
     const { move, showMenuOf } = useShotActions(shots);
+    const session = useSession();
+    const newsOfShots = useSessionState(({ shotMarks }) => shotMarks[sceneId]);
     const listRef = useRef(null);
     const pitch = (vertical ? TILE.height : TILE.width) + 2 * MARGIN;
     const { gesture, drag, finger, listProps } = useDragToReorder({
@@ -62,16 +65,23 @@ export default function ShotStrip({ vertical }) {
         return () => cancelAnimationFrame(frame);
     }, [currentIndex, pitch]);
 
+    function open(shot) {
+        if (newsOfShots?.[shot.id]) session.markShotsSeen(sceneId, [shot.id]);
+        return shot.id === cursor.shotId ? showMenuOf(shot) : showShot(shot.id);
+    }
+
     const renderShot = ({ item: shot, index }) => {
         const shift = placesShifted(index, drag) * pitch;
         const transform = [vertical ? { translateY: shift } : { translateX: shift }];
         return (
-            <ShotTile
-                shot={shot}
-                isCurrent={index === currentIndex}
-                style={[styles.tile, { transform }, index === drag?.from && styles.lifted]}
-                onPress={() => (index === currentIndex ? showMenuOf(shot) : showShot(shot.id))}
-            />
+            <View style={[styles.tile, { transform }, index === drag?.from && styles.lifted]}>
+                <ShotTile
+                    shot={shot}
+                    news={newsOfShots?.[shot.id]}
+                    isCurrent={index === currentIndex}
+                    onPress={() => open(shot)}
+                />
+            </View>
         );
     };
 

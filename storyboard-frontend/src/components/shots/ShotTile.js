@@ -10,22 +10,32 @@ export const TILE = { width: 104, height: 80 };
 const BORDER = 2;
 const PICTURE = { width: TILE.width - 2 * BORDER, height: 56 };
 
-export default function ShotTile({ shot, isCurrent, style, onPress }) {
+const NEWS = { new: 'New', changed: 'Changed' };
+
+/** `news` is 'new' or 'changed' for a shot that someone else has worked on since this person last opened it. */
+export default function ShotTile({ shot, news, isCurrent, onPress }) {
     const { number, take, size, sizeCaption, flags } = shot;
     const { durationSec, notes } = take.camera;
     const color = isCurrent ? palette.charcoal : palette.white;
     const text = { color, numberOfLines: 1, maxFontSizeMultiplier: 1.1 };
     return (
         <Touchable
-            label={[`Shot ${number}`, size, `${durationSec} s`, ...flags.map(({ label }) => label)].join(', ')}
+            label={[`Shot ${number}`, size, `${durationSec} s`, ...flags.map(({ label }) => label), NEWS[news]]
+                .filter(Boolean)
+                .join(', ')}
             aria-current={isCurrent}
             accessibilityState={{ selected: isCurrent }}
-            style={[styles.tile, isCurrent && styles.current, style]}
+            style={[styles.tile, isCurrent && styles.current]}
             onPress={onPress}
         >
             <View style={styles.picture}>
                 <FramedShot take={take} {...PICTURE} />
             </View>
+            {Boolean(news) && (
+                <AppText variant="label" {...text} color={palette.white} style={[styles.small, styles.news]}>
+                    {NEWS[news]}
+                </AppText>
+            )}
             <View style={styles.flags}>
                 {flags.map(({ icon }) => (
                     <Icon key={icon} name={icon} size={14} color={palette.warning} style={styles.flag} />
@@ -58,6 +68,15 @@ const styles = StyleSheet.create({
         overflow: 'hidden',
         backgroundColor: palette.stage,
         pointerEvents: 'none',
+    },
+    news: {
+        position: 'absolute',
+        top: 4,
+        left: 4,
+        paddingHorizontal: 4,
+        borderRadius: 4,
+        overflow: 'hidden',
+        backgroundColor: palette.crimson,
     },
     flags: { position: 'absolute', top: 4, right: 4, flexDirection: 'row', gap: 2 },
     flag: { padding: 2, borderRadius: 4, overflow: 'hidden', backgroundColor: palette.warningWash },
