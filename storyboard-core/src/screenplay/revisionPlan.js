@@ -2,8 +2,13 @@ import { linesOf, scenesOf, shotsOf } from '../project/selectors.js';
 import Pairing from './Pairing.js';
 import { shout, wordsOf } from './words.js';
 
-// Curly and straight quotes are the same words: programs convert one to the other on export.
-const wording = (text = '') => text.replace(/[‘’]/g, "'").replace(/[“”]/g, '"');
+// Programs restyle quotes and dashes on export, which changes no words.
+const wording = (text = '') =>
+    text
+        .replace(/[‘’]/g, "'")
+        .replace(/[“”]/g, '"')
+        .replace(/--|[–—]/g, '-')
+        .replace(/…/g, '...');
 const lineKey = ({ speaker = '', extension = '', parenthetical = '', text }) =>
     wording(`${speaker}|${extension}|${parenthetical}|${text}`);
 const wordPairsOf = ({ lines }) =>

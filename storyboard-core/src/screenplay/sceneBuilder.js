@@ -51,18 +51,19 @@ export default class SceneBuilder {
         const speakers = [...new Set(lines.map(({ speaker }) => speaker))];
         this.#scene = { ...start, scriptIndex: this.scenes.length, speakers, lines };
         this.scenes.push(this.#scene);
+        for (const name of speakers) this.#characters.get(speakerKey(name)).latestScene = this.#scene;
     }
 
     #startSpeech(text) {
         const { speaker, extension } = parseCue(text);
         if (speaker === '' || NOBODY.test(speaker)) return;
         const key = speakerKey(speaker);
-        if (!this.#characters.has(key)) this.#characters.set(key, { name: speaker, lineCount: 0, scenes: new Set() });
+        if (!this.#characters.has(key)) this.#characters.set(key, { name: speaker, lineCount: 0, latestScene: null });
         const character = this.#characters.get(key);
         this.#cue = { character, extension };
-        if (character.scenes.has(this.#scene)) return;
-        character.scenes.add(this.#scene);
-        if (!this.#scene.speakers.includes(character.name)) this.#scene.speakers.push(character.name);
+        if (character.latestScene === this.#scene) return;
+        character.latestScene = this.#scene;
+        this.#scene.speakers.push(character.name);
     }
 
     #say(text) {
@@ -85,10 +86,9 @@ export default class SceneBuilder {
         this.#endSpeech();
         const speaksAlone = (name) => this.#characters.has(speakerKey(name));
         return [...this.#characters.values()]
-            .map(({ name, lineCount, scenes }) => ({
+            .map(({ name, lineCount }) => ({
                 name,
                 lineCount,
-                sceneCount: scenes.size,
                 isJoint: namesInCue(name).length > 1 && namesInCue(name).every(speaksAlone),
             }))
             .sort((a, b) => b.lineCount - a.lineCount);

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { expect, expectAccessibleControls, pickFile, saveScreenshot, test } from './harness/index.js';
+import { drag, expect, expectAccessibleControls, pickFile, saveScreenshot, test } from './harness/index.js';
 
 const FOUR_SCENES = readFileSync(new URL('../../../storyboard-core/test/screenplays/four-scenes.fdx', import.meta.url));
 
@@ -79,6 +79,11 @@ test.describe('with a plan', () => {
             .toEqual(['Scene 1: INT. LOFT - NIGHT, No shots', 'Scene 2: EXT. WEIR - DAY, No shots']);
         await button(page, 'Undo').first().tap();
         await expect(sceneCards(page)).toHaveCount(3);
+
+        await button(page, 'Reorder').tap();
+        const handleOf = (number) => page.getByRole('slider', { name: `Place of scene ${number}` });
+        await drag(page, handleOf(1), handleOf(3), { beforeLift: () => saveScreenshot(page, 'script-reorder') });
+        await expect(sceneCards(page).last()).toHaveAccessibleName('Scene 3: INT. LOFT - NIGHT, No shots');
     });
 
     test('a shot made from a line outlives a revision, which one undo reverts', async ({ page }) => {

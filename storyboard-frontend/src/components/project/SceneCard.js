@@ -2,21 +2,22 @@ import { StyleSheet, View } from 'react-native';
 import { counted } from 'storyboard-core/screenplay/words.js';
 import ScenePicture from '../../stage/ScenePicture.js';
 import { palette, shared } from '../../styles/theme.js';
+import { useSessionState } from '../../utilities/projectHooks.js';
 import AppText from '../AppText.js';
-import IconButton from '../IconButton.js';
 import Touchable from '../Touchable.js';
 
-export default function SceneCard({ scene, shotCount, height, onOpen, onMenu, handle }) {
+/** `control` goes at the card's end: its menu button, or a handle. */
+export default function SceneCard({ scene, shotCount, height, control, onOpen }) {
     const { id, displayNumber, omitted, speakers } = scene;
     const heading = scene.heading || 'Untitled scene';
-    const shots = shotCount ? counted(shotCount, 'shot') : 'No shots';
+    const freshCount = useSessionState(({ shotMarks }) => Object.keys(shotMarks[id] ?? {}).length);
+    const shots = `${shotCount ? counted(shotCount, 'shot') : 'No shots'}${freshCount ? `, ${freshCount} new or changed` : ''}`;
     return (
         <View style={[shared.card, styles.card, { height }]}>
             <Touchable
                 label={`Scene ${displayNumber}: ${heading}, ${omitted ? 'omitted, ' : ''}${shots}`}
                 style={styles.body}
                 onPress={() => onOpen(scene)}
-                onLongPress={onMenu && (() => onMenu(scene))}
             >
                 <ScenePicture sceneId={id} style={[styles.picture, omitted && shared.disabled]} />
                 <View style={shared.fill}>
@@ -26,19 +27,12 @@ export default function SceneCard({ scene, shotCount, height, onOpen, onMenu, ha
                         </AppText>
                         {`  ${heading}`}
                     </AppText>
-                    <AppText variant="caption" numberOfLines={1}>
+                    <AppText variant="caption" color={freshCount > 0 && palette.deepCrimson} numberOfLines={1}>
                         {[omitted && 'Omitted', shots, speakers.join(', ')].filter(Boolean).join(' · ')}
                     </AppText>
                 </View>
             </Touchable>
-            {handle ??
-                (onMenu && (
-                    <IconButton
-                        icon="dots-vertical"
-                        label={`Menu for scene ${displayNumber}`}
-                        onPress={() => onMenu(scene)}
-                    />
-                ))}
+            {control}
         </View>
     );
 }

@@ -2,16 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { scenesOf } from 'storyboard-core/project/selectors.js';
-import { boardingProgress, filterScenes, NO_FILTER } from 'storyboard-core/screenplay/sceneSearch.js';
-import { counted } from 'storyboard-core/screenplay/words.js';
+import { filterScenes, NO_FILTER } from 'storyboard-core/screenplay/sceneSearch.js';
 import { shared } from '../../styles/theme.js';
 import { showingErrors } from '../../utilities/messages.js';
 import { useCanEdit, useProject, useSession, useSessionState } from '../../utilities/projectHooks.js';
 import AddButton, { ADD_BUTTON_CLEARANCE } from '../AddButton.js';
-import AppText from '../AppText.js';
+import Button from '../Button.js';
 import EmptyState from '../EmptyState.js';
+import IconButton from '../IconButton.js';
 import Notice from '../Notice.js';
-import ProgressBar from '../ProgressBar.js';
+import BoardingProgress from './BoardingProgress.js';
+import DraggableRow, { DragContext, DraggableCell } from './DraggableRow.js';
 import PickerDialog from './PickerDialog.js';
 import SceneCard from './SceneCard.js';
 import SceneFilters from './SceneFilters.js';
@@ -20,21 +21,6 @@ import useSceneCardMenu from './useSceneCardMenu.js';
 
 const FITS_ON_SCREEN = 6;
 const GAP = 8;
-
-function Progress({ scenes, shotCounts }) {
-    const { sceneCount, boardedCount, shotCount } = useMemo(
-        () => boardingProgress(scenes, shotCounts),
-        [scenes, shotCounts],
-    );
-    return (
-        <View style={styles.progress}>
-            <AppText variant="caption">
-                {boardedCount} of {counted(sceneCount, 'scene')} boarded · {counted(shotCount, 'shot')}
-            </AppText>
-            <ProgressBar label="Scenes boarded" fraction={sceneCount && boardedCount / sceneCount} />
-        </View>
-    );
-}
 
 export default function SceneList({ onImport }) {
     const navigation = useNavigation();
@@ -46,12 +32,16 @@ export default function SceneList({ onImport }) {
     const [filter, setFilter] = useState(NO_FILTER);
     const [picker, setPicker] = useState(null);
     const [headerHeight, setHeaderHeight] = useState(0);
+    const [wantsReorder, setWantsReorder] = useState(false);
+    const [drag, setDrag] = useState(null);
     const list = useRef(null);
     const actions = useSceneActions();
     const showMenu = useSceneCardMenu(setPicker);
 
     const applied = useDeferredValue(filter);
     const shown = useMemo(() => filterScenes({ index }, shotCounts, applied), [index, shotCounts, applied]);
+    const canReorder = canEdit && scenes.length > 1 && shown.length === scenes.length;
+    const isReordering = wantsReorder && canReorder;
     // Rows of one height let the list jump anywhere among thousands without measuring them.
     const cardHeight = Math.round(22 + 62 * Math.min(1.6, Math.max(1, useWindowDimensions().fontScale)));
     const rowHeight = cardHeight + GAP;
@@ -72,20 +62,38 @@ export default function SceneList({ onImport }) {
             {(scenes.length > FITS_ON_SCREEN || filter !== NO_FILTER) && (
                 <SceneFilters filter={filter} onChange={setFilter} />
             )}
-            <Progress scenes={shown} shotCounts={shotCounts} />
+            <View style={shared.row}>
+                <BoardingProgress scenes={shown} shotCounts={shotCounts} />
+                {canReorder && !isReordering && (
+                    <Button look="link" label="Reorder" onPress={() => setWantsReorder(true)} />
+                )}
+            </View>
         </View>
     );
-    const renderScene = ({ item }) => (
-        <View style={styles.row}>
+    const renderScene = ({ item, index: place }) => {
+        const card = (control) => (
             <SceneCard
                 scene={item}
                 shotCount={shotCounts[item.id]}
                 height={cardHeight}
+                control={control}
                 onOpen={open}
-                onMenu={canEdit ? showMenu : undefined}
             />
-        </View>
-    );
+        );
+        const number = item.displayNumber;
+        if (isReordering) {
+            const row = { place, count: scenes.length, height: rowHeight, onMove: (to) => actions.move(item, to) };
+            return (
+                <DraggableRow label={`Place of scene ${number}`} {...row}>
+                    {card}
+                </DraggableRow>
+            );
+        }
+        const menu = (
+            <IconButton icon="dots-vertical" label={`Menu for scene ${number}`} onPress={() => showMenu(item)} />
+        );
+        return <View style={{ height: rowHeight }}>{card(canEdit && menu)}</View>;
+    };
 
     return (
         <View style={shared.fill}>
@@ -97,31 +105,42 @@ export default function SceneList({ onImport }) {
                     buttons={canEdit ? [{ label: 'Import script', look: 'plain', onPress: onImport }] : []}
                 />
             ) : (
-                <FlatList
-                    ref={list}
-                    testID="scene-list"
-                    data={shown}
-                    renderItem={renderScene}
-                    getItemLayout={(_, place) => ({
-                        index: place,
-                        length: rowHeight,
-                        offset: headerHeight + rowHeight * place,
-                    })}
-                    initialNumToRender={8}
-                    windowSize={3}
-                    keyboardDismissMode="on-drag"
-                    keyboardShouldPersistTaps="handled"
-                    contentContainerStyle={[shared.page, styles.page]}
-                    ListHeaderComponent={header}
-                    ListEmptyComponent={
-                        <Notice
-                            message="No scene matches."
-                            action={{ label: 'Show all', onPress: () => setFilter(NO_FILTER) }}
-                        />
-                    }
+                <DragContext value={{ drag, setDrag }}>
+                    <FlatList
+                        CellRendererComponent={DraggableCell}
+                        scrollEnabled={!drag}
+                        ref={list}
+                        testID="scene-list"
+                        data={shown}
+                        renderItem={renderScene}
+                        getItemLayout={(_, place) => ({
+                            index: place,
+                            length: rowHeight,
+                            offset: headerHeight + rowHeight * place,
+                        })}
+                        initialNumToRender={8}
+                        windowSize={3}
+                        keyboardDismissMode="on-drag"
+                        keyboardShouldPersistTaps="handled"
+                        contentContainerStyle={[shared.page, styles.page]}
+                        ListHeaderComponent={header}
+                        ListEmptyComponent={
+                            <Notice
+                                message="No scene matches."
+                                action={{ label: 'Show all', onPress: () => setFilter(NO_FILTER) }}
+                            />
+                        }
+                    />
+                </DragContext>
+            )}
+            {isReordering && (
+                <Notice
+                    message="Drag a scene by its handle."
+                    action={{ label: 'Done', onPress: () => setWantsReorder(false) }}
+                    style={styles.reordering}
                 />
             )}
-            {canEdit && <AddButton label="Add scene" onPress={add} />}
+            {canEdit && !isReordering && <AddButton label="Add scene" onPress={add} />}
             {picker && <PickerDialog {...picker} onDismiss={() => setPicker(null)} />}
         </View>
     );
@@ -129,7 +148,6 @@ export default function SceneList({ onImport }) {
 
 const styles = StyleSheet.create({
     page: { gap: 0, paddingTop: 0, paddingBottom: ADD_BUTTON_CLEARANCE },
-    header: { gap: GAP, paddingVertical: 12 },
-    progress: { gap: 4 },
-    row: { paddingBottom: GAP },
+    header: { gap: GAP, paddingVertical: GAP },
+    reordering: { margin: 12 },
 });
