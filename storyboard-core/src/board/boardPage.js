@@ -64,13 +64,13 @@ function cellItems(shot, cell, fields, size) {
     const frame = { ...fitted, x: cell.x + fitted.x, y: cell.y + (reserved ? 0 : fitted.y) };
     const items = [{ kind: 'picture', uri: shot.uri, ...frame }];
     if (!reserved) return items;
-    if (fields.includes('move') && shot.arrows) items.push({ kind: 'drawing', svg: shot.arrows, ...frame });
+    if (shot.arrows) items.push({ kind: 'drawing', svg: shot.arrows, ...frame });
 
     const top = frame.y + frame.height + GAP;
     // Under a narrow frame the caption still takes most of the cell.
     const inset = Math.min(fitted.x, cell.width * 0.06);
     const caption = { x: cell.x + inset, y: top, width: cell.width - 2 * inset, height: cell.y + cell.height - top };
-    if (fields.includes('plan')) {
+    if (shot.plan) {
         const side = Math.min(caption.height, caption.width * 0.36);
         caption.width -= side + GAP;
         items.push({

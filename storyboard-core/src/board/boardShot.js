@@ -1,6 +1,7 @@
 import { aspectRatio } from '../camera/lens.js';
 import { arrowPath, moveArrows } from '../camera/moveArrows.js';
 import { INK } from './page.js';
+import { planSvg } from './planSvg.js';
 import { shotFacts } from './shotFacts.js';
 
 export const FRAME_WIDTH = 1920;
@@ -19,6 +20,10 @@ function arrowsSvg(take) {
 
 /** All that a board page needs of a stored shot, but for its picture's `uri`. */
 export function boardShot(parts, take, { units, fields }) {
-    const facts = shotFacts(parts, take, units);
-    return { aspect: take.camera.aspect, facts, arrows: fields.includes('move') ? arrowsSvg(take) : null };
+    return {
+        aspect: take.camera.aspect,
+        facts: shotFacts(parts, take, units),
+        arrows: fields.includes('move') ? arrowsSvg(take) : null,
+        plan: fields.includes('plan') ? planSvg(take) : null,
+    };
 }

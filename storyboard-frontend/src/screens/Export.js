@@ -3,7 +3,7 @@ import { sceneOf } from 'storyboard-core/project/selectors.js';
 import ActionBar from '../components/ActionBar.js';
 import Button from '../components/Button.js';
 import ChoiceField from '../components/ChoiceField.js';
-import { LAYOUTS, PAPER_SIZES, PRODUCTS, useExportChoices } from '../components/export/exportChoices.js';
+import { LAYOUTS, PAPER_SIZES, TARGETS, optionsFor, useExportChoices } from '../components/export/exportChoices.js';
 import FieldChecklist from '../components/export/FieldChecklist.js';
 import useExport from '../components/export/useExport.js';
 import Notice from '../components/Notice.js';
@@ -17,10 +17,11 @@ import { useProject, useSessionState } from '../utilities/projectHooks.js';
 export default function Export({ navigation, route }) {
     const { sceneId, shotId } = route.params;
     const scopes = { shot: { sceneId, shotId }, scene: { sceneId }, project: {} };
-    const { control, handleSubmit } = useForm({
+    const { control, handleSubmit, setValue } = useForm({
         defaultValues: { ...useExportChoices.getState(), extent: sceneId ? 'scene' : 'project' },
     });
-    const [extent, product] = useWatch({ control, name: ['extent', 'product'] });
+    const [extent, target, format] = useWatch({ control, name: ['extent', 'target', 'format'] });
+    const { hint, formats, isTable, hasFields, hasLayout, hasPaper } = optionsFor(target, format);
     const sceneNumber = useProject((parts) => sceneOf(parts, sceneId)?.displayNumber);
     const shotCount = useSessionState((state) => countShots(state, scopes[extent]));
     const hasPlan = useHasPlan();
@@ -30,6 +31,10 @@ export default function Export({ navigation, route }) {
         useExportChoices.setState(choices);
         return start({ ...choices, scope: scopes[chosenExtent] });
     });
+    const fitFormatTo = (chosenTarget) => {
+        const offered = optionsFor(chosenTarget).formats.map(({ value }) => value);
+        if (offered.length && !offered.includes(format)) setValue('format', offered[0]);
+    };
     const extents = [
         shotId && { value: 'shot', label: 'This shot' },
         sceneId && { value: 'scene', label: `Scene ${sceneNumber}` },
@@ -58,10 +63,18 @@ export default function Export({ navigation, route }) {
                 />
             )}
             {extents.length > 1 && <ChoiceField control={control} name="extent" label="Shots" options={extents} />}
-            <ChoiceField control={control} name="product" label="Make" options={PRODUCTS} />
-            {product === 'board' && <ChoiceField control={control} name="perPage" label="Layout" options={LAYOUTS} />}
-            <ChoiceField control={control} name="paper" label="Paper" options={PAPER_SIZES} />
-            <FieldChecklist control={control} isTable={product !== 'board'} />
+            <ChoiceField
+                control={control}
+                name="target"
+                label="Send to"
+                hint={hint}
+                options={TARGETS}
+                onChosen={fitFormatTo}
+            />
+            {formats.length > 0 && <ChoiceField control={control} name="format" label="Format" options={formats} />}
+            {hasLayout && <ChoiceField control={control} name="perPage" label="Shots per page" options={LAYOUTS} />}
+            {hasPaper && <ChoiceField control={control} name="paper" label="Paper" options={PAPER_SIZES} />}
+            {hasFields && <FieldChecklist control={control} isTable={isTable} />}
             {activity}
         </ScreenFrame>
     );

@@ -25,17 +25,19 @@ export async function* shotsOfJob(job) {
             if (job.signal.aborted) throw new ExportCancelled();
             job.onProgress(done++, total);
             const take = shotTake(parts, scene.id, id);
-            yield { ...boardShot(parts, take, job), take, scene };
+            yield { ...boardShot(parts, take, job), take };
         }
     }
 }
 
-/** The same, each with its `picture`: `{ bytes, width, height }`. */
+/** Resolves to `{ bytes, width, height }`. Every target's pictures come from here, so none can miss the watermark. */
+export function drawFrame({ session, watermark, signal }, take, format) {
+    if (signal.aborted) throw new ExportCancelled();
+    return renderStill(take, { width: FRAME_WIDTH, format, session, watermark });
+}
+
 export async function* picturedShots(job, format) {
-    const { session, watermark } = job;
-    for await (const shot of shotsOfJob(job)) {
-        yield { ...shot, picture: await renderStill(shot.take, { width: FRAME_WIDTH, format, session, watermark }) };
-    }
+    for await (const shot of shotsOfJob(job)) yield { ...shot, picture: await drawFrame(job, shot.take, format) };
 }
 
 export async function* inGroups(items, size) {

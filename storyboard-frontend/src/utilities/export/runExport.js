@@ -6,11 +6,22 @@ import { useEntitlement } from '../plan.js';
 import { useSettings } from '../settings.js';
 import { boardPages, listPages } from './boardPages.js';
 import { ExportCancelled, scenesInScope } from './boardShots.js';
+import { shareFinalDraft } from './finalDraft.js';
+import { savePictures, sharePictures, shareProductionZip } from './pictureFiles.js';
 import { sharePdf } from './sharePdf';
 
-const WRITERS = {
-    board: (job) => sharePdf(job, boardPages),
+const SHARED_AS = {
+    pdf: (job) => sharePdf(job, boardPages),
     shotList: (job) => sharePdf({ ...job, name: `${job.name} - shot list`, perPage: 1 }, listPages),
+    png: sharePictures,
+    jpeg: sharePictures,
+};
+
+const SENDERS = {
+    share: (job) => SHARED_AS[job.format](job),
+    photos: savePictures,
+    finalDraft: shareFinalDraft,
+    production: shareProductionZip,
 };
 
 function scopeName(parts, { sceneId, shotId }) {
@@ -28,8 +39,8 @@ function markExported(session, scope) {
 }
 
 /**
- * `request` holds the `session`, the `scope`, the choices of the Export screen, `onProgress(done, total)`
- * and an abort `signal`. Resolves to false if it was cancelled.
+ * `request` holds the `session`, the `scope`, the choices of the Export screen, `onProgress(done, total)`,
+ * `capturePage(page, format)` and an abort `signal`. Resolves to false if it was cancelled.
  */
 export async function runExport(request) {
     const { session, scope } = request;
@@ -44,7 +55,7 @@ export async function runExport(request) {
         watermark: !isEntitled(useEntitlement.getState()),
     };
     try {
-        await WRITERS[request.product](job);
+        await SENDERS[request.target](job);
     } catch (error) {
         if (error instanceof ExportCancelled) return false;
         throw error;

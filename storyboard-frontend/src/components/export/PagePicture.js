@@ -1,0 +1,89 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
+import { useEffect, useRef, useState } from 'react';
+import { Image, PixelRatio, StyleSheet, Text, View } from 'react-native';
+import { SvgXml } from 'react-native-svg';
+import { captureRef } from 'react-native-view-shot';
+import { INK, LINE_SPACING } from 'storyboard-core/board/page.js';
+import { fonts, palette } from '../../styles/theme.js';
+
+// A page of one shot then holds its frame at the full 1,920 px.
+const PIXELS_PER_POINT = 3;
+
+function PageItem({ item, scale, onLoad, onError }) {
+    const [left, top, width, height] = [item.x, item.y, item.width, item.height].map((points) => points * scale);
+    const box = { position: 'absolute', left, top, width, height };
+    if (item.kind === 'rule') return <View style={[box, { backgroundColor: item.color }]} />;
+    if (item.kind === 'picture') {
+        return (
+            <Image
+                source={{ uri: item.uri }}
+                fadeDuration={0}
+                style={[box, styles.frame]}
+                onLoad={onLoad}
+                onError={onError}
+            />
+        );
+    }
+    if (item.kind === 'drawing') {
+        return (
+            <View style={box}>
+                <SvgXml xml={item.svg} width={width} height={height} />
+            </View>
+        );
+    }
+    const lettering = {
+        fontFamily: item.bold ? fonts.bold : fonts.regular,
+        fontStyle: item.italic ? 'italic' : 'normal',
+        fontSize: item.size * scale,
+        lineHeight: item.size * scale * LINE_SPACING,
+        textAlign: item.align ?? 'left',
+        color: item.color,
+    };
+    return (
+        <Text allowFontScaling={false} numberOfLines={item.lines} style={[box, lettering, styles.text]}>
+            {item.text}
+        </Text>
+    );
+}
+
+/** Lays a board's page out off screen, and captures it once its pictures have loaded. */
+export default function PagePicture({ page, format, onCaptured, onError }) {
+    const sheet = useRef(null);
+    const [waiting, setWaiting] = useState(page.items.filter(({ kind }) => kind === 'picture').length);
+    useEffect(() => {
+        if (waiting) return;
+        const options = {
+            format: format === 'png' ? 'png' : 'jpg',
+            quality: 0.92,
+            result: 'base64',
+            useRenderInContext: true,
+        };
+        captureRef(sheet, options)
+            .then((base64) => onCaptured(fromBase64(base64.replace(/\s/g, ''))))
+            .catch(onError);
+    }, [waiting, format, onCaptured, onError]);
+
+    const scale = PIXELS_PER_POINT / PixelRatio.get();
+    const loaded = () => setWaiting((count) => count - 1);
+    const failed = () => onError(new Error('A frame could not be laid on the page.'));
+    return (
+        <View aria-hidden style={styles.offScreen}>
+            <View
+                ref={sheet}
+                collapsable={false}
+                style={[styles.sheet, { width: page.width * scale, height: page.height * scale }]}
+            >
+                {page.items.map((item, index) => (
+                    <PageItem key={index} item={item} scale={scale} onLoad={loaded} onError={failed} />
+                ))}
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    offScreen: { position: 'absolute', top: 0, left: -10000, pointerEvents: 'none' },
+    sheet: { backgroundColor: palette.white },
+    frame: { borderWidth: StyleSheet.hairlineWidth, borderColor: INK.strong },
+    text: { includeFontPadding: false },
+});

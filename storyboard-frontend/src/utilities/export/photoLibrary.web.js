@@ -1,0 +1,2 @@
+// A browser has none, and expo-media-library throws on import there.
+export const photoLibrary = null;
