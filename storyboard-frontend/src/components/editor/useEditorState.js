@@ -7,6 +7,8 @@ import useLiveTake from './useLiveTake.js';
 
 const CAMERA_PANELS = ['camera', 'framing'];
 
+const NOTHING = [];
+
 const INITIAL_VIEW = {
     stage: null,
     mode: 'free',
@@ -24,6 +26,8 @@ const INITIAL_VIEW = {
     endOf: null,
     // `{ earlier }` just after set pieces were moved: how they stood before.
     setChange: null,
+    // Counts the times that the view has been asked to take in the whole set.
+    fitRequests: 0,
 };
 
 const inMode = (mode) => ({ mode, tool: null, ...(mode !== 'camera' && { setViewMode: mode }) });
@@ -38,6 +42,7 @@ function useViewState() {
             setMode: (mode) => change(inMode(mode)),
             openPanel: (panel, panelProps) =>
                 change({ panel, panelProps, tool: null, ...(CAMERA_PANELS.includes(panel) && inMode('camera')) }),
+            showWholeSet: () => setView((current) => ({ ...current, fitRequests: current.fitRequests + 1 })),
             closePanel: () => change({ panel: null }),
             select: (ids) => change({ selectedIds: ids, ...(!ids.length && { isSelectingSeveral: false }) }),
             setTool: (tool) => change({ ...inMode('top'), tool, panel: null, selectedIds: [] }),
@@ -103,6 +108,8 @@ export default function useEditorState(params) {
             hasChanges: Boolean(live.setup),
             shownTake,
             selected,
+            // While a frame is being judged, nothing is drawn over it.
+            highlighted: CAMERA_PANELS.includes(view.panel) && view.mode === 'camera' && !moveEnd ? NOTHING : selected,
             selection: selected.map(({ id }) => id),
             moveEnd,
             setMoveEnd: (isOn) => changeView({ endOf: isOn ? { shotId: take.shotId } : null }),

@@ -32,12 +32,12 @@ export function handleAt({ stage, handles }, { x, y }) {
 }
 
 // Actors and lights are there to be moved. A set piece in the 3D view has to be selected first, so that orbiting
-// in a full room shifts nothing by accident, and so has everything in the camera's view.
+// in a full room shifts nothing by accident. A close-up fills the camera's view, so there only handles move things.
 function isLoose(object, { mode, selection }) {
-    if (object.locked) return false;
+    if (object.locked || mode === 'camera') return false;
     if (isArchitecture(object)) return object.kind === 'wall' && mode === 'top' && selection.includes(object.id);
     if (selection.includes(object.id) || mode === 'top') return true;
-    return mode === 'free' && (object.kind === 'character' || object.kind === 'light');
+    return object.kind === 'character' || object.kind === 'light';
 }
 
 function dragWhatIsUnder(editor, context, start) {

@@ -58,9 +58,11 @@ export function createTouchController(session) {
 
     // A second finger means the view: whatever the first had started to move goes back.
     function giveWayToTwoFingers() {
-        if (current?.drag.takesTwoFingers) return;
-        end({ keeps: false });
-        begin(chooseViewDrag(editor, context));
+        if (!current?.drag.takesTwoFingers) {
+            end({ keeps: false });
+            begin(chooseViewDrag(editor, context));
+        }
+        if (current) current.hadTwoFingers = true;
     }
 
     return {
@@ -77,6 +79,8 @@ export function createTouchController(session) {
         tap: (handler, point) => !hasDragged && handler(editor, context, point),
         move(step) {
             if (step.fingers > 1) giveWayToTwoFingers();
+            // Two fingers never lift together, and the last must not nudge what they have just set.
+            else if (current?.hadTwoFingers) return;
             else if (!current) begin(chooseDrag(editor, context, start));
             show(current?.drag.move(step));
         },

@@ -1,6 +1,6 @@
 import { changeObject } from 'storyboard-core/project/objectEdits.js';
 import { shotsOf } from 'storyboard-core/project/selectors.js';
-import { toLocal } from 'storyboard-core/set/footprint.js';
+import { isArchitecture, toLocal } from 'storyboard-core/set/footprint.js';
 import { shotMarks } from 'storyboard-core/set/plan.js';
 import { withNewOpening } from 'storyboard-core/set/rooms.js';
 import { showMessage } from '../../utilities/messages.js';
@@ -34,11 +34,13 @@ function objectAt({ stage, shownTake }, point) {
 }
 
 function selectAt(editor, point) {
-    const { selection, isSelectingSeveral, select } = editor;
+    const { selection, isSelectingSeveral, select, mode } = editor;
     const object = objectAt(editor, point);
     if (isSelectingSeveral) return object && object.kind !== 'floor' && select(toggled(selection, object.id));
-    // The floor is under nearly every tap, so a tap on it first lets go of what was selected.
-    const letsGo = !object || (object.kind === 'floor' && selection.length > 0);
+    // The floor is under nearly every tap, and in a shot so are the walls: a tap on them lets go of the selection.
+    const isBackground =
+        (object?.kind === 'floor' && selection.length > 0) || (mode === 'camera' && object && isArchitecture(object));
+    const letsGo = !object || isBackground;
     select(letsGo ? [] : [object.id]);
 }
 

@@ -22,12 +22,13 @@ import ViewTools from './ViewTools.js';
 function StageControls({ size }) {
     const editor = useEditor();
     const { stage, parts, sceneId, take, shownTake, mode, moveEnd, selected, canEdit, tool, question, panel } = editor;
+    const { highlighted } = editor;
     const settings = useEditorSettings();
     const units = useUnits();
     const grid = useGrid();
     const handles = useMemo(
-        () => handlesFor({ selected, mode, moveEnd, canEdit, tool, question }),
-        [selected, mode, moveEnd, canEdit, tool, question],
+        () => handlesFor({ selected: highlighted, mode, moveEnd, canEdit, tool, question }),
+        [highlighted, mode, moveEnd, canEdit, tool, question],
     );
     const isAtRest = !panel && !tool && !question;
     const isBare = !take.objects.length && !take.hiddenObjects.length && !take.shotId && !take.backdrop;

@@ -8,7 +8,7 @@ const extentOf = (take) => boxAround(setOutline(take)).size.map(Math.round).join
  * Keeps the stage in the editor's view, with its selection. The 3D and top views each come back
  * as they were left, unless the set has changed size in the meantime; then they take it all in.
  */
-export default function useStageView({ stage, mode, shownTake, selected }, isMeasured) {
+export default function useStageView({ stage, mode, shownTake, highlighted, fitRequests }, isMeasured) {
     const left = useRef({});
     const enter = useEffectEvent(() => {
         const before = left.current[mode];
@@ -24,7 +24,12 @@ export default function useStageView({ stage, mode, shownTake, selected }, isMea
         return () => leave(mode);
     }, [stage, mode, isMeasured]);
 
+    const fit = useEffectEvent(() => mode !== 'camera' && stage?.setView(viewOfSet(stage, shownTake, mode)));
     useEffect(() => {
-        stage?.setSelection(selected.map(({ id }) => id));
-    }, [stage, selected]);
+        if (fitRequests) fit();
+    }, [fitRequests]);
+
+    useEffect(() => {
+        stage?.setSelection(highlighted.map(({ id }) => id));
+    }, [stage, highlighted]);
 }
