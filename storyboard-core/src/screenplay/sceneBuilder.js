@@ -30,7 +30,7 @@ export default class SceneBuilder {
     add(paragraph) {
         const { kind } = paragraph;
         const text = squeeze(paragraph.text.normalize('NFC'));
-        if (kind === 'skipped' || kind === 'omission' || text === '') return;
+        if (kind === 'skipped' || text === '') return;
         if (this.#cue && kind === 'dialogue') return this.#say(text);
         if (this.#cue && kind === 'parenthetical') {
             this.#parenthetical = `${this.#parenthetical} ${text.replace(/^\(|\)$/g, '')}`.trim();

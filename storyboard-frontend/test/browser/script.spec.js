@@ -77,7 +77,7 @@ test.describe('with a plan', () => {
         await expect
             .poll(() => sceneLabels(page))
             .toEqual(['Scene 1: INT. LOFT - NIGHT, No shots', 'Scene 2: EXT. WEIR - DAY, No shots']);
-        await button(page, 'Undo').first().tap();
+        await button(page, 'Undo').tap();
         await expect(sceneCards(page)).toHaveCount(3);
 
         await button(page, 'Reorder').tap();
@@ -113,8 +113,8 @@ test.describe('with a plan', () => {
         await expect(page.getByText('Lines changed · 1 shot to check')).toBeVisible();
         await saveScreenshot(page, 'script-revision');
         await button(page, 'Confirm').tap();
-        await expect(button(page, /^Scene 1: .*1 shot/)).toBeVisible();
-        await expect(button(page, /HARBOUR - DUSK, omitted/)).toBeVisible();
+        await expect(button(page, /^Scene 1: .*1 shot, 1 to check/)).toBeVisible();
+        await expect(button(page, /HARBOUR - DUSK, Omitted/)).toBeVisible();
         await saveScreenshot(page, 'script-revised');
         await button(page, 'Undo').tap();
         await expect.poll(() => sceneLabels(page)).toEqual(before);

@@ -11,7 +11,7 @@ function* paragraphsIn(element, span) {
         const text = textOfRuns(element.Paragraph, 'Text');
         const duals = childrenNamed(element.Paragraph, 'DualDialogue');
         const isOmitted = childrenNamed(element.Paragraph, 'OmittedScene').length > 0;
-        yield { kind: isOmitted ? 'omission' : kindOfStyle(style, text), text, number, span };
+        yield { kind: isOmitted ? 'skipped' : kindOfStyle(style, text), text, number, span };
         for (const dual of duals) yield* paragraphsIn(dual, span);
     }
 }

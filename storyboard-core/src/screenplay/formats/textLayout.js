@@ -4,9 +4,9 @@ import { groupedBy, isUpperCase } from '../words.js';
 const TRANSITION = /(?: TO:$|^(?:FADE|CUT|DISSOLVE|SMASH CUT|MATCH CUT|WIPE|IRIS)(?: (?:IN|OUT|UP|TO)\b.*|[:.])?$)/;
 // Capitals that direct the camera or divide the script, and name nobody.
 const DIRECTION =
-    /^(?:(?:(?:EXTREME|NEW|ANOTHER|REVERSE|WIDER?|HIGH|LOW|MEDIUM|MED\.|LONG|FULL|TWO) )*(?:ANGLE|CLOSE(?:[- ]?UP)?|SHOT|CLOSER)|E?CU|ON|INSERT|INTERCUT|BACK (?:TO|ON|IN)|SERIES OF|MONTAGE|FLASH ?BACK|(?:BEGIN|END)(?: OF)?|THE END|OVER BLACK|SUPER(?=:|IMPOSE)|SUPERIMPOSE|TITLES?|(?:MOMENTS )?LATER|CONTINUOUS|ACT|TEASER|COLD OPEN|OMITTED|CAST|CHARACTERS)\b|\b(?:POV|P\.O\.V)\b/;
+    /^(?:(?:(?:EXTREME|NEW|ANOTHER|REVERSE|WIDER?|HIGH|LOW|MEDIUM|MED\.|LONG|FULL|TWO) )*(?:ANGLE|CLOSE(?:[- ]?UP)?|SHOT|CLOSER)|E?CU|ON|INSERT|INTERCUT|BACK (?:TO|ON|IN)|SERIES OF|MONTAGE|FLASH ?BACK|(?:BEGIN|END)(?: OF)?|THE END|OVER BLACK|SUPER(?=:)|SUPERIMPOSE|TITLES?|(?:MOMENTS )?LATER|CONTINUOUS|ACT|TEASER|COLD OPEN|OMITTED|CAST|CHARACTERS)(?:$|[ .:])|\b(?:POV|P\.O\.V)\b/;
 // Punctuation, or more words, than a name has.
-const SENTENCE = /[!,;…—”]$|\w\?|[^ .]{5}\.|\.\.$|-$| - |: | .*:$|^["“]|(?: [^ ]+){6}/;
+const SENTENCE = /[!,;…—”]$|\w\?|[^ .]{7}\.|[^ .]{4}\.$|\.\.$|-$| - |: | .*:$|^["“]|(?: [^ ]+){7}/;
 const SAMPLE_LINES = 3000;
 // In characters, on a page set in 12-point Courier.
 const PAGE_WIDTH = 85;

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
+import { shotsOf } from 'storyboard-core/project/selectors.js';
 import { counted } from 'storyboard-core/screenplay/words.js';
 import ScenePicture from '../../stage/ScenePicture.js';
 import { palette, shared } from '../../styles/theme.js';
-import { useSessionState } from '../../utilities/projectHooks.js';
+import { useProject, useSessionState } from '../../utilities/projectHooks.js';
 import AppText from '../AppText.js';
 import Touchable from '../Touchable.js';
 
@@ -11,11 +12,20 @@ export default function SceneCard({ scene, shotCount, height, control, onOpen })
     const { id, displayNumber, omitted, speakers } = scene;
     const heading = scene.heading || 'Untitled scene';
     const freshCount = useSessionState(({ shotMarks }) => Object.keys(shotMarks[id] ?? {}).length);
-    const shots = `${shotCount ? counted(shotCount, 'shot') : 'No shots'}${freshCount ? `, ${freshCount} new or changed` : ''}`;
+    // The card's picture keeps a scene with shots loaded.
+    const flaggedCount = useProject(
+        (parts) => (parts[id] ? shotsOf(parts, id) : []).filter((shot) => shot.linesChanged).length,
+    );
+    const status = [
+        omitted && 'Omitted',
+        shotCount ? counted(shotCount, 'shot') : 'No shots',
+        flaggedCount > 0 && `${flaggedCount} to check`,
+        freshCount > 0 && `${freshCount} new or changed`,
+    ].filter(Boolean);
     return (
         <View style={[shared.card, styles.card, { height }]}>
             <Touchable
-                label={`Scene ${displayNumber}: ${heading}, ${omitted ? 'omitted, ' : ''}${shots}`}
+                label={`Scene ${displayNumber}: ${heading}, ${status.join(', ')}`}
                 style={styles.body}
                 onPress={() => onOpen(scene)}
             >
@@ -27,8 +37,12 @@ export default function SceneCard({ scene, shotCount, height, control, onOpen })
                         </AppText>
                         {`  ${heading}`}
                     </AppText>
-                    <AppText variant="caption" color={freshCount > 0 && palette.deepCrimson} numberOfLines={1}>
-                        {[omitted && 'Omitted', shots, speakers.join(', ')].filter(Boolean).join(' · ')}
+                    <AppText
+                        variant="caption"
+                        color={freshCount + flaggedCount > 0 && palette.deepCrimson}
+                        numberOfLines={1}
+                    >
+                        {[...status, speakers.join(', ')].filter(Boolean).join(' · ')}
                     </AppText>
                 </View>
             </Touchable>

@@ -4,7 +4,6 @@ import { parseHeading } from 'storyboard-core/screenplay/heading.js';
 import { duplicateScene } from 'storyboard-core/screenplay/sceneCopies.js';
 import { counted } from 'storyboard-core/screenplay/words.js';
 import { askToConfirm } from '../../utilities/dialogs.js';
-import { showingErrors, showMessage } from '../../utilities/messages.js';
 import { passPaywall } from '../../utilities/plan.js';
 import { useEdit, useSession } from '../../utilities/projectHooks.js';
 import { askForScene } from './sceneForm.js';
@@ -43,10 +42,7 @@ export default function useSceneActions() {
             message: shotCount ? `Its set and ${counted(shotCount, 'shot')} go with it.` : scene.heading,
             confirmLabel: 'Delete',
         };
-        if (!(await askToConfirm(question))) return;
-        if (!(await editLoaded(scene, 'Delete scene', (tx) => deleteScene(tx, scene.id)))) return;
-        const undo = { label: 'Undo', onPress: showingErrors(() => session.undo()) };
-        showMessage(`Deleted scene ${scene.displayNumber}`, undo);
+        if (await askToConfirm(question)) await editLoaded(scene, 'Delete scene', (tx) => deleteScene(tx, scene.id));
     }
 
     return {

@@ -1,11 +1,13 @@
 import { useState } from 'react';
+import { askToConfirm } from '../../utilities/dialogs.js';
 import { showingErrors } from '../../utilities/messages.js';
 import { pickFiles } from '../../utilities/pickFile.js';
-import { askToConfirm } from '../../utilities/dialogs.js';
 import { useSession } from '../../utilities/projectHooks.js';
+import AppText from '../AppText.js';
+import Button from '../Button.js';
 import EmptyState from '../EmptyState.js';
 import Notice from '../Notice.js';
-import ProgressDialog from '../ProgressDialog.js';
+import ProgressBar from '../ProgressBar.js';
 import ScreenFrame from '../ScreenFrame.js';
 import ImportPreview from './ImportPreview.js';
 import PasteScript from './PasteScript.js';
@@ -18,6 +20,15 @@ export default function ScriptChooser() {
     const [pasted, setPasted] = useState(null);
     const isPasting = pasted !== null;
     if (script) return <ImportPreview script={script} onBack={isPasting ? reset : undefined} />;
+    if (fraction !== undefined) {
+        return (
+            <ScreenFrame title="Import script" scrolls>
+                <AppText variant="heading">Reading the script</AppText>
+                <ProgressBar label="Reading the script" fraction={fraction} />
+                <Button look="plain" label="Cancel" onPress={reset} />
+            </ScreenFrame>
+        );
+    }
 
     const chooseFile = showingErrors(async () => {
         const [file] = await pickFiles();
@@ -55,9 +66,6 @@ export default function ScriptChooser() {
                         },
                     ]}
                 />
-            )}
-            {fraction !== undefined && (
-                <ProgressDialog title="Reading the script" fraction={fraction} onCancel={reset} />
             )}
         </ScreenFrame>
     );

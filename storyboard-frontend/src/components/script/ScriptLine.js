@@ -58,7 +58,7 @@ export default function ScriptLine({ line, shotNumbers, isInCurrent, currentNumb
 const styles = StyleSheet.create({
     row: { flexDirection: 'row' },
     current: { backgroundColor: palette.blush },
-    margin: { width: 64, paddingLeft: 8, paddingTop: 8, borderRightWidth: 3, borderColor: palette.crimson },
+    margin: { width: 68, paddingLeft: 8, paddingTop: 8, borderRightWidth: 3, borderColor: palette.crimson },
     uncovered: { borderColor: palette.line },
     words: { flex: 1, paddingLeft: 10, paddingVertical: 6 },
     dialogue: { paddingLeft: 28 },

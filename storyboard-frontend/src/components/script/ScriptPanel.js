@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { shotNumber } from 'storyboard-core/project/numbering.js';
 import { linesOf, sceneOf, shotsOf } from 'storyboard-core/project/selectors.js';
 import { changeShot } from 'storyboard-core/project/shotEdits.js';
@@ -13,12 +13,13 @@ import AppText from '../AppText.js';
 import { useEditor } from '../editor/EditorContext.js';
 import EmptyState from '../EmptyState.js';
 import Notice from '../Notice.js';
+import LineList from './LineList.js';
 import ScriptLine from './ScriptLine.js';
 import { startScriptImport } from './startScriptImport.js';
 
 export default function ScriptPanel() {
     const navigation = useNavigation();
-    const { projectId, sceneId, cursor, canEdit, editScene, showShot, setShotId, setMode } = useEditor();
+    const { projectId, sceneId, cursor, canEdit, editScene, showShot, setShotId, setMode, select } = useEditor();
     const lines = useProject((parts) => linesOf(parts, sceneId));
     const shots = useProject((parts) => shotsOf(parts, sceneId));
     const sceneNumber = useProject((parts) => sceneOf(parts, sceneId).displayNumber);
@@ -40,6 +41,7 @@ export default function ScriptPanel() {
         const made = editScene('New shot', (tx, at) => newShotForLine(tx, at, line.id));
         if (!made) return;
         setShotId(made.result.shot.id);
+        select([]);
         setMode('camera');
         if (made.result.isSpeakerAbsent)
             showMessage(`${line.speaker} is not on the set, so the shot keeps this camera`);
@@ -89,7 +91,7 @@ export default function ScriptPanel() {
                 </AppText>
                 {current && canEdit && <AppText variant="caption">In {currentNumber}</AppText>}
             </View>
-            <FlatList key={sceneId} data={lines} renderItem={renderLine} windowSize={7} />
+            <LineList key={sceneId} lines={lines} firstLineId={current?.lineIds[0]} renderLine={renderLine} />
         </View>
     );
 }

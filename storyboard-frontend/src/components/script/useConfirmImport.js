@@ -25,7 +25,8 @@ export default function useConfirmImport({ file, screenplay, plan }) {
         const add = (tx) => importScreenplay(tx, screenplay, { file, ...choices });
         const revise = (tx) => applyRevision(tx, screenplay, plan, { file, ...choices });
         if (!session) return createProject(title, add);
-        await session.putAsset(file.bytes);
+        const becomesProjectScript = isRevision || !plan;
+        if (becomesProjectScript) await session.putAsset(file.bytes);
         const isDone = isRevision
             ? await withEveryScene(session, async () => edit('Revise script', revise))
             : edit('Import script', add);

@@ -53,6 +53,9 @@ export default function useScriptReading(session) {
         const { file } = usePickedScript.getState();
         usePickedScript.setState({ file: null });
         if (file) read(file);
+        return () => {
+            latest.current = null;
+        };
     }, [read]);
 
     const reset = () => {

@@ -1,0 +1,28 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { renderScreen } from './harness/renderScreen.js';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+
+const PATIENCE = { timeout: 30_000 };
+const SCRIPT = `<FinalDraft><Content>
+<Paragraph Type="Scene Heading"><Text>INT. CAFÉ - DAY</Text></Paragraph>
+<Paragraph Type="Scene Heading"><Text>EXT. LANE - NIGHT</Text></Paragraph>
+</Content></FinalDraft>`;
+
+const press = async (label) => fireEvent.press(await screen.findByLabelText(label, {}, PATIENCE));
+
+test('a script picked on the phone becomes a project whose scenes can be reordered', async () => {
+    const file = new File(Paths.cache, 'Lane.fdx');
+    file.create();
+    file.write(Buffer.from(SCRIPT));
+    getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ name: 'Lane.fdx', uri: file.uri }] });
+    await renderScreen('ScriptImport');
+    await press('Choose file');
+    await press('Confirm');
+    await press('Reorder');
+    const handle = screen.getByLabelText('Place of scene 1');
+    fireEvent(handle, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+    expect(await screen.findByLabelText('Scene 2: INT. CAFÉ - DAY, No shots')).toBeTruthy();
+}, 90_000);
