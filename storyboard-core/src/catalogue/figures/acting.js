@@ -38,7 +38,9 @@ export function postureOf(character, take) {
     return postures.get(key);
 }
 
-function gazeTarget({ id, lookAt }, take) {
+/** The world point that a character looks at, or null. `gazePoint` stands in where the target is out of the take. */
+export function gazeTarget({ id, lookAt, gazePoint }, take) {
+    if (gazePoint) return new Vector3(...gazePoint);
     if (!lookAt || !take || lookAt === id) return null;
     if (lookAt === 'camera') return take.camera ? new Vector3(...take.camera.camPosition) : null;
     const object = take.objects.find((other) => other.id === lookAt);

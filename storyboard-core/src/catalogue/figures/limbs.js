@@ -101,7 +101,7 @@ export function placeArm(joints, proportions, arm, limb, { frame: bodyFrame, flo
     // The shoulder follows a hand that reaches up or ahead.
     const reach = target.clone().sub(joints[names[0]].position).divideScalar(proportions.armLength).clampLength(0, 1);
     reach.applyQuaternion(joints.chest.rotation.clone().invert());
-    const raise = Math.max(0, reach.y + 0.2) * 22 + shrug - 3;
+    const raise = Math.max(0, reach.y + 0.2) * 22 + shrug - 6;
     collar.rotation = collar.rotation.clone().multiply(turnOf([0, -reach.z * 12 * sign, raise * sign]));
 
     hangLimb(joints, proportions, names, collar, target, directed(elbow, sign, frame), -1);

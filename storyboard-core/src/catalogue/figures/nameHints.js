@@ -20,7 +20,8 @@ const FEMALE_NAMES = words(`
     kate kathleen kathy katie kay kelly kim kristen laurel lauren leah lily liz lois louise lucy lynn madison maggie
     margaret margot marie marilyn marion mary maureen may meg megan mei melanie mildred miriam molly nancy naomi natalie
     nicole olive paige pam patty pearl peggy penny phoebe polly rachel robin rose rosie ruby ruth sally sandy sarah sharon
-    shirley siggy sophie stacy stephanie sue susan suzanne sylvie tess tiffany tracy valerie violet vivian wendy yuki zoe`);
+    shirley siggy sophie stacy stephanie sue susan suzanne sylvie tess tiffany tracy valerie violet vivian wendy yuki zoe
+    amelie elise elodie ines inez jo margo marmee mercedes noor pilar ruthie`);
 const MALE_NAMES = words('joshua luca ezra ira mustafa akira ilya nikita buddha aella dakota costa sasha attila');
 const FEMALE_ENDING = /(a|ette|elle|[^a]ine|een|lyn)$/;
 

@@ -1,23 +1,16 @@
-import { lift, plant, pose, reach } from './poses/notation.js';
+import action from './poses/action.js';
+import gesture from './poses/gesture.js';
+import lying from './poses/lying.js';
+import moving from './poses/moving.js';
+import sitting from './poses/sitting.js';
+import standing from './poses/standing.js';
 
-export const POSE_GROUPS = ['Standing', 'Sitting', 'Moving', 'Lying', 'Action', 'Gesture'].map((name) => ({
-    id: name.toLowerCase(),
-    name,
-}));
-export const POSES = [
-    { ...pose('stand', 'Stand'), group: 'standing' },
-    {
-        ...pose('sit', 'Sit', { needsChair: true, arms: reach([0, -0.75, 0.45]), legs: plant([0.04, -0.5, 0.5]) }),
-        group: 'sitting',
-    },
-    {
-        ...pose('walk', 'Walk', { legs: [plant([0, -0.94, 0.3]), plant([0, -0.94, -0.35], { heel: 25 })] }),
-        group: 'moving',
-    },
-    { ...pose('lie-back', 'On the back', { tilt: [-90, 0, 0], legs: lift([0.05, -1, -0.03]) }), group: 'lying' },
-];
+const GROUPS = Object.entries({ standing, sitting, moving, lying, action, gesture });
 
-const byId = new Map(POSES.map((entry) => [entry.id, entry]));
+export const POSE_GROUPS = GROUPS.map(([id]) => ({ id, name: id[0].toUpperCase() + id.slice(1) }));
+export const POSES = GROUPS.flatMap(([group, poses]) => poses.map((pose) => ({ ...pose, group })));
+
+const byId = new Map(POSES.map((pose) => [pose.id, pose]));
 
 /** A pose from a newer version of the app shows as standing. */
 export const poseById = (id) => byId.get(id) ?? POSES[0];

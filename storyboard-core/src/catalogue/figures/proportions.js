@@ -2,13 +2,15 @@ import { Vector3 } from 'three';
 import { ANKLE_HEIGHT, BONES, SKULL, SKULL_CENTRE, boneNamed } from './skeleton.js';
 
 // Each entry scales a bone as [width, length, depth], or evenly.
+const MAN = { neck: [1.02, 0.86, 1.02], head: 1.05 };
+
 const WOMAN = {
     hips: [1.02, 1, 1],
     spine: [0.92, 1, 0.94],
-    chest: [0.88, 0.96, 0.94],
-    neck: [0.8, 1, 0.82],
-    head: 0.97,
-    Collar: [0.86, 0.92, 0.88],
+    chest: [0.85, 0.96, 0.92],
+    neck: [0.8, 0.84, 0.82],
+    head: 1.02,
+    Collar: [0.82, 0.92, 0.88],
     UpperArm: [0.82, 0.97, 0.82],
     Forearm: [0.84, 0.96, 0.84],
     Hand: 0.87,
@@ -21,8 +23,8 @@ const CHILD = {
     hips: [0.97, 0.95, 1],
     spine: [1.02, 0.95, 1.08],
     chest: [0.92, 0.92, 0.98],
-    neck: [0.92, 0.85, 0.92],
-    head: 1.08,
+    neck: [0.9, 0.7, 0.9],
+    head: 1.12,
     Collar: [0.88, 0.92, 0.92],
     UpperArm: [0.9, 0.92, 0.9],
     Forearm: [0.96, 0.9, 0.96],
@@ -88,7 +90,7 @@ export const frameOf = ({ ageGroup, gender }) => (ageGroup === 'child' ? 'child'
 
 function measure(look) {
     const height = look.heightCm / 100;
-    const frame = { male: {}, female: WOMAN, child: CHILD }[frameOf(look)];
+    const frame = { male: MAN, female: WOMAN, child: CHILD }[frameOf(look)];
     const ofPart = {};
     for (const part of OWN_SCALE)
         ofPart[part] = asVector(frame[part]).multiply(asVector(BODY_TYPES[look.bodyType][part]));

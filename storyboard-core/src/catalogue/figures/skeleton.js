@@ -17,7 +17,7 @@ export const FINGERS = [
 
 /** Heads are modelled about the middle of the skull, level with the eyes. This is that point from the head bone. */
 export const SKULL_CENTRE = [0, 0.07, 0.018];
-export const SKULL = { top: 0.125, chin: -0.122, eye: [0.0365, 0, 0.0635], eyeRadius: 0.0235 };
+export const SKULL = { top: 0.125, chin: -0.118, eye: [0.035, 0, 0.0585], eyeRadius: 0.0235 };
 export const ANKLE_HEIGHT = 0.085;
 
 const fromHead = (point) => point.map((value, axis) => value + SKULL_CENTRE[axis]);

@@ -23,7 +23,7 @@ export const plant = (at, more) => ({ at, isPlanted: true, ...more });
 /** A foot that follows its shin. `heel` points the toes. */
 export const lift = (at, more) => ({ at, heel: 20, ...more });
 
-export const HANGING = reach([0.17, -0.96, 0.07], { elbow: [0.25, 0, -1] });
+export const HANGING = reach([0.15, -0.97, 0.08], { elbow: [0.25, 0, -1] });
 export const CARRYING = reach([0.12, -0.56, 0.5], { fingers: AHEAD, palm: IN, shape: 'grip' });
 const STANDING = plant([0.03, -0.997, 0]);
 

@@ -1,0 +1,63 @@
+import { Color } from 'three';
+import hair from './baked/hair.js';
+import heads from './baked/heads.js';
+import limbs from './baked/limbs.js';
+import tops from './baked/tops.js';
+import { PAINTS } from './bakedFormat.js';
+import { frameOf } from './proportions.js';
+
+const WORN_WITH = {
+    tshirt: ['arm', 'trousersUnderTop', 'trainers'],
+    shirt: ['trousers', 'shoes'],
+    hoodie: ['trousersUnderTop', 'trainers'],
+    suit: ['trousers', 'shoes'],
+    coat: ['trousersUnderTop', 'shoes'],
+    dress: ['arm', 'leg', 'shoes'],
+    tunic: ['trousersInBoots', 'boots'],
+};
+
+/** The baked parts of a look, those that change with expression first. An unknown outfit shows as a T-shirt. */
+export function partsOf(look) {
+    const frame = frameOf(look);
+    const outfit = Object.hasOwn(WORN_WITH, look.outfit) ? look.outfit : 'tshirt';
+    return [
+        heads[frame],
+        look.beard && heads.beard,
+        Object.hasOwn(hair, look.hairStyle) && hair[look.hairStyle],
+        tops[`${outfit} ${frame === 'female' ? 'curved' : 'flat'}`],
+        ...['neck', 'hand', ...WORN_WITH[outfit]].map((name) => limbs[name]),
+    ].filter(Boolean);
+}
+
+function trousersFor({ outfit, clothingColor }, cloth) {
+    if (outfit === 'suit') return clothingColor;
+    if (outfit === 'tunic') return '#54463a';
+    const isBluish = cloth.b > cloth.r * 1.3;
+    if (outfit === 'tshirt' || outfit === 'hoodie') return isBluish ? '#45464e' : '#3c5273';
+    return isBluish && outfit === 'shirt' ? '#a08d6c' : '#3a3a42';
+}
+
+/** Linear red, green and blue for each of PAINTS in turn. */
+export function paletteOf(look) {
+    const cloth = new Color(look.clothingColor);
+    const isReddish = cloth.r > cloth.b * 1.5 && cloth.r > cloth.g * 1.5;
+    const colors = {
+        skin: look.skinColor,
+        hair: look.hairColor,
+        eye: look.eyeColor,
+        white: '#fdfaf6',
+        // Brighter than white, so that it still shines in shadow.
+        glint: new Color(4, 4, 4),
+        dark: '#21181a',
+        mouth: '#3d1418',
+        tongue: '#b5535a',
+        cloth,
+        accent: isReddish ? '#27324d' : '#8f2733',
+        linen: '#eeebe4',
+        trousers: trousersFor(look, cloth),
+        shoe: cloth.clone().lerp(new Color('#44444c'), 0.75),
+        leather: '#47301f',
+        metal: '#c2b083',
+    };
+    return PAINTS.flatMap((paint) => new Color(colors[paint]).toArray());
+}
