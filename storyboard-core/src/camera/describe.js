@@ -14,11 +14,15 @@ const EMPTY_FRAME_DEPTH_M = 5;
 function nearestSize(take) {
     const { camera } = take;
     const coverage = coverageOf(camera);
-    const [featured] = featuredIn(take);
-    if (!featured) return sizeNamed(coverage.height * EMPTY_FRAME_DEPTH_M > 7 ? 'extremeWide' : 'wide');
-    const body = bodyOf(featured, take);
+    const project = projectorOf(camera);
+    const seen = featuredIn(take).map((object) => {
+        const body = bodyOf(object, take);
+        return { body, depth: Math.max(0.01, project(body.eyes).depth) };
+    });
+    if (!seen.length) return sizeNamed(coverage.height * EMPTY_FRAME_DEPTH_M > 7 ? 'extremeWide' : 'wide');
+    // A shot of several is named for whoever is largest in it.
+    const [{ body, depth }] = seen.sort((a, b) => b.body.stature / b.depth - a.body.stature / a.depth);
     const axes = axesOf(camera.camRotation);
-    const depth = Math.max(0.01, projectorOf(camera)(body.eyes).depth);
     const misses = SIZES.map((size) => {
         const fitted = fitCamera(targetOf([body], size), axes, coverage);
         return Math.abs(Math.log(fitted.depth / depth));

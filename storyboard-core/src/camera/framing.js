@@ -40,9 +40,9 @@ function middleOfSet(take) {
 function chosenLens({ sensor, aspect }, { framing, size, bodies, other, target }) {
     if (framing !== 'overShoulder') return nearestPrime(equivalentOn(sensor, size.fullFrameMm));
     // The lens on which the frame grows from its height at the shoulder to the size's height at the face.
-    const growth = (target.leastHeight - frameHeightAtShoulder(other)) / distance(bodies[0].eyes, other.eyes);
+    const growth = (target.leastHeight - frameHeightAtShoulder(other, size)) / distance(bodies[0].eyes, other.eyes);
     const focalMm = SENSORS[sensor].widthMm / aspectRatio(aspect) / Math.max(growth, 0.01);
-    return nearestPrime(clamp(focalMm, equivalentOn(sensor, 32), equivalentOn(sensor, 85)));
+    return nearestPrime(clamp(focalMm, equivalentOn(sensor, 32), equivalentOn(sensor, 100)));
 }
 
 function pointOfView(camera, { bodies, other, size, target, chooseLens }, viewer) {
@@ -50,7 +50,7 @@ function pointOfView(camera, { bodies, other, size, target, chooseLens }, viewer
     const apart = Math.max(0.01, distance(viewer.eyes, seen));
     const { forward } = axesOf(rotationTowards(viewer.eyes, seen));
     const camPosition = along(viewer.eyes, forward, Math.min(AHEAD_OF_THE_EYES_M, apart / 2));
-    const fittingMm = (camera.focalMm * coverageOf(camera).height * apart) / target.leastHeight;
+    const fittingMm = (camera.focalMm * coverageOf(camera).height * distance(camPosition, seen)) / target.leastHeight;
     const chosenMm = other ? fittingMm : equivalentOn(camera.sensor, size.fullFrameMm);
     const focalMm = chooseLens ? nearestPrime(chosenMm) : camera.focalMm;
     const [up, left] = rotationTowards(camPosition, seen);

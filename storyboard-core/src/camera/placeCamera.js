@@ -1,26 +1,39 @@
 import { sideOfLine } from './axis.js';
 import { toRadians } from './lens.js';
 import { sightOf } from './obstruction.js';
-import { nearestPrime } from './primes.js';
+import { equivalentOn, nearestPrime } from './primes.js';
 import { REACH } from './sizes.js';
 import { standAt } from './viewpoints.js';
 import { coverageOf, isInFrame, projectorOf } from './view.js';
 
 // What each fault costs, in the same units as a compromise.
-const COSTS = { wrongSide: 200, inside: 100, facesHidden: 40, chestHidden: 1, intruder: 2.1, wildWall: 0.5 };
-const WILD_WALL_WHEN_CHOOSING = 2.2;
-const MOST_TRIES = 70;
+const COSTS = {
+    wrongSide: 200,
+    inside: 100,
+    facesHidden: 40,
+    chestHidden: 1,
+    intruder: 1.8,
+    headlessIntruder: 3.4,
+    wildWall: 0.5,
+};
+// With a free choice of lens, the farther back through a wall, the more of the set's edge would show.
+const WILD_WALL_WHEN_CHOOSING = { perMetre: 0.8, most: 3.6 };
+// On full frame. Anything wider bends faces and rooms.
+const SHORTEST_CHOSEN_MM = 18;
+// The search gives up sooner once it has a camera that shows every face.
+const MOST_TRIES = { withClearView: 20, without: 90 };
+const CLEAR_VIEW_COST = 6;
 
 const SWINGS = [0, 15, -14, 30, 48, -42, -60, 70, -85, 100, -120, 140, 180];
 const LIFTS = [0, 12, 30];
-const LENS_FACTORS = [1, 0.72, 0.5, 0.33];
+const SHORTER_LENSES = [0.72, 0.5, 0.33];
 
 /** Every way to give ground, the smallest first: round to one side, up, or closer on a shorter lens. */
 function compromises(lensCost) {
-    const all = LENS_FACTORS.flatMap((lensFactor, lensStep) =>
+    const all = [1, ...SHORTER_LENSES].flatMap((_, lensStep) =>
         LIFTS.flatMap((lift) =>
             SWINGS.map((swing) => ({
-                lensFactor,
+                lensStep,
                 lift: toRadians(lift),
                 swing: toRadians(swing),
                 cost: (Math.abs(swing) / 36) ** 1.5 + (swing < 0 ? 0.1 : 0) + lift / 7 + lensCost(lensStep),
@@ -33,12 +46,20 @@ function compromises(lensCost) {
 const KEEPING_THE_LENS = compromises((step) => (step ? 6 + step : 0));
 const CHOOSING_THE_LENS = compromises((step) => step * 0.7);
 
-/** Whether someone who is not in the shot shows in front of its subject, if only by a shoulder. */
-function intrudes(body, project, depth, width) {
-    return [body.eyes, body.chest, body.hips].some((point) => {
+function lensesFrom(idealMm, sensor) {
+    const shortest = equivalentOn(sensor, SHORTEST_CHOSEN_MM);
+    const shorter = SHORTER_LENSES.map((factor) => nearestPrime(Math.max(shortest, idealMm * factor)));
+    return [idealMm, ...new Set(shorter.filter((focalMm) => focalMm < idealMm))];
+}
+
+/** The cost of someone who is not in the shot showing in front of its subject, if only by a shoulder. */
+function intrusion(body, project, depth, width) {
+    const isInFront = [body.eyes, body.chest, body.hips].some((point) => {
         const seen = project(point);
         return seen.depth < depth * 0.85 && isInFrame(seen, body.head / (seen.depth * width));
     });
+    if (!isInFront) return 0;
+    return isInFrame(project(body.eyes), -0.15) ? COSTS.intruder : COSTS.headlessIntruder;
 }
 
 function faultsOf(camera, shot) {
@@ -51,11 +72,12 @@ function faultsOf(camera, shot) {
     const [first] = bodies;
     const facesHidden = bodies.reduce((sum, body) => sum + sight.faceHidden(body), 0) / bodies.length;
     const isChestHidden = bodies.length === 1 && size.reach >= REACH.chest && sight.countHidden(first, [first.chest]);
-    const wildWall = chooseLens && angle.value !== 'overhead' ? WILD_WALL_WHEN_CHOOSING : COSTS.wildWall;
+    const { perMetre, most } = WILD_WALL_WHEN_CHOOSING;
+    const wildWall = chooseLens && angle.value !== 'overhead' ? Math.min(most, perMetre * depth) : COSTS.wildWall;
     return (
         facesHidden * COSTS.facesHidden +
         (isChestHidden ? COSTS.chestHidden : 0) +
-        (bystanders.some((body) => intrudes(body, project, depth, width)) ? COSTS.intruder : 0) +
+        Math.max(0, ...bystanders.map((body) => intrusion(body, project, depth, width))) +
         (sight.passesWildWall ? wildWall : 0)
     );
 }
@@ -63,11 +85,14 @@ function faultsOf(camera, shot) {
 /** Tries the ideal viewpoint, then ever larger compromises, until none could beat the best camera so far. */
 export function placeCamera(viewpointAt, shot) {
     const { take, focalMm: idealMm, chooseLens, line, subject } = shot;
+    const lenses = lensesFrom(idealMm, take.camera.sensor);
     let best = { cost: Infinity };
     let tries = 0;
-    for (const { lensFactor, lift, swing, cost: given } of chooseLens ? CHOOSING_THE_LENS : KEEPING_THE_LENS) {
-        if (given >= best.cost || tries >= MOST_TRIES) break;
-        const focalMm = lensFactor === 1 ? idealMm : nearestPrime(idealMm * lensFactor);
+    for (const { lensStep, lift, swing, cost: given } of chooseLens ? CHOOSING_THE_LENS : KEEPING_THE_LENS) {
+        const mostTries = best.cost < CLEAR_VIEW_COST ? MOST_TRIES.withClearView : MOST_TRIES.without;
+        if (given >= best.cost || tries >= mostTries) break;
+        const focalMm = lenses[lensStep];
+        if (!focalMm) continue;
         const coverage = coverageOf({ ...take.camera, focalMm });
         const viewpoint = viewpointAt(swing, coverage);
         viewpoint.elevation += lift * shot.liftShare;

@@ -59,20 +59,27 @@ export function together({ bodies, size, angle, sidePoint, framing }) {
     return (swing) => ({ bearing: line + turn * (offset + swing), elevation: elevationFor(bodies, angle, size) });
 }
 
-/** The height of the frame where the near head stands, so that it takes up a little over half. */
-export const frameHeightAtShoulder = (near) => near.head / 0.52;
+// How much of the frame's height the near head takes up. It grows as the shot tightens.
+const NEAR_HEAD_SHARES = { usual: 0.52, mediumCloseUp: 0.68, closeUp: 0.85, extremeCloseUp: 0.85 };
+// On a wide lens a large near head would dwarf the face, so it is at most this many times nearer.
+const MOST_NEARER = 2.6;
 
-export function overShoulder({ bodies: [body], other: near, angle, sidePoint, target }) {
+export const frameHeightAtShoulder = (near, size) =>
+    near.head / (NEAR_HEAD_SHARES[size?.value] ?? NEAR_HEAD_SHARES.usual);
+
+export function overShoulder({ bodies: [body], other: near, size, angle, sidePoint, target }) {
     const line = bearing(body.eyes, near.eyes);
     const apart = Math.max(0.2, distance(body.eyes, near.eyes));
     const turn = turnTowards(body.eyes, line, sidePoint);
     const slope = elevation(body.eyes, near.eyes);
     return (swing, coverage) => {
-        const behind = Math.max(0.55, frameHeightAtShoulder(near) / coverage.height);
-        const leastDepth = apart + behind;
+        const [tight, usual] = [frameHeightAtShoulder(near, size), frameHeightAtShoulder(near)].map(
+            (metres) => metres / coverage.height,
+        );
+        const leastDepth = apart + Math.max(0.55, clamp(apart / (MOST_NEARER - 1), tight, usual));
         const { depth } = fitCamera(target, axesOf([-slope, line, 0]), coverage, { leastDepth });
         // The triangle of lens, near head and face, given the angle that must part the two in the frame.
-        const parting = Math.atan(0.13 * coverage.width) + Math.atan(0.3 * coverage.width);
+        const parting = Math.atan(0.13 * coverage.width) + Math.atan(0.32 * coverage.width);
         const offTheLine = Math.asin(Math.min(1, (depth * Math.sin(parting)) / apart)) - parting;
         const leeway = (coverage.height * (depth - apart)) / apart;
         return {

@@ -3,7 +3,6 @@ import { drag, expect, expectAccessibleControls, saveScreenshot, test } from './
 const named = (role) => (page, name) => page.getByRole(role, { name, exact: typeof name === 'string' });
 const [button, radio, tab] = ['button', 'radio', 'tab'].map(named);
 const tiles = (page) => button(page, /^Shot 1[A-Z],/);
-const tileLabels = (page) => tiles(page).evaluateAll((all) => all.map((tile) => tile.ariaLabel));
 
 async function tapEach(page, control, ...names) {
     for (const name of names) await control(page, name).tap();
@@ -129,7 +128,7 @@ test('a dialogue is framed, given a move, reordered and compared', async ({ page
     await tapEach(page, button, 'Save', 'Shot menu', 'Duplicate');
     await expect(tiles(page).nth(2)).toHaveAccessibleName(/^Shot 1C, Dirty single, 4.5 s/);
     await tapEach(page, button, 'Shot menu', 'Delete');
-    await expect.poll(() => tileLabels(page)).toHaveLength(3);
+    await expect(tiles(page)).toHaveCount(3);
 
     await tapEach(page, button, 'Shot menu', 'Compare');
     for (const name of ['1A', 'Live camera']) await page.getByRole('checkbox', { name }).tap();
