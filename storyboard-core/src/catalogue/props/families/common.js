@@ -1,5 +1,6 @@
 import {
     around,
+    ball,
     box,
     corners,
     disc,
@@ -9,9 +10,11 @@ import {
     lathe,
     limb,
     mirror,
+    pointsOf,
     put,
     rod,
     row,
+    sheet,
     side,
     spokes,
 } from '../kit/parts.js';
@@ -97,3 +100,29 @@ export const gable = (paint, wall, [width, height, depth], at, eave = 30) => {
         ),
     );
 };
+
+/** Leaves that arch out from one point, as on a palm or fern. */
+export const fronds = (paint, count, length, width, rise, at = [0, 0, 0]) => {
+    const line = (x, sag) =>
+        [0.1, 1, 0.8, 0.02].map((spread, i) => [
+            x * spread,
+            rise * [0, 0.8, 1, 0.6][i] - sag * spread,
+            (length * i) / 3,
+        ]);
+    return put(at, around(count, sheet(paint, [line(-width, width / 2), line(0, 0), line(width, width / 2)])));
+};
+
+export const BOOK_PAINTS = ['wine', 'navy', 'linen', 'green', 'clay', 'teal', 'straw'];
+
+/** Follows 'z,y,radius' points in the middle of an animal; a fourth number is the radius from side to side. */
+export const spine = (paint, path, options) =>
+    limb(
+        paint,
+        pointsOf(path).map(([z, y, ...radii]) => [0, y, z, ...radii]),
+        { sides: 8, ...options },
+    );
+
+/** A left and right limb along 'z,y,radius' points, `x` from the middle. */
+export const limbs = (paint, x, path) => mirror(put([x, 0, 0], spine(paint, path, { sides: 6 })));
+
+export const eyes = (radius, at, paint = 'black') => mirror(ball(paint, radius, at, { sides: 5 }));

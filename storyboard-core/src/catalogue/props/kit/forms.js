@@ -58,15 +58,27 @@ function patch({ size: [width, height] }) {
 const turned = (profile, sides) =>
     profile.map(([radius, y]) => (radius ? circle(sides, (sin, cos) => [radius * sin, y, radius * cos]) : [[0, y, 0]]));
 
+/** Pushes each point in or out by chance. The quads are then no longer flat, so they are split. */
+function roughened({ points, faces, crease }, { rough, at }) {
+    const seed = at[0] + at[1] * 3 + at[2] * 7;
+    const swell = (i) => 1 + rough * (2 * scatter(seed + i) - 1);
+    return {
+        points: points.map(([x, y, z], i) => [x * swell(i), y * (1 + (swell(i) - 1) / 3), z * swell(i)]),
+        faces: faces.flatMap((face) => (face.length === 4 ? [face.slice(0, 3), [face[0], face[2], face[3]]] : [face])),
+        crease,
+    };
+}
+
 function lathe(part, isFar) {
     const { profile, hollow } = part;
     const sides = sidesFor(part, Math.max(...profile.map(([radius]) => radius)), isFar);
     const rings = turned(hollow ? [...profile, profile[0]] : profile, sides);
-    return { ...loft(rings, { capped: !hollow }), crease: part.sides < 7 ? 30 : sides < 8 ? 65 : 48 };
+    const form = { ...loft(rings, { capped: !hollow }), crease: part.sides < 7 ? 30 : sides < 8 ? 65 : 48 };
+    return part.rough ? roughened(form, part) : form;
 }
 
 function ball(part, isFar) {
-    const { radii, rough = 0, at } = part;
+    const { radii, rough } = part;
     const sides = part.sides ?? Math.min(sidesFor(part, Math.max(...radii), false), rough ? 9 : 12);
     const around = isFar ? Math.max(5, Math.round(sides * 0.6)) : sides;
     const bands = Math.max(3, Math.round(around * 0.55));
@@ -75,25 +87,8 @@ function ball(part, isFar) {
         return [band % bands ? Math.sin(angle) : 0, -Math.cos(angle)];
     });
     const { points, faces } = loft(turned(profile, around));
-    const seed = at[0] + at[1] * 3 + at[2] * 7;
-    return {
-        points: points.map((point, i) => {
-            const swell = 1 + rough * (2 * scatter(seed + i) - 1);
-            return point.map((value, axis) => value * radii[axis] * swell);
-        }),
-        // An uneven quad is not flat, so it is split.
-        faces: rough
-            ? faces.flatMap(([a, b, c, d]) =>
-                  d
-                      ? [
-                            [a, b, c],
-                            [a, c, d],
-                        ]
-                      : [[a, b, c]],
-              )
-            : faces,
-        crease: 85,
-    };
+    const form = { points: points.map((point) => point.map((value, axis) => value * radii[axis])), faces, crease: 85 };
+    return rough ? roughened(form, part) : form;
 }
 
 /** Adds a point between each two, on a curve through them all. */
