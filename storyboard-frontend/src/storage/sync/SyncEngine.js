@@ -32,7 +32,7 @@ export default class SyncEngine {
         library.sync = this;
     }
 
-    /** `account` is `{ id, email, address, server }`; docs/sync-protocol.md lists the calls of `server`. */
+    /** `account` is `{ id, email, address, server }`, where `server` makes the calls listed in docs/project-format.md. */
     connect(account) {
         this.disconnect();
         this.#connection = new Connection(account);
