@@ -19,8 +19,7 @@ const MIME_TYPES = {
 export const writeLines = (tx, sceneId, lines) => tx.put({ id: scriptId(sceneId), type: 'script', sceneId, lines });
 
 /** Makes `file` the project's script: the one that every `scriptIndex` counts in. The caller stores its bytes. */
-export function keepScriptFile(tx, { format }, { name, bytes }) {
-    const id = contentHash(bytes);
+export function keepScriptFile(tx, { format }, { name, bytes, hash: id = contentHash(bytes) }) {
     const described = { name: name.slice(0, 200), mimeType: MIME_TYPES[format], sizeBytes: bytes.length };
     tx.put({ id, type: 'asset', assetType: 'script', source: 'device', ...described });
     changeProject(tx, { scriptAssetId: id, scriptFormat: format });

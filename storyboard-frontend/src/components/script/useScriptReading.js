@@ -1,7 +1,9 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { contentHashInSlices } from 'storyboard-core/project/contentHash.js';
 import { LIMITS } from 'storyboard-core/project/limits.js';
 import Refusal from 'storyboard-core/project/Refusal.js';
 import { projectOf, scenesOf } from 'storyboard-core/project/selectors.js';
+import { createPace } from 'storyboard-core/screenplay/pace.js';
 import { readScreenplay } from 'storyboard-core/screenplay/readScreenplay.js';
 import { tooLarge } from 'storyboard-core/screenplay/refusals.js';
 import { planRevision } from 'storyboard-core/screenplay/revisionPlan.js';
@@ -19,7 +21,9 @@ async function readScript({ name, size, read }, session, onProgress) {
     const screenplay = await readScreenplay(bytes, { onProgress });
     const hasScript = session && projectOf(session.store.getState().parts).scriptAssetId;
     const plan = hasScript ? await withEveryScene(session, async (parts) => planRevision(parts, screenplay)) : null;
-    return { file: { name, bytes }, screenplay, plan };
+    const pace = createPace(onProgress);
+    const hash = await contentHashInSlices(bytes, () => pace.isDue() && pace.pause(1));
+    return { file: { name, bytes, hash }, screenplay, plan };
 }
 
 /**
