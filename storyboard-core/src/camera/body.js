@@ -74,7 +74,7 @@ const bodiesByTake = new WeakMap();
 
 /**
  * An object as framing sees it: its `eyes`, the bearing it is `facing`, the heights of its `head`, `torso` (crown to
- * hips) and `stature`, and the `parts` that a frame may have to hold, as spheres.
+ * hips) and `stature`, and the `parts` that a frame may have to hold, as spheres, the head first.
  */
 export function bodyOf(object, take) {
     if (!bodiesByTake.has(take)) bodiesByTake.set(take, new Map());

@@ -3,6 +3,7 @@ import { toRadians } from './lens.js';
 import { sightOf } from './obstruction.js';
 import { equivalentOn, nearestPrime } from './primes.js';
 import { REACH } from './sizes.js';
+import { subtract } from './vectors.js';
 import { standAt } from './viewpoints.js';
 import { coverageOf, isInFrame, projectorOf } from './view.js';
 
@@ -62,28 +63,30 @@ function intrusion(body, project, depth, width) {
     return isInFrame(project(body.eyes), -0.15) ? COSTS.intruder : COSTS.headlessIntruder;
 }
 
-function faultsOf(camera, shot) {
+/** The cost of a camera's faults. Lines of sight are slow, so it stops looking once the cost reaches `enough`. */
+function faultsOf(camera, shot, enough) {
     const { take, bodies, bystanders, size, angle, target, chooseLens } = shot;
-    const sight = sightOf(take, camera);
-    if (sight.isInside()) return COSTS.inside;
     const project = projectorOf(camera);
     const { depth } = project(target.anchor);
     const { width } = coverageOf(camera);
-    const [first] = bodies;
-    const facesHidden = bodies.reduce((sum, body) => sum + sight.faceHidden(body), 0) / bodies.length;
-    const isChestHidden = bodies.length === 1 && size.reach >= REACH.chest && sight.countHidden(first, [first.chest]);
     const { perMetre, most } = WILD_WALL_WHEN_CHOOSING;
     const wildWall = chooseLens && angle.value !== 'overhead' ? Math.min(most, perMetre * depth) : COSTS.wildWall;
-    return (
-        facesHidden * COSTS.facesHidden +
-        (isChestHidden ? COSTS.chestHidden : 0) +
-        Math.max(0, ...bystanders.map((body) => intrusion(body, project, depth, width))) +
-        (sight.passesWildWall ? wildWall : 0)
-    );
+    const sight = sightOf(take, camera);
+    let cost = Math.max(0, ...bystanders.map((body) => intrusion(body, project, depth, width)));
+    const total = () => cost + (sight.passesWildWall ? wildWall : 0);
+    for (const body of bodies) {
+        if (total() >= enough) return total();
+        cost += (sight.faceHidden(body) * COSTS.facesHidden) / bodies.length;
+    }
+    const [first] = bodies;
+    if (bodies.length === 1 && size.reach >= REACH.chest) {
+        cost += sight.countHidden(first, [first.chest]) * COSTS.chestHidden;
+    }
+    return total() + (sight.isInside() ? COSTS.inside : 0);
 }
 
 /** Tries the ideal viewpoint, then ever larger compromises, until none could beat the best camera so far. */
-export function placeCamera(viewpointAt, shot) {
+function bestPlacement(viewpointAt, shot) {
     const { take, focalMm: idealMm, chooseLens, line, subject } = shot;
     const lenses = lensesFrom(idealMm, take.camera.sensor);
     let best = { cost: Infinity };
@@ -100,8 +103,23 @@ export function placeCamera(viewpointAt, shot) {
         const crosses = line && sideOfLine(line.from, line.to, placement.camPosition) === -line.side;
         if (!crosses) tries += 1;
         const camera = { ...take.camera, ...placement, subject: { ...subject, framedFrom: placement.camPosition } };
-        const cost = given + (crosses ? COSTS.wrongSide : faultsOf(camera, shot));
-        if (cost < best.cost) best = { cost, placement };
+        const cost = given + (crosses ? COSTS.wrongSide : faultsOf(camera, shot, best.cost - given));
+        // By a margin, so that rounding cannot favour a camera whose faults were only partly counted.
+        if (cost < best.cost - 1e-9) best = { cost, placement };
     }
     return best.placement;
+}
+
+/** The camera for a shot. If a long shot cannot avoid someone, it opens up rather than cut off their head. */
+export function placeCamera(viewpointAt, shot) {
+    const { take, target, bystanders, size } = shot;
+    const placement = bestPlacement(viewpointAt, shot);
+    if (!(size.reach >= REACH.knees)) return placement;
+    const project = projectorOf({ ...take.camera, ...placement });
+    const isBeheaded = ({ hips, eyes }) => isInFrame(project(hips)) && project(eyes).y < 0.1;
+    const heads = bystanders
+        .filter(isBeheaded)
+        .map(({ parts: [{ at, radius }] }) => ({ offset: subtract(at, target.anchor), radius }));
+    if (!heads.length) return placement;
+    return bestPlacement(viewpointAt, { ...shot, target: { ...target, parts: [...target.parts, ...heads] } });
 }
