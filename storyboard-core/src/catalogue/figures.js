@@ -1,6 +1,8 @@
 export { EXPRESSIONS, FACE_SLIDERS, slidersOf } from './figures/expressions.js';
 export { buildFigure, poseFigure } from './figures/Figure.js';
+export { JOINT_HANDLES, dragJoint } from './figures/jointDrags.js';
 export { capsulesOf, handMatrix, jointsOf } from './figures/landmarks.js';
-export { DEFAULT_LOOK, lookFor, newCharacter } from './figures/looks.js';
+export { DEFAULT_LOOK, changedLook, lookFor, newCharacter } from './figures/looks.js';
 export { POSES, POSE_GROUPS, poseById } from './figures/poses.js';
 export { seatCharacter, seatsOf } from './figures/seats.js';
+export { showcaseOf } from './figures/showcase.js';

@@ -104,8 +104,12 @@ export function placeArm(joints, proportions, arm, limb, { frame: bodyFrame, flo
     const raise = Math.max(0, reach.y + 0.2) * 22 + shrug - 6;
     collar.rotation = collar.rotation.clone().multiply(turnOf([0, -reach.z * 12 * sign, raise * sign]));
 
-    hangLimb(joints, proportions, names, collar, target, directed(elbow, sign, frame), -1);
+    // An arm dragged far from its pose bends as a free arm does, and its hand follows the forearm.
+    const freedom = MathUtils.smoothstep(Math.hypot(...nudge), 0.1, 0.45);
+    const freePole = new Vector3(1, 0, 0).cross(reach).add(new Vector3(0.35 * sign, -0.3, -0.25));
+    const pole = directed(elbow, sign, frame).lerp(freePole.applyQuaternion(joints.chest.rotation), freedom);
+    hangLimb(joints, proportions, names, collar, target, pole, -1);
     const hand = joints[names[2]];
-    hand.rotation = handRotation(hand.rotation, arm, sign, frame);
+    hand.rotation = handRotation(hand.rotation, arm, sign, frame).slerp(hand.rotation, freedom);
     hand.shape = arm.shape ?? 'relaxed';
 }

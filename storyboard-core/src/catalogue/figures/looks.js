@@ -34,8 +34,7 @@ const YOUNG_FACES = ['oval', 'square', 'heart', 'round', 'long', 'broad'];
 const NATURAL_HAIR_COLORS = 6;
 const LIGHT_SKINS = 4;
 
-export const usualHeightCm = ({ gender, ageGroup }) =>
-    ageGroup === 'child' ? 128 : { male: 179, female: 167 }[gender];
+const usualHeightCm = ({ gender, ageGroup }) => (ageGroup === 'child' ? 128 : { male: 179, female: 167 }[gender]);
 
 function hashOf(text) {
     let hash = 7;
@@ -77,6 +76,14 @@ export function lookFor(name = '', given = {}) {
         face: isElder ? 'aged' : nth(YOUNG_FACES, index),
         beard: gender === 'male' && !isChild && index % 3 === 2,
     };
+}
+
+/** A look with some settings changed, and those that follow from them: a child is small, and has no beard. */
+export function changedLook(look, changes) {
+    const changed = { ...look, ...changes };
+    if (changed.ageGroup !== look.ageGroup) changed.heightCm = usualHeightCm(changed);
+    const isAnotherPerson = changed.ageGroup !== look.ageGroup || changed.gender !== look.gender;
+    return isAnotherPerson ? { ...changed, beard: false } : changed;
 }
 
 /** The fields of a new character object, standing at ease. */

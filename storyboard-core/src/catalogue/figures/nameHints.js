@@ -31,6 +31,8 @@ export function hintsIn(name) {
     const parts =
         name
             .toLowerCase()
+            .normalize('NFD')
+            .replace(/[\u0300-\u036f]/g, '')
             .replace(/\S+['’]s\b/g, '')
             .match(/\p{L}+/gu) ?? [];
     const has = (set) => parts.some((part) => set.has(part));

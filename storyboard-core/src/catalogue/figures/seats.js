@@ -13,13 +13,14 @@ export const placementOf = ({ position = [0, 0, 0], rotation = [0, 0, 0] }, scal
         new Vector3(...scale),
     );
 
-/** A placed prop's seats in the world: `{ kind, position, facing }`. */
+/** A placed prop's seats in the world: `{ kind, position, facing, astride }`. */
 export function seatsOf(prop) {
     const seats = prop.kind === 'prop' ? propById(prop.assetId)?.seats : null;
     if (!seats?.length) return [];
     const placement = placementOf(prop, prop.scale);
-    return seats.map(({ kind, position, facing = 0 }) => ({
+    return seats.map(({ kind, position, facing = 0, astride = false }) => ({
         kind,
+        astride,
         position: new Vector3(...position).applyMatrix4(placement).toArray(),
         facing: facing + (prop.rotation?.[1] ?? 0),
     }));
@@ -27,13 +28,13 @@ export function seatsOf(prop) {
 
 /** The changes that put a character on a prop's seat. A pose that already suits the seat is kept. */
 export function seatCharacter(character, prop, seatIndex = 0) {
-    const { kind, position, facing } = seatsOf(prop)[seatIndex];
+    const { kind, position, facing, astride } = seatsOf(prop)[seatIndex];
     const pose = poseById(character.poseId);
-    const suits = kind === 'lie' ? pose.group === 'lying' : pose.needsChair;
+    const suits = kind === 'lie' ? pose.group === 'lying' : pose.needsChair && Boolean(pose.isAstride) === astride;
     return {
         position: [position[0], prop.position[1], position[2]],
         rotation: [0, facing, 0],
-        poseId: suits ? pose.id : { sit: 'sit', lie: 'lie-back' }[kind],
+        poseId: suits ? pose.id : { sit: astride ? 'ride' : 'sit', lie: 'lie-back' }[kind],
         poseAdjust: suits ? (character.poseAdjust ?? null) : null,
     };
 }

@@ -62,6 +62,7 @@ export default [
         legs: plant([0.05, -0.38, 0.78], { heel: -28 }),
     }),
     onChair('ride', 'Riding', {
+        isAstride: true,
         spine: [8, 0, 0],
         head: [-6, 0, 0],
         arms: gripping([-0.12, -0.56, 0.6]),
