@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { renderScreen } from './harness/renderScreen.js';
@@ -11,7 +11,10 @@ const SCRIPT = `<FinalDraft><Content>
 <Paragraph Type="Scene Heading"><Text>EXT. LANE - NIGHT</Text></Paragraph>
 </Content></FinalDraft>`;
 
-const press = async (label) => fireEvent.press(await screen.findByLabelText(label, {}, PATIENCE));
+async function press(label) {
+    const control = await screen.findByLabelText(label, {}, PATIENCE);
+    await act(async () => fireEvent.press(control));
+}
 
 test('a script picked on the phone becomes a project whose scenes can be reordered', async () => {
     const file = new File(Paths.cache, 'Lane.fdx');
@@ -23,6 +26,6 @@ test('a script picked on the phone becomes a project whose scenes can be reorder
     await press('Confirm');
     await press('Reorder');
     const handle = screen.getByLabelText('Place of scene 1');
-    fireEvent(handle, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+    await act(async () => fireEvent(handle, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } }));
     expect(await screen.findByLabelText('Scene 2: INT. CAFÉ - DAY, No shots')).toBeTruthy();
 }, 90_000);
