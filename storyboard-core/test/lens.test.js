@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { Euler, PerspectiveCamera, Vector3 } from 'three';
-import { blurCircle, focusDistanceOf, focusLimits } from '../src/camera/focus.js';
+import { blurAtInfinity, focusDistanceOf, focusLimits } from '../src/camera/focus.js';
 import { ASPECTS, SENSORS, aspectRatio, horizontalFov, letterbox, toDegrees, verticalFov } from '../src/camera/lens.js';
 import { dolly, pan, pedestal, roll, tilt, truck, zoom } from '../src/camera/operate.js';
 import { axesOf, projectorOf } from '../src/camera/view.js';
@@ -18,6 +18,8 @@ const lenses = fc.record({
     focalMm: between(8, 300),
     fStop: between(1, 22),
 });
+
+const blurCircle = (lens, focusM, depthM) => (blurAtInfinity(lens, focusM) * Math.abs(depthM - focusM)) / depthM;
 
 function assertNear(actual, expected, within = 1e-9) {
     assert.ok(Math.abs(actual - expected) <= within, `${actual} is not within ${within} of ${expected}`);

@@ -19,15 +19,14 @@ export function focusDistanceOf(take) {
 // A thin lens cannot focus on what is nearer than its focal length; stop at life size.
 const reachable = (focusM, focalM) => Math.max(focusM, 2 * focalM);
 
-/** The blur circle of a point at infinity, as a fraction of the frame's width. */
+/**
+ * The blur circle's diameter for a point at infinity, as a fraction of the frame's width.
+ * At any other depth it is this times |depth - focus| / depth.
+ */
 export function blurAtInfinity({ sensor, focalMm, fStop }, focusM) {
     const focalM = focalMm / 1000;
     return focalM ** 2 / (fStop * (reachable(focusM, focalM) - focalM)) / (SENSORS[sensor].widthMm / 1000);
 }
-
-/** The blur circle's diameter for a point `depthM` along the lens, as a fraction of the frame's width. */
-export const blurCircle = (camera, focusM, depthM) =>
-    (blurAtInfinity(camera, focusM) * Math.abs(depthM - focusM)) / depthM;
 
 /** What is acceptably sharp, in metres. `farM` is Infinity from the hyperfocal distance on. */
 export function focusLimits({ sensor, focalMm, fStop }, focusM) {

@@ -4,7 +4,7 @@ import { axesOf } from './view.js';
 
 // Each operation takes a camera and returns a new one.
 
-export const LOWEST_CAMERA_M = 0.05;
+const LOWEST_CAMERA_M = 0.05;
 
 /** The fields that operating changes, which are also all that the end of a move holds. */
 export const placementOf = ({ camPosition, camRotation, focalMm }) => ({ camPosition, camRotation, focalMm });
