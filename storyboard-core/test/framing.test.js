@@ -174,6 +174,8 @@ test('any framing on a cluttered set is clear, on the pinned side, storable and 
 test('an empty set and a prop can be framed, and a two-shot of one is refused', () => {
     const set = takeOf([...room(6, 6), prop('cup', 'cup', [1, 1])]);
     assert.ok(isInFrame(projectorOf(framed(set, { framing: 'group', size: 'wide' }).camera)([0, 1, 0])));
+    const valley = takeOf([prop('seat', 'bench', [2, 0]), prop('peak', 'cone', [80, -80])]);
+    assert.ok(Math.hypot(...frameSubject(valley, { framing: 'group', size: 'wide' }).camPosition) < 10);
     const insert = framed(set, { objectIds: ['cup'], size: 'closeUp', angle: 'high' });
     assert.ok(projectorOf(insert.camera)([1, 0, 1]).depth < 1 && shotProblem(insert) === null);
     assert.throws(() => framed(takeOf(FIGURES.standing), { objectIds: ['ann'], framing: 'twoShot' }), {

@@ -1,4 +1,5 @@
 import Refusal from '../project/Refusal.js';
+import { centreOf } from '../set/marks.js';
 import { pointOnSide, sideOfLine } from './axis.js';
 import { bodyOf, standInAt } from './body.js';
 import { measuredSize } from './describe.js';
@@ -16,6 +17,7 @@ const MOST_SUBJECTS = 50;
 // Clear of the viewer's own nose and hair.
 const AHEAD_OF_THE_EYES_M = 0.2;
 const REVERSE_PIVOT_M = 4;
+const ACTING_AREA_M = 8;
 
 /** The objects of a framing, with the first one's partner added where it needs or can use one. */
 function castOf(take, objectIds, framing) {
@@ -29,11 +31,14 @@ function castOf(take, objectIds, framing) {
     return objects;
 }
 
-/** A set with nobody on it is framed as if someone stood in the middle of it. */
+/** A set with nobody on it is framed as if someone stood in its acting area, or by its nearest piece if that is far. */
 function middleOfSet(take) {
-    const floors = take.objects.filter(({ kind }) => kind === 'floor');
-    const pieces = floors.length ? floors : take.objects.filter(({ kind }) => kind !== 'light');
-    const [x, , z] = middleOf(pieces.map(({ position }) => position));
+    const centre = centreOf(take.objects);
+    const [nearest] = take.objects
+        .filter(({ kind }) => kind !== 'light')
+        .map(({ position }) => position)
+        .sort((a, b) => distance(a, centre) - distance(b, centre));
+    const [x, , z] = nearest && distance(nearest, centre) > ACTING_AREA_M ? nearest : centre;
     return standInAt([x, 0, z], bearing([x, 0, z], take.camera.camPosition));
 }
 
