@@ -12,8 +12,8 @@ import { aimPointOf, isSpot } from './lights.js';
 
 /** `width` is in points on the screen or the page, whatever the plan's scale. */
 export const PLAN_INKS = {
-    floor: { fill: '#ffffff', opacity: 0.6 },
-    prop: { stroke: '#655e69', width: 0.75, fill: '#dddddd', opacity: 0.5 },
+    floor: { fill: '#ffffff', opacity: 0.3 },
+    prop: { stroke: '#342e37', width: 1, fill: '#f5f5f5', opacity: 0.3 },
     wall: { fill: '#342e37', opacity: 1 },
     opening: { fill: '#ffffff', opacity: 1 },
     joinery: { stroke: '#342e37', width: 1 },
@@ -23,7 +23,7 @@ export const PLAN_INKS = {
     actorMove: { stroke: '#007a67', width: 2.5 },
     beam: { stroke: '#d99400', width: 1, fill: '#ffd24d', opacity: 0.22 },
     lamp: { stroke: '#342e37', width: 1.5, fill: '#ffd24d', opacity: 1 },
-    shot: { stroke: '#342e37', width: 1, fill: '#342e37', opacity: 0.16 },
+    shot: { stroke: '#342e37', width: 1, fill: '#c9c2ce', opacity: 0.4 },
     camera: { stroke: '#e41366', width: 1.5, fill: '#e41366', opacity: 0.12 },
     cameraMove: { stroke: '#e41366', width: 2.5 },
     line: { stroke: '#1f5fd6', width: 1.5 },

@@ -59,7 +59,7 @@ export function viewHolding(stage, points, mode) {
     const { width, height } = stage.size;
     const shape = width && height ? width / height : 1;
     const span = Math.max(size[0] / Math.max(1, shape), size[2] * Math.min(1, shape));
-    const distance = mode === 'top' ? span * 1.35 + 2.5 : Math.hypot(...size) * 1.15 + 0.6;
+    const distance = mode === 'top' ? span * 1.35 + 2.5 : Math.hypot(...size) * 1.02 + 0.7;
     return { target: centre, distance: clamp(distance, DISTANCE.min, DISTANCE.max) };
 }
 

@@ -4,9 +4,6 @@ import { isSpot } from 'storyboard-core/set/lights.js';
 import { freeMarks } from 'storyboard-core/set/placing.js';
 import * as plan from 'storyboard-core/set/plan.js';
 
-// The stage draws floors and props from above as they are. The plan adds what a picture cannot show.
-const MARKED_KINDS = ['wall', 'character', 'light'];
-
 const marksByObject = new WeakMap();
 
 function markOf(object, objects) {
@@ -25,16 +22,18 @@ export function stageMarks({ mode, take, shots, moveEnd }) {
     if (mode === 'camera') return () => [];
     if (mode === 'free') return (shown) => [movesOf(shown)];
 
-    const stillMarks = [plan.tapeMark(freeMarks(take)), ...plan.shotMarks(shots)];
+    // Marks help to place the first actors, and are only clutter after that.
+    const isCast = take.objects.filter(({ kind }) => kind === 'character').length >= 2;
+    const stillMarks = [plan.tapeMark(isCast ? [] : freeMarks(take)), ...plan.shotMarks(shots)];
     const pair = lineOf(take)?.ids ?? [];
     return (shown, draft) => {
-        const marked = plan.inDrawingOrder(shown.objects.filter(({ kind }) => MARKED_KINDS.includes(kind)));
+        const marked = plan.inDrawingOrder(shown.objects.filter(({ heldBy }) => !heldBy));
         const [from, to] = marked.filter(({ id }) => pair.includes(id)).map(({ position }) => position);
         return [
+            ...marked.map((object) => markOf(object, marked)),
             ...stillMarks,
             plan.cameraMark(shown.camera),
             ...(to ? [plan.lineMark({ from, to })] : []),
-            ...marked.map((object) => markOf(object, marked)),
             movesOf(shown),
             ...(draft ? [{ shapes: [{ ink: 'draft', points: draft, isClosed: false }] }] : []),
         ];
