@@ -6,7 +6,8 @@ export const stemOf = (word) =>
         .replace(/([^s])s$/, '$1')
         .replace(/ie$/, 'y')
         .replace(/(ve|fe)$/, 'f')
-        .replace(/(ch|sh|ss|x|o|bus)e$/, '$1');
+        .replace(/(ch|sh|ss|x|o)e$/, '$1')
+        .replace(/^buse$/, 'bu');
 
 export const phraseOf = (text) => wordsOf(text).map(stemOf).join(' ');
 

@@ -62,6 +62,7 @@ export default {
         ],
     },
     'four-poster-bed': {
+        name: 'Four-poster bed',
         words: 'canopy bed',
         color: 'wine',
         ...DOUBLE,

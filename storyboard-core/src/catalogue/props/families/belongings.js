@@ -272,7 +272,6 @@ export default {
     bouquet: {
         words: 'roses',
         color: 'red',
-        rests: 'back',
         grip: [0, 10, 0],
         parts: () => [
             lathe('cream', '2.5,0 2,10 11,36', [0, 0, 0], { sides: 7, facets: true }),
@@ -292,7 +291,7 @@ export default {
             put(
                 { scale: [0.9, 1, 1.05] },
                 lathe('main', '9,0 17,1.6 10,1.6 8.6,11 6,12.4 0,10'),
-                drum('black', 10.5, 3, [0, 1.6, 0], { tip: 10, sides: 12 }),
+                drum('black', 10.5, 3, [0, 1.6, 0], { tip: 10, sides: 16 }),
             ),
         ],
     },
@@ -321,7 +320,7 @@ export default {
     },
     pillow: {
         words: 'cushion',
-        color: 'white',
+        color: 'sky',
         grip: [28, 7, 0],
         parts: () => [limb('main', '0,8,-21,0.4,32 0,8,-14,6,30 0,8,0,8,29 0,8,14,6,30 0,8,21,0.4,32', { sides: 10 })],
     },
@@ -353,15 +352,13 @@ export default {
                 [63, 117].map((tilt) =>
                     around(
                         5,
-                        drum('black', 3.7, 1.2, [0, 0, 0], {
+                        lathe('black', '3.7,0 3.7,10.6 2,11.15 0,11.4', [0, 0, 0], {
                             turn: [tilt, tilt > 90 ? 36 : 0, 0],
-                            tip: 3.7,
-                            scale: [1, 9.2, 1],
                             sides: 5,
                         }),
                     ),
                 ),
-                drum('black', 3.7, 11.1, [0, 0, 0], { sides: 5 }),
+                lathe('black', '3.7,0 3.7,10.6 2,11.15 0,11.4', [0, 0, 0], { sides: 5 }),
             ),
         ],
     },

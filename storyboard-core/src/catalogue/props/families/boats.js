@@ -33,10 +33,14 @@ function hull(paint, stations, trim, rail) {
     );
 }
 
-const deck = (paint, stations, y, spread) => {
-    const edge = (sign) => pointsOf(stations).map(([z, half]) => [sign * half * spread, z]);
+/** A floor at height `y`, as wide as the hull is there. */
+function deck(paint, stations, y) {
+    const spreadAt = (rise) => (rise < 0.5 ? 0.5 + rise * 0.7 : 0.73 + rise * 0.24);
+    const afloat = pointsOf(stations).filter(([, , top, keel]) => y - keel > (top - keel) * 0.12);
+    const edge = (sign) =>
+        afloat.map(([z, half, top, keel]) => [sign * half * spreadAt((y - keel) / (top - keel)), z * 0.98]);
     return plan(paint, [...edge(1), ...edge(-1).reverse()], 4, [0, y - 2, 0], TOP);
-};
+}
 
 const squareSail = (paints, width, height, [x, y, z]) => [
     paints.map((paint, i) =>
@@ -79,7 +83,7 @@ export default {
         parts: () => [
             hull('main', SKIFF, 'oak', 6),
             transom('main', SKIFF),
-            deck('oak-', SKIFF, 14, 0.6),
+            deck('oak-', SKIFF, 14),
             box('oak', [122, 4, 26], [0, 32, 10]),
             box('oak', [100, 4, 30], [0, 32, -130]),
             mirror(limb('pine', '20,62,-25,2 130,38,-25,2 140,36,-25,2,8 185,26,-25,1.5,8', { sides: 5 })),
@@ -102,7 +106,7 @@ export default {
         parts: () => [
             hull('main', YACHT, 'navy', 9),
             transom('main', YACHT),
-            deck('pine', YACHT, 100, 0.9),
+            deck('pine', YACHT, 100),
             box('main', [140, 48, 220], [0, 100, -10], { taper: [0.85, 0.8] }),
             box('pane', [136, 14, 130], [0, 120, -10]),
             rod('steel', 6, '0,100,80 0,950,80'),
@@ -121,7 +125,7 @@ export default {
         parts: () => [
             hull('main', LAUNCH, 'red', 9),
             transom('main', LAUNCH),
-            deck('pine', LAUNCH, 36, 0.7),
+            deck('pine', LAUNCH, 36),
             plan('main', '-102,40 102,40 98,82 56,210 0,298 -56,210 -98,82', 12, [0, 99, 0]),
             sheet('glass', '-100,104,10 -70,104,70 70,104,70 100,104,10 / -92,140,-6 -62,146,40 62,146,40 92,140,-6'),
             mirror(pad('cream', [52, 36, 50], [42, 36, -36]), pad('cream', [52, 54, 12], [42, 66, -64])),
@@ -136,7 +140,7 @@ export default {
         sit: '90,95,-150,180 -90,95,-150,180 90,95,150,180 -90,95,150,180 90,95,300,180 -90,95,300,180',
         parts: () => [
             hull('main', LONGSHIP, 'pine', 12),
-            deck('oak', LONGSHIP, 52, 0.72),
+            deck('oak', LONGSHIP, 52),
             each('0,0,-300 0,0,-150 0,0,150 0,0,300', box('pine', [350, 7, 30], [0, 88, 0])),
             limb(
                 'main',
@@ -168,8 +172,8 @@ export default {
         parts: () => [
             hull('main', GALLEON, 'straw', 22),
             transom('main', GALLEON),
-            deck('pine', GALLEON, 330, 0.9),
-            box('main', [470, 290, 400], [0, 330, -790], TOP),
+            deck('pine', GALLEON, 330),
+            box('main', [440, 300, 400], [0, 320, -790], TOP),
             box('black', [90, 190, 8], [0, 330, -588]),
             rod('bark', 14, '0,480,1000 0,700,1550'),
             each(
@@ -180,7 +184,7 @@ export default {
                 drum('main', 55, 70, [0, 1660, 0], { sides: 7 }),
             ),
             front('black', '0,2120 220,2170 0,2230', 4),
-            mirror(row(5, [0, 0, 220], box('black', [30, 50, 56], [318, 280, -440]))),
+            mirror(row(5, [0, 0, 220], box('black', [30, 50, 56], [318, 270, -440]))),
         ],
     },
     raft: {

@@ -146,7 +146,7 @@ export default {
             put(
                 { at: [0, 110, 16], turn: [-12, 0, 0] },
                 ['straw', 'white', 'blue', 'main', 'yellow'].map((paint, i) =>
-                    disc(paint, 52 - i * 10.5, 10 + i, [0, 0, 0], { sides: 14 }),
+                    disc(paint, 52 - i * 10.5, 10 + i * 0.6, [0, 0, i * 0.4], { sides: 14 }),
                 ),
             ),
         ],

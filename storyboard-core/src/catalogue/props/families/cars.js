@@ -24,6 +24,8 @@ function glasshouse({ width, waist, height, pillars, isOpen }) {
     return [
         frame,
         screen(last),
+        box('linen', [2 * high - 4, 1.5, first[1] - last[1]], [0, top - 3.5, (first[1] + last[1]) / 2]),
+        ,
         mirror(sheet('glass', [edge(first), edge(last)])),
         box('main', [2 * high + 10, 7, first[1] - last[1] + 12], [0, top - 2, (first[1] + last[1]) / 2], { round: 3 }),
     ];
@@ -60,16 +62,28 @@ function bodywork(car) {
     const flank = [...axles.flatMap((z) => archAt(z, tyre, sill)), ...bonnet, ...boot];
     return [
         mirror(side('main', flank, 16, [half - 8, 0, 0], { round: 4, shell: true })),
-        side('main', [[dash, sill], ...bonnet], width - 26, [0, -1, -1]),
+        side('main', [[dash, sill], ...bonnet], width - 26, [0, -1, -1.5]),
         !car.hasBed && side('main', [[back, sill], ...boot], width - 26, [0, -1, 1]),
-        box('black', [width - 34, 6, length - 30], [0, sill - 3, 0]),
+        box('black', [width - 36, 6, length - 30], [0, sill - 3, 0]),
         axles.map((z) => mirror(wheel(tyre, 20, [half - 11, z]))),
         ends(box('iron', [width - 6, 13, 14], [0, sill + 3, end - 4]), patch('white', [36, 9], [0, sill + 5, end + 4])),
         box('black', [width * 0.4, 13, 8], [0, nose - 23, end - 3]),
         mirror(
             box('lamp', [30, 11, 12], [half - 27, nose - 20, end - 5]),
             box('signal', [30, 10, 10], [half - 25, tail - 22, 4 - end]),
-            box('main', [15, 10, 6], [half + 5, waist + 2, dash - 22]),
+            box('main', [20, 11, 7], [half + 2, waist - 2, dash - 24], { round: 2 }),
+            box('linen-', [3, waist - sill - 4, dash - back - 4], [half - 17, sill + 1, (dash + back) / 2]),
+            pad('leather', [24, 17, 9], [half - 52, seat + 53, rows[0] - 35]),
+            pointsOf(car.pillars)
+                .slice(0, -1)
+                .map(([z]) =>
+                    patch(
+                        'main-',
+                        [1.5, waist - sill - 14],
+                        [half + 0.6, sill + 9, Math.min(z, axles[1] - tyre - 14)],
+                        SIDEWAYS,
+                    ),
+                ),
             rows.map((z) => box('steel', [3, 3, 14], [half, waist - 14, z - 14])),
             carSeat(52, [half - 52, seat, rows[0]]),
         ),
@@ -154,7 +168,7 @@ export default {
         () => [mirror(rod('steel', 3, '20,78,-90 24,104,-92 54,104,-92 58,78,-90'))],
     ),
     suv: car(
-        { words: 'jeep, four by four', color: 'olive' },
+        { name: 'SUV', words: 'jeep, four by four', color: 'olive' },
         {
             ...SALOON,
             width: 192,

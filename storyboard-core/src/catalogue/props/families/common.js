@@ -68,9 +68,9 @@ export const wheel = (radius, width, [x, z], hub = 'steel') =>
     put(
         { at: [x, radius, z], turn: [0, 0, -90] },
         lathe('black', `${radius},${-width / 2} ${radius},${width * 0.3} ${radius * 0.86},${width / 2}`, [0, 0, 0], {
-            sides: radius > 20 ? 14 : 8,
+            sides: radius > 20 ? 18 : 8,
         }),
-        drum(hub, radius * 0.58, width + 3, [0, -width / 2 - 1.5, 0], { sides: radius > 20 ? 10 : 5 }),
+        drum(hub, radius * 0.58, width + 3, [0, -width / 2 - 1.5, 0], { sides: radius > 20 ? 12 : 5 }),
     );
 
 export const spokedWheel = (rim, spoke, radius, thickness, [x, z]) =>

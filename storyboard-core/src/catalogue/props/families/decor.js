@@ -21,7 +21,7 @@ import {
     spokes,
     times,
 } from '../kit/parts.js';
-import { FACE_UP, fronds, surround } from './common.js';
+import { FACE_UP, eyes, fronds, spine, surround } from './common.js';
 
 const pot = (radius, height) => [
     lathe('main', `${radius * 0.7},0 ${radius},${height}`),
@@ -61,12 +61,16 @@ export default {
     },
     'fur-rug': {
         words: 'pelt, hide, bearskin',
-        color: 'linen',
+        color: 'walnut',
         parts: () => [
             mirror(
                 plan('main', '0,-80 14,-66 52,-84 62,-68 42,-36 40,16 66,48 54,64 20,52 14,80 0,88', 3, [0, 1.5, 0]),
             ),
-            ball('main-', [20, 2.4, 62], [0, 2.6, 0]),
+            ball('main', [24, 2.4, 62], [0, 2.6, 0]),
+            spine('main', '66,8,4 78,12,12,14 92,9,8 104,7,5'),
+            ball('black', 3, [0, 9, 105], { sides: 5 }),
+            eyes(1.4, [6, 16, 89]),
+            eyes(4, [11, 22, 76], 'main-'),
         ],
     },
     painting: {

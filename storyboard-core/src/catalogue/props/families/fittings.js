@@ -47,7 +47,7 @@ export default {
             mirror(drawer('main', [57, 72], [29.5, 12, 29])),
             put({ at: [0, 91, 24], ...FACE_UP }, surround('steel', [76, 44, 2], 3)),
             box('slate', [70, 0.6, 38], [0, 90, 2]),
-            box('steel', [3, 2, 38], [0, 90, 2]),
+            box('steel', [3, 1.6, 40], [0, 90, 2]),
             tap([0, 90, -23], 32),
         ],
     },
@@ -111,7 +111,7 @@ export default {
     toilet: {
         words: 'lavatory, loo',
         color: 'white',
-        sit: '0,43,6',
+        sit: '0,43,-10',
         parts: () => [
             lathe('main', '14,0 11,16 18,32 19,40 14,40 9,27', [0, 0, 10], { scale: [1, 1, 1.3] }),
             lathe('main+', '12,40.5 20,40.5 19,43 13,43', [0, 0, 10], { hollow: true, scale: [1, 1, 1.3] }),

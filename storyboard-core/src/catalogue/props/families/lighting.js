@@ -1,7 +1,10 @@
 import { arc, around, ball, box, disc, drum, each, ends, lathe, limb, mirror, put, rod } from '../kit/parts.js';
 import { candle, fire, tripod } from './common.js';
 
-const shade = (radius, height, y) => drum('lamp', radius, height, [0, y, 0], { tip: radius * 0.62 });
+const shade = (radius, height, y) => [
+    drum('lamp', radius, height, [0, y, 0], { tip: radius * 0.62, sides: 14 }),
+    drum('tan', radius * 1.03, height / 20, [0, y - 0.3, 0], { sides: 14 }),
+];
 
 export default {
     'floor-lamp': {
@@ -44,9 +47,9 @@ export default {
         color: 'steel',
         ceiling: true,
         parts: () => [
-            box('main', [126, 5, 24], [0, 4, 0]),
+            box('main', [126, 4, 12], [0, 6, 0]),
             ends(rod('lamp', 2.6, '-59,2.4,6 59,2.4,6')),
-            mirror(box('main', [3, 5, 20], [61, -0.5, 0])),
+            mirror(box('main-', [3, 7, 20], [61, -0.5, 0])),
         ],
     },
     chandelier: {

@@ -121,8 +121,21 @@ export default {
         words: 'hay, straw',
         color: 'straw',
         parts: () => [
-            lathe('main', '115,0 125,50 108,110 114,112 70,180 76,182 10,245', [0, 0, 0], { facets: true, sides: 11 }),
-            rod('bark', 4, '0,230,0 4,290,0'),
+            lathe('main', '135,0 120,60 96,130 56,180 0,200', [0, 0, 0], { rough: 0.08, facets: true, sides: 11 }),
+            times(4, (i) =>
+                put(
+                    { turn: [0, i * 25, 0] },
+                    around(
+                        9,
+                        limb(
+                            i % 2 ? 'main+' : 'main-',
+                            `0,${55 + i * 46},${110 - i * i * 9},9 8,${2 + i * 50},${165 - i * 24},0`,
+                            { sides: 3 },
+                        ),
+                    ),
+                ),
+            ),
+            rod('oak', 2, '70,2,170 50,150,90'),
         ],
     },
     'hay-bale': {

@@ -149,6 +149,7 @@ export default {
         ],
     },
     'tv-stand': {
+        name: 'TV stand',
         words: 'sideboard, media console',
         color: 'oak',
         parts: () => [

@@ -250,7 +250,7 @@ export default {
     crosswalk: {
         words: 'zebra crossing',
         color: 'white',
-        parts: () => [row(7, [90, 0, 0], box('main', [48, 6, 280], [-270, 0, 0]))],
+        parts: () => [box('iron', [630, 5.5, 310]), row(7, [90, 0, 0], box('main', [48, 1.5, 280], [-270, 5.5, 0]))],
     },
     'market-stall': {
         words: 'stall, stand, kiosk',

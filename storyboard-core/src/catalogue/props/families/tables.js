@@ -22,7 +22,7 @@ import { FACE_UP, TOP, candle, drawer, legs, surround, tabletop } from './common
 const table = (width, height, depth, leg) => [
     tabletop('main', [width, 4, depth], height),
     box('main-', [width - 16, 8, depth - 16], [0, height - 12, 0]),
-    legs('main', height - 4, width / 2 - 9, depth / 2 - 9, leg),
+    legs('main', height - 3, width / 2 - 9, depth / 2 - 9, leg),
 ];
 
 export default {

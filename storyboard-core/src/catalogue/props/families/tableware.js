@@ -82,7 +82,7 @@ export default {
         grip: [0, 12, 0],
         parts: () => [
             lathe('main', '3.8,0 3.8,18 1.4,23 1.4,30'),
-            drum('cream', 4.05, 8, [0, 6, 0], { sides: 8 }),
+            drum('cream', 3.99, 8, [0, 6, 0]),
             drum('wine', 1.8, 4, [0, 26.5, 0]),
         ],
     },
@@ -118,9 +118,12 @@ export default {
     },
     plate: {
         words: 'dish',
-        color: 'white',
+        color: 'cream',
         grip: [0, 1, -11],
-        parts: () => [lathe('main', '7,0 13,2.2 12.5,2.5 8,0.9', [0, 0, 0], { sides: 16 })],
+        parts: () => [
+            lathe('main', '7,0 12,2 11.6,2.3 8,0.9'),
+            lathe('blue', '11.7,1.8 13,2.3 12.8,2.7 11,2.3', [0, 0, 0], { hollow: true }),
+        ],
     },
     meal: {
         words: 'dinner, breakfast, lunch, food',

@@ -22,6 +22,8 @@ const vault = (width, height, z, seed) =>
         z + (scatter(seed * i) - 0.5) * 60,
     ]);
 
+const DUNE_CREST = '-450,0,70 -220,95,-40 40,165,-90 260,100,20 450,0,170';
+
 const swell = (z, height) => times(9, (i) => [i * 150 - 600, height, z + Math.sin(i * 1.3) * 28]);
 
 export default {
@@ -109,7 +111,11 @@ export default {
     hill: {
         words: 'mound, knoll',
         color: 'leaf',
-        parts: () => [mound('main', '1000,0 760,110 520,270 260,370 0,400', { facets: false, sides: 14, rough: 0.08 })],
+        parts: () => [
+            mound('main', '1000,0 760,110 520,270 260,370 0,400', { sides: 14, rough: 0.1 }),
+            mound('main-', '560,0 380,130 160,220 0,235', { at: [620, 0, 480] }),
+            stone('stone', [130, 90, 110], [-260, 60, 760]),
+        ],
     },
     mountain: {
         words: 'peak',
@@ -124,11 +130,14 @@ export default {
         words: 'sand dune, snowdrift',
         color: 'sand',
         parts: () => [
-            sheet(
-                'main',
-                '-450,0,-40 -220,0,-240 60,0,-300 300,0,-200 450,0,60 / -450,0,-30 -220,80,-60 40,135,-40 260,90,10 450,0,70 / -450,0,-20 -220,0,130 40,0,170 260,0,190 450,0,80',
-                { smooth: true, shell: true },
-            ),
+            sheet('main', `-450,0,60 -260,0,-240 60,0,-330 340,0,-200 450,0,160 / ${DUNE_CREST}`, {
+                smooth: true,
+                shell: true,
+            }),
+            sheet('main-', `${DUNE_CREST} / -450,0,80 -220,0,70 40,0,50 260,0,120 450,0,180`, {
+                smooth: true,
+                shell: true,
+            }),
         ],
     },
     pond: {

@@ -178,7 +178,7 @@ export default {
     carriage: {
         words: 'stagecoach',
         color: 'wine',
-        sit: '0,178,138 0,112,-55',
+        sit: '0,178,138',
         parts: () => [
             side('main', '-60,66 60,66 100,100 104,150 -104,150 -100,100', 136, [0, 0, 0], { round: 4 }),
             mirror(
@@ -291,7 +291,7 @@ export default {
             drum('iron', 95, 100, [0, 62, 0], { tip: 55 }),
             put({ turn: [0, 60, 0] }, around(3, side('main', '95,200 250,100 280,0 300,240 135,520', 18))),
             disc('steel', 56, 20, [0, 820, 130]),
-            disc('pane', 42, 26, [0, 820, 130]),
+            disc('pane', 42, 20, [0, 820, 136]),
         ],
     },
 };

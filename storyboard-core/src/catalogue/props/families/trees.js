@@ -7,7 +7,7 @@ const crown = (clumps, squash = 0.8) =>
         lump(['main', 'main-', 'main+'][i % 3], [radius, radius * squash, radius], [x, y, z], {
             facets: true,
             sides: 8,
-            turn: [i * 20, i * 50, 0],
+            turn: [0, i * 50, 0],
         }),
     );
 
@@ -89,7 +89,14 @@ export default {
     cypress: {
         words: 'poplar',
         color: 'fir',
-        parts: () => [trunk('bark', 12, 100), crown('0,220,0,75 8,370,0,68 -4,520,0,46', 2.3)],
+        parts: () => [
+            trunk('bark', 12, 100),
+            lathe('main', '25,60 66,130 76,230 68,340 52,450 30,560 0,660', [0, 0, 0], {
+                rough: 0.15,
+                facets: true,
+                sides: 9,
+            }),
+        ],
     },
     'dead-tree': {
         words: 'bare tree',

@@ -1,12 +1,18 @@
-import { ShapeUtils, Vector2, Vector3 } from 'three';
-import { scatter, times } from './parts.js';
+import { Quaternion, ShapeUtils, Vector2, Vector3 } from 'three';
+import { pointsOf, scatter, times } from './parts.js';
 
 // A form is `{ points, faces, crease }`: convex faces that index the points, shaded smoothly across any edge that bends
 // less than `crease` degrees. A closed form may wind either way, since the mesher turns it outwards.
 
+// 'Up to this radius, so many sides.'
+const ROUND_SIDES = pointsOf('1.3,6 2.5,8 4,12 14,14 40,16 Infinity,18');
+const TUBE_SIDES = pointsOf('2,5 6,6 15,8 Infinity,10');
+const FAR_TUBE_SIDES = pointsOf('8,3 Infinity,5');
+const sidesAt = (table, radius) => table.find(([limit]) => radius < limit)[1];
+
 function sidesFor(part, radius, isFar) {
     if (part.sides) return isFar ? Math.min(part.sides, 10) : part.sides;
-    const sides = radius < 2.5 ? 6 : radius < 4 ? 8 : radius < 14 ? 10 : radius < 40 ? 12 : 16;
+    const sides = sidesAt(ROUND_SIDES, radius);
     return isFar ? Math.max(4, sides / 2) : sides;
 }
 
@@ -52,7 +58,7 @@ function box({ size: [width, height, depth], round = 0, taper = [1, 1] }, isFar)
 
 function patch({ size: [width, height] }) {
     const points = [-1, 1, 1, -1].map((sign, i) => [(sign * width) / 2, i > 1 ? height : 0, 0]);
-    return { points, faces: [[0, 1, 2, 3]], crease: 0, isOpen: true };
+    return { points, faces: [[0, 1, 2, 3]], crease: 1, isOpen: true };
 }
 
 const turned = (profile, sides) =>
@@ -102,25 +108,26 @@ function tube(part, isFar) {
     const given = part.path.map(([x, y, z, radius, across = radius]) => [x, y, z, radius, across]);
     const path = part.smooth && !isFar ? smoothed(given) : given;
     const thickest = Math.max(...given.map((point) => point[3]));
-    const sides =
-        part.sides ?? (isFar ? (thickest < 8 ? 3 : 5) : thickest < 2 ? 5 : thickest < 6 ? 6 : thickest < 15 ? 8 : 10);
+    const sides = part.sides ?? sidesAt(isFar ? FAR_TUBE_SIDES : TUBE_SIDES, thickest);
     const centres = path.map((point) => new Vector3().fromArray(point));
-    const heading = (from, to) => (from && to ? to.clone().sub(from).normalize() : new Vector3());
-    let across;
-    const rings = centres.map((centre, i) => {
-        const along = heading(centres[i - 1], centre)
-            .add(heading(centre, centres[i + 1]))
-            .normalize();
-        across ??= Math.abs(along.x) < 0.9 ? new Vector3(1, 0, 0) : new Vector3(0, 0, 1);
-        across.projectOnPlane(along).normalize();
-        const up = along.cross(across);
-        const [x, y, z, radius, width] = path[i];
-        if (radius <= 0) return [[x, y, z]];
-        return circle(sides, (sin, cos) => [
-            x + across.x * sin * width + up.x * cos * radius,
-            y + across.y * sin * width + up.y * cos * radius,
-            z + across.z * sin * width + up.z * cos * radius,
-        ]);
+    const headings = centres.slice(1).map((centre, i) => centre.clone().sub(centres[i]).normalize());
+    const across = Math.abs(headings[0].x) < 0.9 ? new Vector3(1, 0, 0) : new Vector3(0, 0, 1);
+    across.projectOnPlane(headings[0]).normalize();
+    const rings = path.map(([x, y, z, radius, width], i) => {
+        const [arriving, leaving] = [headings[i - 1] ?? headings[i], headings[i] ?? headings[i - 1]];
+        const up = arriving.clone().cross(across);
+        const mitre = arriving.clone().add(leaving);
+        // Each point slides along the tube to the plane that halves the bend, so that a corner keeps its thickness.
+        const ring = circle(sides, (sin, cos) => {
+            const offset = across
+                .clone()
+                .multiplyScalar(sin * width)
+                .addScaledVector(up, cos * radius);
+            offset.addScaledVector(arriving, -offset.dot(mitre) / Math.max(0.5, arriving.dot(mitre)));
+            return [x + offset.x, y + offset.y, z + offset.z];
+        });
+        across.applyQuaternion(new Quaternion().setFromUnitVectors(arriving, leaving));
+        return radius > 0 ? ring : [[x, y, z]];
     });
     return { ...loft(rings), crease: part.sides === 4 ? 30 : 80 };
 }

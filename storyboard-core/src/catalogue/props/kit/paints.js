@@ -6,7 +6,7 @@ const MATT = {
     cream: '#e6dabd',
     linen: '#cfc3a8',
     sand: '#d3b987',
-    straw: '#c9a957',
+    straw: '#bfa25e',
     pine: '#c79f69',
     oak: '#a3744a',
     walnut: '#6f4a31',
@@ -43,7 +43,7 @@ const MATT = {
     pane: '#3c5266',
 };
 const GLOWING = {
-    lamp: '#ffeec2',
+    lamp: '#ffdf9b',
     flame: '#ff8f2b',
     ember: '#ffd45e',
     screen: '#8fc3e8',

@@ -80,7 +80,7 @@ export const beam = (paint, width, path, options) => rod(paint, width * Math.SQR
 
 /** A hoop that faces forward, centred on `at`. */
 export const hoop = (paint, radius, thickness, at, options) =>
-    rod(paint, thickness, arc([0, 0], [radius, radius], 0, 360, radius < 9 ? 8 : 14), { at, ...options });
+    rod(paint, thickness, arc([0, 0], [radius, radius], 0, 360, radius < 9 ? 10 : 16), { at, ...options });
 
 /** An outline seen from the front ('x,y'), given a depth. */
 export const front = (paint, outline, depth, at = ORIGIN, options) => ({
