@@ -4,14 +4,14 @@ import { build } from 'esbuild';
 import { chromiumOptions } from './support/chromium.js';
 import { FRONTEND } from './support/paths.js';
 
-const STUDIO_PAGE = `
+export const STUDIO_PAGE = `
     export { catalogueTake } from './src/stage/picture/catalogueTake.js';
     export { default as Darkroom } from './src/stage/picture/Darkroom.js';
     export { openStillSurface } from './src/stage/stillSurface.web.js';
 `;
 
-/** Bundles `source`, whose imports start from the frontend, and runs it in a page as `globalThis.bundle`. */
-export async function openPage(source, { args = [] } = {}) {
+/** Bundles `source`, whose imports start from the frontend, as a script that defines `globalThis.bundle`. */
+export async function bundleForPage(source) {
     const { outputFiles } = await build({
         stdin: { contents: source, resolveDir: FRONTEND },
         bundle: true,
@@ -20,11 +20,16 @@ export async function openPage(source, { args = [] } = {}) {
         define: { 'process.env.NODE_ENV': '"production"' },
         resolveExtensions: ['.web.js', '.js'],
     });
+    return outputFiles[0].text;
+}
+
+export async function openPage(source, { args = [] } = {}) {
+    const content = await bundleForPage(source);
     const options = chromiumOptions();
     const browser = await chromium.launch({ ...options, args: [...options.args, ...args] });
     const page = await browser.newPage();
     page.on('console', (message) => message.type() === 'error' && console.error(message.text()));
-    await page.addScriptTag({ content: outputFiles[0].text });
+    await page.addScriptTag({ content });
     return { page, close: () => browser.close() };
 }
 
@@ -37,13 +42,16 @@ async function developInPage({ take, objects, framing, assets = {}, ...options }
     return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
 }
 
-/** Each picture is a Buffer. Options are `{ width, ratio, format, watermark, assets: { hash: base64 } }`. */
-export async function openStudio() {
-    const { page, close } = await openPage(STUDIO_PAGE);
+/** On a page that runs STUDIO_PAGE. Pictures are Buffers; options are `{ width, ratio, format, watermark, assets }`. */
+export function studioOn(page) {
     const develop = async (request) => Buffer.from(await page.evaluate(developInPage, request), 'base64');
     return {
         still: (take, options) => develop({ width: 960, ...options, take }),
         catalogue: (objects, options) => develop({ width: 256, ratio: 1, ...options, objects }),
-        close,
     };
+}
+
+export async function openStudio() {
+    const { page, close } = await openPage(STUDIO_PAGE);
+    return { ...studioOn(page), close };
 }

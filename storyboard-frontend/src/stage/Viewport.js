@@ -46,7 +46,9 @@ export default function Viewport({ take, view, onStage, transparent = false, sty
     const announce = useEffectEvent(() => onStage?.(stage));
 
     useLayoutEffect(() => stage.setTake(take), [stage, take]);
-    useLayoutEffect(() => view && stage.setView(view), [stage, view]);
+    useLayoutEffect(() => {
+        if (view) stage.setView(view);
+    }, [stage, view]);
     useEffect(() => {
         if (hasSize) announce();
     }, [hasSize]);

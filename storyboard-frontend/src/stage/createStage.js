@@ -184,7 +184,8 @@ export function createStage(firstTake, { isSeeThrough = false } = {}) {
                     }
                     isLastFrameFine = !isInteracting && !settling;
                     const layout = { outlook: currentOutlook(), rect: frameRect(), inset: currentInset() };
-                    monitor.draw({ ...state, ...layout, selection, overlay: overlayScene, isFine: isLastFrameFine });
+                    const frame = { ...state, ...layout, selection, overlay: overlayScene, isFine: isLastFrameFine };
+                    if (monitor.draw(frame)) requestFrame();
                 },
                 detach() {
                     monitor.dispose();

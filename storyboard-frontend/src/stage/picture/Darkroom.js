@@ -32,6 +32,7 @@ export default class Darkroom {
         const scale = Math.min(SUPERSAMPLING, LARGEST_TARGET / Math.max(size.width, size.height));
         const view = viewOf(outlook, size, { name: 'still', scale, isFine: true });
         const bytes = await surface.capture(size, format, (target) => {
+            painter.drawShadows(view);
             painter.draw(view, { target, rect: [0, 0, size.width, size.height] });
             if (watermark)
                 painter.finisher.stamp((this.mask ??= watermarkMask()), { target, rect: watermarkRect(size) });

@@ -8,8 +8,8 @@ import { ATLAS_COLUMNS, MAX_LAMPS } from './shaders/light.js';
 
 const SKY_COLORS = ['sunColor', 'sunGlow', 'zenithColor', 'horizonColor'];
 const FILL_COLORS = ['skyLight', 'groundLight', 'keyColor', 'roomLight', 'roomKey'];
-const SPOT_POWER = 4.4;
-const LANTERN_POWER = 1.5;
+const SPOT_POWER = 3.6;
+const LANTERN_POWER = 1.15;
 const HAZE_PER_METRE = 1 / 320;
 const NO_ROOM = new Matrix4().makeScale(0, 0, 0).setPosition(2, 2, 2);
 const UP = new Vector3(0, 1, 0);

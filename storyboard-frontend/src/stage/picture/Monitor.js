@@ -8,6 +8,9 @@ const DENSITY = 2;
 // A moving picture is drawn this much coarser than one at rest.
 const QUICK_SCALE = 0.75;
 
+// A refusal means that an asset has not reached this device yet. The set is drawn without it meanwhile.
+export const reportFault = (error) => error.name !== 'Refusal' && console.error(error);
+
 /** Draws a stage's frames on one GL context: the main view, the overlay and the inset. */
 export default class Monitor {
     constructor(renderer, assets, onAssetLoaded) {
@@ -18,32 +21,46 @@ export default class Monitor {
         });
     }
 
+    /** Returns whether the inset or the shadows were left behind, and want another frame. */
     draw({ take, outlook, rect, size, selection, overlay, inset, isFine }) {
         const { renderer, painter } = this;
         const fromBottom = ({ x, y, width, height }) => [x, size.height - y - height, width, height];
         const scale = Math.min(renderer.getPixelRatio(), DENSITY) * (isFine ? 1 : QUICK_SCALE);
+        const view = viewOf(outlook, rect, { name: 'main', scale, isFine, selection });
         painter.setTake(take);
-        const insetPicture = inset && this.insetPicture(take, inset, scale, isFine);
+        if (isFine) painter.loadAssets().catch(reportFault);
+        const isBehind = this.catchUp(take, inset, view);
 
         renderer.setRenderTarget(null);
         renderer.setClearColor(SURROUND, take.isSeeThrough ? 0 : 1);
         renderer.clear();
-        painter.draw(viewOf(outlook, rect, { name: 'main', scale, isFine, selection }), { rect: fromBottom(rect) });
+        painter.draw(view, { rect: fromBottom(rect) });
         if (overlay.children[0].children.some(({ visible }) => visible)) renderer.render(overlay, outlook.camera);
-        if (insetPicture) painter.finisher.copy(insetPicture.target, { rect: fromBottom(insetPicture.rect) });
+        if (inset) painter.finisher.copy(this.inset.target, { rect: fromBottom(this.inset.rect) });
+        return isBehind;
+    }
+
+    /** Shadows and the inset each cost a pass over the set, so while it moves they take a frame each in turn. */
+    catchUp(take, inset, view) {
+        const { painter } = this;
+        const isInsetBehind = () =>
+            Boolean(inset) && (this.inset?.take !== take || (view.isFine && !this.inset.isFine));
+        const isInsetsTurn = !view.isFine && this.drewShadows && isInsetBehind();
+        this.drewShadows = !isInsetsTurn && painter.drawShadows(view);
+        const hasInsetMoved = inset && this.inset?.key !== inset.key;
+        if (hasInsetMoved || (isInsetBehind() && (view.isFine || !this.drewShadows))) this.drawInset(take, inset, view);
+        return isInsetBehind() || painter.shadows.areBehind();
     }
 
     /** The inset is kept as a picture, so that orbiting only copies it. */
-    insetPicture(take, inset, scale, isFine) {
-        const kept = this.inset;
-        if (kept?.take === take && kept.key === inset.key && (kept.isFine || !isFine)) return kept;
+    drawInset(take, inset, { scale, isFine }) {
         const frame = frameRectOf(take, inset.viewpoint, { width: inset.width, height: inset.height });
         const rect = { ...frame, x: inset.x + frame.x, y: inset.y + frame.y };
         const outlook = outlookOf(take, inset.viewpoint, rect.width / rect.height);
         const view = viewOf(outlook, rect, { name: 'inset', scale: isFine ? DENSITY : scale, isFine });
         const target = this.painter.finisher.target(`inset picture ${isFine}`, view.width, view.height);
         this.painter.draw(view, { target });
-        return (this.inset = { take, key: inset.key, isFine, target, rect });
+        this.inset = { take, key: inset.key, isFine, target, rect };
     }
 
     dispose() {

@@ -106,10 +106,16 @@ export default class Painter {
         await this.imports.whenLoaded();
     }
 
+    /** Comes before `draw`. Returns whether the set had changed, so that there was anything to do. */
+    drawShadows(view) {
+        const hadChanged = this.shadows.areBehind();
+        this.shadows.update(() => this.casters(view.isFine), this.extent, view);
+        return hadChanged;
+    }
+
     /** Draws a view (see views.js) into `output`: `{ target, rect }`, where no target means the screen. */
     draw(view, output) {
         const { renderer, scene, take } = this;
-        this.shadows.update(() => this.casters(view.isFine), this.extent, view);
         fitDepthRange(view.camera, this.extent.bounds);
         this.lighting.showView(view);
         this.scenery.showView(view, take);

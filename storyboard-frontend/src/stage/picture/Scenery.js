@@ -12,6 +12,8 @@ const ABSENT = 2;
 // Keeps a prop at the limit from flickering between its variants.
 const STAYING_NEAR = 1.25;
 const MOST_DETAILED_CASTERS = 150;
+// Beyond this many props, their full geometry would not fit a phone's memory.
+const MOST_DETAILED_PROPS = 500;
 
 const builtByScale = new WeakMap();
 
@@ -72,6 +74,8 @@ function itemsOf(object, take) {
     return itemsByPlacement.get(placement);
 }
 
+const lightOnly = (item) => (item.light ??= { ...item, shapes: item.shapes.map(() => item.shapes[REDUCED]) });
+
 function variantInView(view, { part, ownerId, sphere }, before) {
     if (part === 'prop') return view.isLarge(sphere, before === FULL ? STAYING_NEAR : 1) ? FULL : REDUCED;
     if (part === 'wall' || part === 'ceiling') return view.dropped.has(ownerId) ? REDUCED : FULL;
@@ -104,6 +108,8 @@ export default class Scenery {
             for (const item of itemsOf(object, take)) items[item.batch].push(item);
         }
         this.lamps = items.fixtures;
+        if (items['props-solid'].length > MOST_DETAILED_PROPS)
+            items['props-solid'] = items['props-solid'].map(lightOnly);
         for (const name in items) if (name !== 'fixtures') this.batches[name].setItems(items[name]);
     }
 

@@ -48,6 +48,14 @@ export default class Shadows {
         this.isRough = false;
     }
 
+    shadowedLamps() {
+        return this.lighting.lamps.filter(({ tile }) => tile >= 0);
+    }
+
+    areBehind() {
+        return this.sunSize === 0 || this.freshLamps < this.shadowedLamps().length;
+    }
+
     /** `casters()` readies the scene for a shadow pass and returns it. */
     update(casters, { focus, bounds }, { isFine, sunMapSize }) {
         if (isFine && this.isRough) this.expire();
@@ -55,7 +63,7 @@ export default class Shadows {
             this.drawSun(casters(), focus, bounds, sunMapSize);
             this.isRough = !isFine;
         }
-        const lamps = this.lighting.lamps.filter(({ tile }) => tile >= 0);
+        const lamps = this.shadowedLamps();
         // Under a moving finger the lamps take turns, so that many of them cost no more than a few.
         let tiles = isFine ? Infinity : TILES_PER_QUICK_FRAME;
         for (; this.freshLamps < lamps.length && tiles > 0; this.freshLamps++) {

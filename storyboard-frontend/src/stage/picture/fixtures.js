@@ -2,7 +2,8 @@ import { coverageOf } from 'storyboard-core/camera/view.js';
 import { BoxGeometry, Color, CylinderGeometry, Float32BufferAttribute, SphereGeometry, Vector3 } from 'three';
 import { mergeGeometries } from 'three/addons/utils/BufferGeometryUtils.js';
 
-const HOUSING = '#2f2b33';
+const HOUSING = '#46414b';
+const LAMP = '#ffe9bd';
 const CRIMSON = '#e41366';
 const FRUSTUM_REACH = 1.1;
 
@@ -31,12 +32,12 @@ function rod(from, to) {
 const BUILDERS = {
     spot: () => [
         painted(drum(0.09, 0.12, -0.24, 0), HOUSING),
-        painted(drum(0.105, 0.09, 0, 0.015), '#ffffff', true),
-        painted(drum(0.118, 0.123, -0.11, -0.06), '#ffffff', true),
+        painted(drum(0.105, 0.09, 0, 0.015), LAMP, true),
+        painted(drum(0.118, 0.123, -0.11, -0.06), LAMP, true),
         ...[0, 1, 2, 3].map((side) => painted(barnDoor((side * Math.PI) / 2), HOUSING)),
     ],
     lantern: () => [
-        painted(new SphereGeometry(0.15, 14, 10), '#ffffff', true),
+        painted(new SphereGeometry(0.15, 14, 10), LAMP, true),
         ...[-1, 1].map((end) => painted(new CylinderGeometry(0.07, 0.07, 0.04).translate(0, end * 0.145, 0), HOUSING)),
     ],
     camera: () => [

@@ -3,6 +3,7 @@ import { Dimensions, Image, StyleSheet, View } from 'react-native';
 import Icon from '../../components/Icon.js';
 import { palette } from '../../styles/theme.js';
 import { isGestureActive } from '../gestureActivity.js';
+import { reportFault } from '../picture/Monitor.js';
 import { useIsOnScreen } from '../useIsOnScreen.js';
 import { createPictureCache } from './createPictureCache.js';
 import { pictureStore } from './pictureStore';
@@ -37,8 +38,7 @@ export default function CachedPicture({ pictureKey, draw, fit = 'cover', emptyIc
             whenVisible: (callback) => frame.current?.measureInWindow((...box) => isInWindow(...box) && callback()),
             onReady: (uri) => setFound((before) => (before.uri === uri ? before : { uri })),
             onError: (error) => {
-                // An asset that has not arrived yet is expected; anything else is a fault.
-                if (error.name !== 'Refusal') console.error(error);
+                reportFault(error);
                 setFound({ uri: null, icon: 'image-broken-variant' });
             },
         });

@@ -20,7 +20,7 @@ export const pictureStore = {
     async keepNewest(count) {
         const files = folder().exists ? folder().list() : [];
         if (files.length <= count) return;
-        const dated = files.map((file) => ({ file, time: file.modificationTime })).sort((a, b) => b.time - a.time);
+        const dated = files.map((file) => ({ file, time: file.lastModified })).sort((a, b) => b.time - a.time);
         for (const { file } of dated.slice(count)) file.delete();
     },
     release() {},

@@ -16,7 +16,9 @@ export const pictureStore = {
         return stored ? uriOf(stored.bytes) : null;
     },
     async write(key, bytes) {
-        await (await database()).put('pictures', { bytes, time: Date.now() }, key);
+        const opened = await database();
+        // On a full disk the picture is still shown, and is drawn again after the next launch.
+        await opened.put('pictures', { bytes, time: Date.now() }, key).catch(() => {});
         return uriOf(bytes);
     },
     async keepNewest(count) {

@@ -23,7 +23,7 @@ vec3 slope(vec3 centre, vec2 uv, vec2 stride) {
 }
 
 void main() {
-    vec2 uv = vUv + 0.25 * texel;
+    vec2 uv = clamp(vUv + 0.25 * texel, 1.5 * texel, 1.0 - 1.5 * texel);
     vec3 centre = pointAt(uv);
     vec3 normal = normalize(cross(slope(centre, uv, vec2(texel.x, 0.0)), slope(centre, uv, vec2(0.0, texel.y))));
     float reach = min(REACH, -centre.z * viewSpread.y * 0.3);

@@ -1,8 +1,8 @@
 const SKETCH = /* glsl */ `
 // Line weight and hatching follow the frame's width, so that a thumbnail and a print are the same drawing.
 float hatch(vec2 place, float weight) {
-    float phase = (place.x + place.y) * 150.0, soft = fwidth(phase);
-    float line = smoothstep(weight + soft, weight - soft, abs(fract(phase) - 0.5) * 2.0);
+    float phase = (place.x + place.y) * 120.0, soft = fwidth(phase);
+    float line = 1.0 - smoothstep(weight - soft, weight + soft, abs(fract(phase) - 0.5) * 2.0);
     return mix(line, weight, smoothstep(0.3, 0.6, soft)) * min(weight * 12.0, 1.0);
 }
 
@@ -10,10 +10,12 @@ float hatch(vec2 place, float weight) {
 float inkAlong(vec2 uv, vec2 stride) {
     float centre = nearnessAt(uv), ahead = nearnessAt(uv + stride), behind = nearnessAt(uv - stride);
     float angle = 2.0 * length(stride * viewSpread);
-    float bend = abs(ahead + behind - 2.0 * centre) / (centre * angle + 0.5 * min(abs(ahead - centre), abs(behind - centre)));
+    float slope = min(abs(ahead - centre), abs(behind - centre));
+    float bend = abs(ahead + behind - 2.0 * centre) / (centre * angle + 0.5 * slope);
     vec3 change = abs(texture2D(colorMap, uv + stride).rgb - texture2D(colorMap, uv - stride).rgb);
-    float isSet = step(textureLod(depthMap, uv + stride, 0.0).r, 0.999999) * step(textureLod(depthMap, uv - stride, 0.0).r, 0.999999);
-    float outline = smoothstep(0.55, 1.3, bend) * max(isSet, smoothstep(8.0, 16.0, bend) * step(0.02, change.g + change.b));
+    // Where the far plane cuts the ground, the depth jumps but the colour does not.
+    float deepest = max(textureLod(depthMap, uv + stride, 0.0).r, textureLod(depthMap, uv - stride, 0.0).r);
+    float outline = smoothstep(0.55, 1.3, bend) * (deepest < 1.0 ? 1.0 : step(0.02, change.g + change.b));
     return max(outline, 0.75 * smoothstep(0.1, 0.24, max(change.r, max(change.g, change.b))));
 }
 
@@ -26,7 +28,8 @@ vec3 graded(vec3 color, vec2 uv) {
     }
     float tone = pow(dot(color, LUMA), exposure);
     vec2 place = uv * vec2(1.0, texel.x / texel.y);
-    float strokes = max(hatch(place, 0.34 * smoothstep(0.46, 0.2, tone)), hatch(vec2(-place.x, place.y), 0.3 * smoothstep(0.26, 0.08, tone)));
+    float strokes = hatch(place, 0.34 - 0.34 * smoothstep(0.2, 0.46, tone));
+    strokes = max(strokes, hatch(vec2(-place.x, place.y), 0.3 - 0.3 * smoothstep(0.08, 0.26, tone)));
     float paper = mix(0.8, 1.0, smoothstep(0.2, 0.62, tone));
     return vec3(paper * (1.0 - 0.55 * strokes) * (1.0 - 0.92 * ink));
 }
@@ -43,8 +46,8 @@ export const GRADES = {
     sketch: SKETCH,
     noir: /* glsl */ `${VIGNETTE}
 vec3 graded(vec3 color, vec2 uv) {
-    float tone = pow(dot(color, vec3(0.45, 0.45, 0.1)), exposure);
-    return vec3(pow(smoothstep(0.08, 0.88, tone), 1.25) * vignette(uv, 0.65));
+    float tone = pow(dot(color, vec3(0.45, 0.45, 0.1)), mix(exposure, 1.0, 0.65));
+    return vec3(pow(smoothstep(0.04, 1.0, tone), 1.3) * vignette(uv, 0.65));
 }`,
     warmFilm: /* glsl */ `${VIGNETTE}
 vec3 graded(vec3 color, vec2 uv) {

@@ -25,6 +25,13 @@ vec4 smoothedColor() {
     return 0.5 * (texture2D(colorMap, vUv + along) + texture2D(colorMap, vUv - along));
 }
 
+// From four depths, so that the edge of a sharp subject stays smooth.
+float softness() {
+    vec2 corner = 0.5 * texel, other = vec2(corner.x, -corner.y);
+    vec4 blur = vec4(blurAt(vUv + corner), blurAt(vUv - corner), blurAt(vUv + other), blurAt(vUv - other));
+    return dot(smoothstep(0.0005, 0.0018, abs(blur)), vec4(0.25));
+}
+
 float outline(float own) {
     vec2 reach = outlineWidth * texel, other = vec2(reach.x, -reach.y);
     float lowest = min(
@@ -45,7 +52,7 @@ void main() {
     #endif
     #ifdef BLURRED
         vec4 blurred = texture2D(blurMap, vUv);
-        color = mix(color, blurred.rgb, max(blurred.a, smoothstep(0.0005, 0.0018, abs(blurAt(vUv)))));
+        color = mix(color, blurred.rgb, max(blurred.a, softness()));
     #endif
     ${styleId ? 'color = mix(color, graded(color, vUv), styleAmount);' : ''}
     #ifdef OUTLINED
