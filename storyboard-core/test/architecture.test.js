@@ -66,6 +66,13 @@ test('only what stands between an outside camera and its subject drops away', ()
     assert.deepEqual(dropped([0, 5, 1], [INSIDE]), ['ceiling']);
 });
 
+test('a door goes with its wall, and the furniture beside it stays', () => {
+    const prop = (assetId, position) => ({ id: assetId, kind: 'prop', assetId, position });
+    const furnished = [INSIDE, prop('door', [1, 0, 3]), prop('chair', [-1, 0, 2.7])];
+    assert.deepEqual(dropped([0, 1.5, 6], furnished), ['door', 'south']);
+    assert.deepEqual(dropped([6, 1.5, 0], furnished), ['east']);
+});
+
 test('a wall stays for a shot through its window, and behind a subject who is outside', () => {
     const outside = actor('outside', [0.5, 0, 5]);
     assert.deepEqual(dropped([0, 1.5, -4], [INSIDE]), []);

@@ -1,10 +1,8 @@
 import { BoxGeometry, Color, Float32BufferAttribute } from 'three';
 import { mergeGeometries } from 'three/addons/utils/BufferGeometryUtils.js';
 
-export { isWild, wildIds } from './wildWalls.js';
-
-export const WALL_COLOR = '#d9d2c5';
-export const FLOOR_COLOR = '#a98a68';
+const WALL_COLOR = '#d9d2c5';
+const FLOOR_COLOR = '#a98a68';
 
 const TRIM = { color: '#f1eee7' };
 const CUT = { color: '#4a444d' };
@@ -61,7 +59,7 @@ export function wallBoxes(wall) {
 }
 
 /** A box with the attributes of a prop's geometry. */
-export function paintedBox({ min, max }, { color, tint = 0, shade = 1 }) {
+function paintedBox({ min, max }, { color, tint = 0, shade = 1 }) {
     const geometry = new BoxGeometry(...max.map((value, axis) => value - min[axis]));
     geometry.translate(...max.map((value, axis) => (value + min[axis]) / 2)).deleteAttribute('uv');
     const { count } = geometry.attributes.position;

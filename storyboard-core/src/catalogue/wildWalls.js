@@ -1,5 +1,6 @@
 import { horizontalFov } from '../camera/lens.js';
 import { covers, toLocal, toWorld } from '../set/footprint.js';
+import { propById } from './props.js';
 
 const SIGHT_HEIGHT = 1.3;
 // From further away than this, a door or window shows too little of the room to be the shot.
@@ -62,13 +63,21 @@ function wildWalls(take, eye) {
     return walls.filter((wall) => blocking.includes(wall) || isWithin(wall, eye, 0.08) || showsItsBack(wall));
 }
 
-/** Whether a wall drops away for a camera at `cameraPosition`, as a wild wall is struck on a sound stage. */
-export const isWild = (wall, cameraPosition, take) => wildWalls(take, cameraPosition).some(({ id }) => id === wall.id);
+function isFixedTo(wall, { assetId, position }) {
+    const prop = propById(assetId);
+    return Boolean(prop?.opening || prop?.mount?.on === 'wall') && isWithin(wall, position, prop.size[2] / 2 + 0.05);
+}
 
-/** The ids of the walls that drop away for a take's camera, and of the floors whose ceilings do. */
+/**
+ * The ids of what drops away for a take's camera, as wild walls are struck on a sound stage: walls, the doors and
+ * fittings on them, and the floors whose ceilings go.
+ */
 export function wildIds(take) {
     const eye = take.camera.camPosition;
-    const isUnderCamera = ({ kind, ceiling, position }) =>
-        kind === 'floor' && ceiling && eye[1] > position[1] + ceiling - 0.1;
-    return new Set([...wildWalls(take, eye), ...take.objects.filter(isUnderCamera)].map(({ id }) => id));
+    const walls = wildWalls(take, eye);
+    const goesToo = (object) =>
+        object.kind === 'floor'
+            ? object.ceiling && eye[1] > object.position[1] + object.ceiling - 0.1
+            : walls.some((wall) => isFixedTo(wall, object));
+    return new Set([...walls, ...take.objects.filter(goesToo)].map(({ id }) => id));
 }

@@ -95,7 +95,7 @@ export function createStage(firstTake, { isSeeThrough = false } = {}) {
         const { isPicture, dropped } = currentOutlook();
         const objects = shownObjects(state.take);
         if (!isPicture) return [...objects, cameraAsObject(state.take)];
-        return objects.filter(({ id, kind }) => kind !== 'light' && !(kind === 'wall' && dropped.has(id)));
+        return objects.filter(({ id, kind }) => kind !== 'light' && (kind === 'floor' || !dropped.has(id)));
     }
 
     const stage = {

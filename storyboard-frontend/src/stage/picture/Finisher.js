@@ -74,7 +74,11 @@ export default class Finisher {
     /** Runs a pass into a target no wider than `maxWidth`, and returns the target. */
     runSmall(name, fragmentShader, view, maxWidth) {
         const scale = Math.min(0.5, maxWidth / view.width);
-        const target = this.target(name, Math.ceil(view.width * scale), Math.ceil(view.height * scale));
+        const target = this.target(
+            `${view.name} ${name}`,
+            Math.ceil(view.width * scale),
+            Math.ceil(view.height * scale),
+        );
         if (name !== 'occlusion') this.uniforms.texel.value.set(1 / target.width, 1 / target.height);
         this.run(name, () => ({ fragmentShader }), { target });
         return target;

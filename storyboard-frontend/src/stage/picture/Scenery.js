@@ -5,7 +5,7 @@ import Batch from './Batch.js';
 import { fixtureShape, frustumShape } from './fixtures.js';
 import { cameraAsObject, placementOf } from './placement.js';
 
-// A prop's variants are near and far; a wall's or ceiling's are standing and dropped.
+// A prop's variants are near and far; a wall's are standing and a stub.
 const FULL = 0;
 const REDUCED = 1;
 const ABSENT = 2;
@@ -77,9 +77,10 @@ function itemsOf(object, take) {
 const lightOnly = (item) => (item.light ??= { ...item, shapes: item.shapes.map(() => item.shapes[REDUCED]) });
 
 function variantInView(view, { part, ownerId, sphere }, before) {
-    if (part === 'prop') return view.isLarge(sphere, before === FULL ? STAYING_NEAR : 1) ? FULL : REDUCED;
-    if (part === 'wall' || part === 'ceiling') return view.dropped.has(ownerId) ? REDUCED : FULL;
     if (part === 'floor') return FULL;
+    if (view.dropped.has(ownerId)) return part === 'wall' && view.showsStubs ? REDUCED : ABSENT;
+    if (part === 'prop') return view.isLarge(sphere, before === FULL ? STAYING_NEAR : 1) ? FULL : REDUCED;
+    if (part === 'wall' || part === 'ceiling') return FULL;
     return view.shownFixtures.includes(part) ? FULL : ABSENT;
 }
 

@@ -4,7 +4,7 @@ import { showsLocation } from './placement.js';
 import { SCREEN_VERTEX } from './shaders/common.js';
 import { BACKDROP_FRAGMENT, SKY_FRAGMENT, SKY_VERTEX } from './shaders/sky.js';
 
-export const GROUND_COLOR = '#8f9087';
+const GROUND_COLOR = '#8f9087';
 // Just under the floors, which lie at zero.
 const GROUND_LEVEL = -0.006;
 

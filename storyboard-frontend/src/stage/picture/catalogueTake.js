@@ -8,7 +8,6 @@ const DEFAULT_SCENE = { timeOfDay: 'day', sunAngle: 0.7, groundColor: null, styl
 const LENS = { sensor: 'ff35', focalMm: 85 };
 const SPREAD = 18 / LENS.focalMm;
 const ANGLES = {
-    whole: { yaw: 0.55, pitch: 0.3 },
     above: { yaw: 0.4, pitch: 0.75 },
     // `heads` is the picture's height in head heights, and `drop` how far its middle lies below the head's.
     face: { yaw: 0.25, pitch: 0.03, heads: 1.7, drop: 0.08 },
@@ -29,6 +28,14 @@ export function sceneTake({ objects = [], camera, scene, backdrop = null }) {
     };
 }
 
+const boundsOfAll = (take) => take.objects.reduce((all, object) => all.union(posedBounds(object, take)), new Box3());
+
+/** Flat things read best from above, and long ones from the side. */
+function bestAngle(take) {
+    const { x: width, y: height, z: depth } = boundsOfAll(take).getSize(new Vector3());
+    return { yaw: depth > 1.6 * width ? 0.95 : 0.55, pitch: height < 0.25 * Math.max(width, depth) ? 0.95 : 0.3 };
+}
+
 function headShot(take, { heads, drop }) {
     const { headTop, chin } = jointsOf(take.objects[0], take);
     const headHeight = vector(headTop).distanceTo(vector(chin));
@@ -37,7 +44,7 @@ function headShot(take, { heads, drop }) {
 }
 
 function wholeShot(take, turn, ratio) {
-    const bounds = take.objects.reduce((all, object) => all.union(posedBounds(object, take)), new Box3());
+    const bounds = boundsOfAll(take);
     if (bounds.isEmpty()) return { target: new Vector3(), distance: 5 };
     const target = bounds.getCenter(new Vector3());
     const { min, max } = bounds.translate(target.clone().negate());
@@ -57,7 +64,7 @@ export function catalogueTake(objects, framing = 'whole', ratio = 1) {
         objects: lifted,
         scene: { timeOfDay: 'studio', sunAngle: -0.35, groundColor: '#f6f4f2' },
     });
-    const angle = ANGLES[framing];
+    const angle = framing === 'whole' ? bestAngle(take) : ANGLES[framing];
     const turn = new Euler(-angle.pitch, angle.yaw, 0, 'YXZ');
     const { target, distance } = angle.heads ? headShot(take, angle) : wholeShot(take, turn, ratio);
     const camPosition = new Vector3(0, 0, distance).applyEuler(turn).add(target).toArray();

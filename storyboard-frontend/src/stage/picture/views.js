@@ -38,7 +38,7 @@ export function outlookOf(take, viewpoint, ratio) {
         ? shotCamera(take.camera, ratio)
         : (mode === 'top' ? planCamera : freeCamera)(viewpoint, ratio);
     const dropped = isPicture ? wildIds(take) : droppedForLooking(take, viewpoint, camera);
-    return { camera, isPicture, dropped, shownFixtures: FIXTURES[mode] };
+    return { camera, isPicture, dropped, showsStubs: !isPicture, shownFixtures: FIXTURES[mode] };
 }
 
 /**
@@ -59,5 +59,5 @@ export function viewOf(outlook, size, { name, scale, isFine, selection = NO_SELE
 export function catalogueOutlook(take, ratio) {
     const outlook = outlookOf(take, { mode: 'camera' }, ratio);
     const dropped = droppedForLooking(take, { target: take.camera.camPosition }, outlook.camera);
-    return { ...outlook, dropped, shownFixtures: ['fixture'] };
+    return { ...outlook, dropped, showsStubs: true, shownFixtures: ['fixture'] };
 }
