@@ -11,6 +11,9 @@ const JOINED = 0.03;
 const JAMB = 0.08;
 const SMALLEST_OPENING = 0.1;
 
+// As on the plan, whose top is north.
+const ROOM_SIDES = ['North wall', 'East wall', 'South wall', 'West wall'];
+
 const OPENINGS = {
     door: { width: 0.9, height: 2.05, sill: 0 },
     window: { width: 1.3, height: 1.2, sill: 0.9 },
@@ -51,8 +54,11 @@ export function roomBetween(from, to, objects = []) {
     const floor = { kind: 'floor', name: 'Floor', ceiling: WALL_HEIGHT, ...placement };
     const corners = footprintOf(floor);
     const isWalled = (side) => wallsOf(objects).some((wall) => side.every((end) => distanceToWall(wall, end) < JOINED));
-    const sides = corners.map((corner, index) => [corner, corners[(index + 1) % 4]]);
-    return [floor, ...sides.filter((side) => !isWalled(side)).map((side) => wallBetween(...side))];
+    const walls = ROOM_SIDES.flatMap((name, index) => {
+        const side = [corners[index], corners[(index + 1) % 4]];
+        return isWalled(side) ? [] : { ...wallBetween(...side), name };
+    });
+    return [floor, ...walls];
 }
 
 /** The opening, made to fit inside the wall. */

@@ -2,14 +2,13 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sceneOf } from 'storyboard-core/project/selectors.js';
 import { shared } from '../../styles/theme.js';
-import { showingErrors } from '../../utilities/messages.js';
-import { useSession, useSessionState } from '../../utilities/projectHooks.js';
 import PickerDialog from '../project/PickerDialog.js';
 import SaveStatus, { useSaveStatusText } from '../saving/SaveStatus.js';
 import ScreenFrame from '../ScreenFrame.js';
 import ShotStrip from '../shots/ShotStrip.js';
 import { useEditor } from './EditorContext.js';
 import EditorFooter from './EditorFooter.js';
+import { PANELS } from './panels.js';
 import PanelSheet from './PanelSheet.js';
 import SceneStepper from './SceneStepper.js';
 import ShotBar from './ShotBar.js';
@@ -17,23 +16,8 @@ import useBackButton from './useBackButton.js';
 import useEditorLayout from './useEditorLayout.js';
 import useNeighbourScenes from './useNeighbourScenes.js';
 import useSceneMenu from './useSceneMenu.js';
+import useUndoButtons from './useUndoButtons.js';
 import StageArea from './viewport/StageArea.js';
-
-function useUndoButtons() {
-    const session = useSession();
-    const { changeView } = useEditor();
-    const canUndo = useSessionState(({ undoLabel }) => Boolean(undoLabel));
-    const canRedo = useSessionState(({ redoLabel }) => Boolean(redoLabel));
-    const step = (direction) =>
-        showingErrors(() => {
-            changeView({ setChange: null });
-            return session[direction]();
-        });
-    return [
-        { icon: 'undo', label: 'Undo', disabled: !canUndo, onPress: step('undo') },
-        { icon: 'redo', label: 'Redo', disabled: !canRedo, onPress: step('redo') },
-    ];
-}
 
 // Its own component, so that a change of save status leaves the viewport and the panels alone.
 function EditorFrame({ children }) {
@@ -75,7 +59,7 @@ export default function EditorWorkspace() {
                     {hasRoom && !isShort && <SceneStepper heading={sceneOf(parts, sceneId).heading} />}
                     <StageArea />
                     {showsStrip && !isShort && <ShotStrip />}
-                    {!hasOneBar && <ShotBar style={styles.shotBar} />}
+                    {!hasOneBar && !PANELS[panel]?.isTall && <ShotBar style={styles.shotBar} />}
                 </View>
                 {showsStrip && isShort && <ShotStrip vertical />}
                 {panel && <PanelSheet />}

@@ -10,19 +10,25 @@ import { PANELS } from './panels.js';
 import useEditorLayout from './useEditorLayout.js';
 
 const SLIDE = 40;
+const EXTRA_HEIGHT = 72;
 
 /** Takes its room from the viewport, below it or beside it, so that it never covers what it edits. */
 export default function PanelSheet() {
     const { panel, panelProps, closePanel, selected } = useEditor();
     const { isLandscape, sheetSize } = useEditorLayout();
-    const { title, Panel } = PANELS[panel];
+    const { title, Panel, isTall } = PANELS[panel];
 
     const shown = useSharedValue(0);
     useEffect(() => shown.set(withTiming(1, { duration: 160 })), [shown]);
     const entrance = useAnimatedStyle(() => ({ transform: [{ translateY: (1 - shown.get()) * SLIDE }] }));
 
     return (
-        <View style={[styles.room, isLandscape ? { width: sheetSize } : { height: sheetSize }]}>
+        <View
+            style={[
+                styles.room,
+                isLandscape ? { width: sheetSize } : { height: sheetSize + (isTall ? EXTRA_HEIGHT : 0) },
+            ]}
+        >
             <Animated.View
                 role="region"
                 aria-label={title}

@@ -6,9 +6,14 @@ import InspectorPanel from './inspector/InspectorPanel.js';
 import LightingPanel from './LightingPanel.js';
 import ObjectsPanel from './ObjectsPanel.js';
 
-/** What the sheet can hold. Those with a `button` are on the action bar, in this order. */
+/** What the sheet can hold. Those with a `button` are on the action bar, in this order. A tall one also takes the shot bar's room. */
 export const PANELS = {
-    library: { title: 'Add to the set', Panel: AddPanel, button: { icon: 'plus-circle-outline', label: 'Add' } },
+    library: {
+        title: 'Add to the set',
+        Panel: AddPanel,
+        button: { icon: 'plus-circle-outline', label: 'Add' },
+        isTall: true,
+    },
     framing: { title: 'Frame it for me', Panel: FramingPanel, button: { icon: 'account-box-outline', label: 'Frame' } },
     camera: { title: 'Camera', Panel: CameraPanel, button: { icon: 'camera-iris', label: 'Camera' } },
     lighting: { title: 'Light', Panel: LightingPanel, button: { icon: 'spotlight-beam', label: 'Light' } },

@@ -39,7 +39,16 @@ function useViewState() {
         return {
             changeView: change,
             setStage: (stage) => change({ stage }),
-            setMode: (mode) => change(inMode(mode)),
+            setMode: (mode) =>
+                setView((current) => {
+                    // A frame is looked at clean, unless a sheet is working on what is selected.
+                    const letsGo = mode === 'camera' && !current.panel;
+                    return {
+                        ...current,
+                        ...inMode(mode),
+                        ...(letsGo && { selectedIds: [], isSelectingSeveral: false }),
+                    };
+                }),
             openPanel: (panel, panelProps) =>
                 change({ panel, panelProps, tool: null, ...(CAMERA_PANELS.includes(panel) && inMode('camera')) }),
             showWholeSet: () => setView((current) => ({ ...current, fitRequests: current.fitRequests + 1 })),

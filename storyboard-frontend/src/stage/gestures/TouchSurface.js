@@ -30,6 +30,7 @@ function recognisersFor(controller) {
     const on = listenersFor(controller);
     const recognisers = [
         Gesture.Pan()
+            .withTestId('stage-drag')
             .minDistance(SLOP)
             .averageTouches(true)
             .onBegin(on.touchDown)

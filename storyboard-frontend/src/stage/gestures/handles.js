@@ -147,3 +147,10 @@ export function handlesFor({ selected, mode, moveEnd, canEdit, tool, question })
     if (unlocked.length) return selectionHandles(unlocked, { mode, moveEnd });
     return mode === 'top' ? CAMERA_HANDLES : [];
 }
+
+/** The same handles, hidden while they are under `rect`, which has taps of its own. */
+export function clearOf(rect, handles) {
+    const isUnder = ({ x, y }) => x > rect.x && x < rect.x + rect.width && y < rect.y + rect.height;
+    const unlessUnder = (spot) => (spot && isUnder(spot) ? null : spot);
+    return handles.map((handle) => ({ ...handle, locate: (stage) => unlessUnder(handle.locate(stage)) }));
+}

@@ -63,19 +63,18 @@ export function viewHolding(stage, points, mode) {
     return { target: centre, distance: clamp(distance, DISTANCE.min, DISTANCE.max) };
 }
 
-export function setOutline({ objects }) {
+/** Points round the whole set. A lone chair keeps some floor about it, and the plan also holds the camera. */
+export function setOutline({ objects, camera }, mode) {
     const points = objects.filter(({ heldBy }) => !heldBy).flatMap(outlineOf);
-    if (!points.length) return EMPTY_SET;
-    // A lone chair is not a close-up: leave the floor around it in view.
-    const [x, , z] = boxAround(points).centre;
-    return [...points, ...EMPTY_SET.map((corner) => add(corner, [x, 0, z]))];
+    const [x, , z] = points.length ? boxAround(points).centre : [0, 0, 0];
+    const surroundings = EMPTY_SET.map((corner) => add(corner, [x, 0, z]));
+    return [...points, ...surroundings, ...(mode === 'top' ? [camera.camPosition] : [])];
 }
 
-/** The whole set. The plan also holds the camera. */
-export function viewOfSet(stage, take, mode) {
-    if (mode === 'top') return viewHolding(stage, [...setOutline(take), take.camera.camPosition], mode);
-    return { ...viewHolding(stage, setOutline(take), mode), ...OPENING_ANGLE };
-}
+export const viewOfSet = (stage, take, mode) => ({
+    ...viewHolding(stage, setOutline(take, mode), mode),
+    ...(mode === 'free' && OPENING_ANGLE),
+});
 
 /** Eases the view to a new target and distance, until something else moves it. */
 export function glideTo(stage, { target, distance }) {
@@ -96,6 +95,15 @@ export function glideTo(stage, { target, distance }) {
 
 export const centreOn = (stage, objects) =>
     glideTo(stage, viewHolding(stage, objects.flatMap(outlineOf), stage.view.mode));
+
+/** Slides the view over to `objects`, unless they are already well inside it. */
+export function bringIntoView(stage, objects) {
+    const { centre } = boxAround(objects.flatMap(outlineOf));
+    const { x, y, isInFront } = stage.project(centre);
+    const isCentral = (place, length) => Math.abs(place / length - 0.5) < 0.3;
+    if (isInFront && isCentral(x, stage.size.width) && isCentral(y, stage.size.height)) return;
+    glideTo(stage, { target: centre, distance: stage.view.distance });
+}
 
 /** What the view is looking at, as `placeNew` takes it. */
 export function whereViewLooks(stage) {

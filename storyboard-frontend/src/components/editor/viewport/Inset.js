@@ -8,20 +8,18 @@ import { useEditor } from '../EditorContext.js';
 const MARGIN = 8;
 
 /** Top right. In the camera's view it shows only where it leaves the frame clear. */
-function insetRect(size, { mode, tool, take: { camera } }) {
-    const ratio = mode === 'camera' ? 1.5 : aspectRatio(camera.aspect);
+export function insetRect(size, { mode, tool, aspect }) {
+    const ratio = mode === 'camera' ? 1.5 : aspectRatio(aspect);
     const width = Math.round(Math.max(112, Math.min(280, size.width * 0.37, size.height * 0.55)));
     const rect = { x: size.width - width - MARGIN, y: MARGIN, width, height: Math.round(width / ratio) };
-    const frame = letterbox(size, camera.aspect);
+    const frame = letterbox(size, aspect);
     const coversFrame = frame.y < rect.height + MARGIN && frame.x < width + MARGIN;
     return tool || (mode === 'camera' && coversFrame) ? {} : rect;
 }
 
 /** The small live picture of the other view. The stage draws it; this is its border and its button. */
-export default function Inset({ size }) {
-    const editor = useEditor();
-    const { stage, mode, setViewMode, setMode } = editor;
-    const { x, y, width, height } = insetRect(size, editor);
+export default function Inset({ rect: { x, y, width, height } }) {
+    const { stage, mode, setViewMode, setMode } = useEditor();
     useEffect(() => {
         stage.setInset(width ? { x, y, width, height } : null);
     }, [stage, x, y, width, height]);

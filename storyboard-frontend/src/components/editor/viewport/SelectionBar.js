@@ -5,11 +5,13 @@ import Button from '../../Button.js';
 import Icon from '../../Icon.js';
 import IconButton from '../../IconButton.js';
 import { useEditor } from '../EditorContext.js';
+import useEditorLayout from '../useEditorLayout.js';
 import useSelectionActions from '../useSelectionActions.js';
 
 export default function SelectionBar() {
     const { canEdit, isSelectingSeveral, changeView, openPanel } = useEditor();
     const { name, only, isLocked, duplicate, remove, showMore, editCharacter } = useSelectionActions();
+    const { isShort } = useEditorLayout();
     const actions = [
         only?.kind === 'character'
             ? { icon: 'human-handsup', label: 'Pose', onPress: editCharacter }
@@ -19,7 +21,7 @@ export default function SelectionBar() {
         { icon: 'dots-horizontal', label: 'More', onPress: showMore },
     ];
     return (
-        <View role="toolbar" aria-label="Selection" style={styles.bar}>
+        <View role="toolbar" aria-label="Selection" style={[styles.bar, isShort && styles.aside]}>
             {isLocked && <Icon name="lock" size={16} />}
             <AppText variant="strong" numberOfLines={1} style={styles.name}>
                 {name}
@@ -46,5 +48,6 @@ const styles = StyleSheet.create({
         backgroundColor: palette.white,
         boxShadow: '0 1px 6px rgba(0, 0, 0, 0.35)',
     },
+    aside: { alignSelf: 'flex-end' },
     name: { flexShrink: 1, paddingVertical: 8, paddingRight: 8, fontSize: 15 },
 });

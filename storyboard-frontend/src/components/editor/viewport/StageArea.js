@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shotsOf } from 'storyboard-core/project/selectors.js';
-import { handlesFor } from '../../../stage/gestures/handles.js';
+import { clearOf, handlesFor } from '../../../stage/gestures/handles.js';
 import TouchSurface from '../../../stage/gestures/TouchSurface.js';
 import Handles from '../../../stage/overlays/Handles.js';
 import PlanOverlay from '../../../stage/overlays/PlanOverlay.js';
@@ -13,7 +13,7 @@ import { useEditor } from '../EditorContext.js';
 import { useEditorSettings, useGrid, useUnits } from '../editorSettings.js';
 import EmptyScenePrompt from './EmptyScenePrompt.js';
 import GestureHints from './GestureHints.js';
-import Inset from './Inset.js';
+import Inset, { insetRect } from './Inset.js';
 import SelectionBar from './SelectionBar.js';
 import StageNotes from './StageNotes.js';
 import useStageView from './useStageView.js';
@@ -26,9 +26,11 @@ function StageControls({ size }) {
     const settings = useEditorSettings();
     const units = useUnits();
     const grid = useGrid();
+    const { aspect } = take.camera;
+    const inset = useMemo(() => insetRect(size, { mode, tool, aspect }), [size, mode, tool, aspect]);
     const handles = useMemo(
-        () => handlesFor({ selected: highlighted, mode, moveEnd, canEdit, tool, question }),
-        [highlighted, mode, moveEnd, canEdit, tool, question],
+        () => clearOf(inset, handlesFor({ selected: highlighted, mode, moveEnd, canEdit, tool, question })),
+        [inset, highlighted, mode, moveEnd, canEdit, tool, question],
     );
     const isAtRest = !panel && !tool && !question;
     const isBare = !take.objects.length && !take.hiddenObjects.length && !take.shotId && !take.backdrop;
@@ -38,8 +40,8 @@ function StageControls({ size }) {
             {mode === 'camera' && <FrameGuides />}
             <PlanOverlay {...{ stage, mode, take, shownTake, moveEnd }} shots={shotsOf(parts, sceneId)} />
             <Handles stage={stage} handles={handles} />
-            <Inset size={size} />
-            {canEdit && !(panel && mode === 'camera') && <ViewTools />}
+            <Inset rect={inset} />
+            {canEdit && !panel && <ViewTools size={size} />}
             <View style={styles.foot}>
                 {mode === 'top' && <ScaleBar stage={stage} units={units} />}
                 {isAtRest && !selected.length && (canEdit || mode !== 'camera') && <GestureHints mode={mode} />}
@@ -55,7 +57,7 @@ function StageControls({ size }) {
 export default function StageArea() {
     const editor = useEditor();
     const [size, setSize] = useState(null);
-    useStageView(editor, Boolean(size));
+    useStageView(editor, size);
     return (
         <View testID="viewport" style={styles.area} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
             <Viewport take={editor.shownTake} onStage={editor.setStage} style={StyleSheet.absoluteFill} />

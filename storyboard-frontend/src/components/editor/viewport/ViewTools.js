@@ -51,12 +51,12 @@ function useApplyTool() {
     return [{ icon: 'animation-outline', label: 'Apply to…', onPress }];
 }
 
-/** The few buttons that belong to the present view. They run down its side, or along its top in a shot. */
-export default function ViewTools() {
+/** The few buttons that belong to the present view. The plan has more, which run down its side if it is tall. */
+export default function ViewTools({ size }) {
     const { mode } = useEditor();
     const tools = [...useToolsOfView(), ...useApplyTool()];
     return (
-        <View style={[styles.tools, mode === 'top' && styles.column]}>
+        <View style={[styles.tools, mode === 'top' && size.width < 560 && styles.column]}>
             {tools.map((tool) => (
                 <ToolButton key={tool.icon} {...tool} />
             ))}

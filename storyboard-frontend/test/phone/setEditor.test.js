@@ -1,0 +1,59 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { objectsOf } from 'storyboard-core/project/selectors.js';
+import { library } from '../../src/storage/library.js';
+import { createProject, renderScreen } from './harness/renderScreen.js';
+
+const LAYOUT = { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 560 } } };
+
+async function openEditor() {
+    const ids = await createProject();
+    await renderScreen('SetEditor', ids);
+    const viewport = await screen.findByTestId('viewport');
+    const measured = viewport.findAll(({ type, props }) => typeof type === 'string' && props.onLayout);
+    await act(async () => measured.forEach(({ props }) => props.onLayout(LAYOUT)));
+    return { ...ids, session: await library.open(ids.projectId) };
+}
+
+function dragOnStage(from, to) {
+    const at = ([x, y]) => ({ x, y, translationX: x - from[0], translationY: y - from[1], numberOfPointers: 1 });
+    const events = [
+        { state: State.BEGAN, ...at(from) },
+        { state: State.ACTIVE, ...at(from) },
+        { state: State.ACTIVE, ...at(to) },
+        { state: State.END, ...at(to) },
+    ];
+    return act(async () => fireGestureHandler(getByGestureTestId('stage-drag'), events));
+}
+
+const press = (label) => act(async () => fireEvent.press(screen.getByLabelText(label)));
+
+test('a drag in the plan draws a room as one edit, and one in the camera view changes the setup', async () => {
+    const { session, sceneId } = await openEditor();
+    await press('Top');
+    await press('Room');
+    await dragOnStage([80, 120], [320, 360]);
+    const { parts, undoLabel } = session.store.getState();
+    expect(objectsOf(parts, sceneId).filter(({ kind }) => kind === 'wall')).toHaveLength(4);
+    expect(undoLabel).toBe('Add room');
+
+    await press('Camera view');
+    await dragOnStage([100, 280], [160, 280]);
+    expect(screen.getByLabelText('Update 1A')).toBeTruthy();
+});
+
+test('a viewer can look at the set, and is offered nothing that changes it', async () => {
+    const { session } = await openEditor();
+    await act(async () => session.store.setState({ role: 'view' }));
+    const { parts } = session.store.getState();
+    await press('Top');
+    expect(screen.getByText('View only')).toBeTruthy();
+    expect(screen.getByText('MARA')).toBeTruthy();
+    for (const label of ['New shot', 'Add', 'Undo', 'Room', 'Move camera handle']) {
+        expect(screen.queryByLabelText(label)).toBeNull();
+    }
+    await press('Camera view');
+    await dragOnStage([100, 280], [160, 280]);
+    expect(session.store.getState().parts).toBe(parts);
+});
