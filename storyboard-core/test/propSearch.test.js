@@ -26,7 +26,7 @@ test('every prop is found first by its own name', () => {
 
 test('a sentence names its props in order', () => {
     const sentences = {
-        'Anna drops her keys and a PISTOL on the old coffee table.': ['pistol', 'coffee-table'],
+        'Anna drops her keys and a PISTOL on the old coffee table.': ['key', 'pistol', 'coffee-table'],
         'He sinks into the couch, then opens Tom’s suitcase.': ['sofa', 'suitcase'],
         'Two longships glide past a burning hut.': ['longship', 'hut'],
         'She lifts a chest onto the stone table.': ['chest', 'dining-table'],
@@ -45,6 +45,7 @@ test('verbs, idioms and parts of the body name no prop', () => {
         'He clutches his chest and opens his palm.',
         'Well, it is a piece of cake: she turns the tables, by the book.',
         'He fights like a wild bear, from a safe distance.',
+        'The old man saw nothing but a mountain of work, and rubs his temple.',
         'Ragnar shields his eyes, takes a step and bows.',
     ];
     for (const sentence of sentences) assert.deepEqual(idsOf(propsNamedIn(sentence)), [], sentence);

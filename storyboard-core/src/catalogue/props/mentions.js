@@ -5,9 +5,10 @@ const setOf = (words) => new Set(words.split(/\s+/));
 // A word is taken as a thing only after one of these, which tells "she books it" from "her books".
 const INTRODUCERS = setOf(`a an the his her their its my your our this these those another each every some several many
     few two three four five six seven eight nine ten dozen of with on in into onto under behind beside at from by near`);
-// Adjectives may stand between, but these end the phrase.
+// Adjectives may stand between, but these end the phrase: "the old man saw".
 const BREAKS = setOf(`he she it they we i you him them us me who that which is are was were be been has have had do does
-    did can will would could should may must to and or but as then not no so if when while up down out off away back`);
+    did can will would could should may must to and or but as then not no so if when while up down out off away back
+    man woman men women boy girl people children crowd police father mother`);
 const MOST_ADJECTIVES = 2;
 // "The man books it", "a guard bars the way": what follows shows that the word was a verb.
 const OBJECTS = setOf('a an the his her their its my your our it him them me us himself herself themselves');
@@ -16,13 +17,15 @@ const UNRELIABLE = setOf(`stand stage platform keep home building street road pa
     fire stone drink food dinner breakfast lunch sign screen glass pan skip till store shop mill hide lodge stable tank
     jet ram bull monster bone blade horn report chart tablet speaker fan brush bar aisle trailer vehicle straw picture
     bureau safe key chest cross step swing slide wave crop scroll award needle mat trunk booth hotel peak palm cab
-    counter column arch ruin rock plant ball target well shower`);
+    counter column arch ruin rock plant ball target well shower saw temple`);
 // These are props only as "a safe" or "the well"; "his chest" and "his palm" are not.
 const ONLY_AFTER = {
     a: setOf(
-        'safe key chest cross swing slide rock plant ball target well column arch glass fire sign counter tank drink',
+        'safe key chest cross swing slide rock plant ball target well column arch glass fire sign counter tank drink saw temple',
     ),
-    the: setOf('safe key well column arch glass fire counter bar booth ball rock shower'),
+    the: setOf('safe key well column arch glass fire counter bar booth ball rock shower temple'),
+    his: setOf('key drink'),
+    her: setOf('key drink'),
 };
 const IDIOMS = new RegExp(
     `\\b(${[
@@ -41,6 +44,7 @@ const IDIOMS = new RegExp(
         '(like|as) an? (\\w+ )?\\w+',
         '(the|a) (key|safe) (to|side|distance|place|moment)',
         'barrel of (a|the|his|her)',
+        '(mountain|cloud|tower|curtain|bed|ball)s? of',
     ].join('|')})\\b`,
     'g',
 );

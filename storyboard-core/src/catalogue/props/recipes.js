@@ -21,6 +21,7 @@ import openings from './families/openings.js';
 import plants from './families/plants.js';
 import seating from './families/seating.js';
 import shapes from './families/shapes.js';
+import stationery from './families/stationery.js';
 import storage from './families/storage.js';
 import street from './families/street.js';
 import structure from './families/structure.js';
@@ -40,7 +41,7 @@ const FAMILIES = {
     vehicles: [cars, cycles, boats, transport],
     tools: [handTools, equipment, filmGear],
     weapons: [blades, firearms],
-    household: [tableware, appliances, belongings],
+    household: [tableware, appliances, stationery, belongings],
     shapes: [shapes],
 };
 

@@ -47,7 +47,6 @@ export default {
         words: 'bunk',
         color: 'red',
         lie: '0,46,-2 0,146,-2',
-        sit: '-28,46,10,-90',
         parts: () => [
             corners(box('pine', [7, 172, 7], [47, 0, 104])),
             row(

@@ -18,9 +18,8 @@ import {
     side,
     spokes,
 } from '../kit/parts.js';
-import { FLAT, SMOOTH } from './common.js';
+import { FLAT, SMOOTH, handheld } from './common.js';
 
-const held = (height, fields) => ({ rests: 'side', grip: [0, height, 0], ...fields });
 const haft = (paint, length, radius = 1.6) => drum(paint, radius, length, [0, 0, 0], { sides: 6 });
 
 /** Diamond in section, with its edges front and back. */
@@ -40,9 +39,13 @@ const hilt = (length, guard) => [
 ];
 
 export default {
-    sword: held(7, { words: 'broadsword, blade', color: 'leather', parts: () => [hilt(15, 11), blade(15, 82, 6.5)] }),
-    dagger: held(5, { words: 'dirk', color: 'black', parts: () => [hilt(10, 4.5), blade(10, 24, 4.2)] }),
-    knife: held(5, {
+    sword: handheld(7, {
+        words: 'broadsword, blade',
+        color: 'leather',
+        parts: () => [hilt(15, 11), blade(15, 82, 6.5)],
+    }),
+    dagger: handheld(5, { words: 'dirk', color: 'black', parts: () => [hilt(10, 4.5), blade(10, 24, 4.2)] }),
+    knife: handheld(5, {
         words: 'kitchen knife',
         color: 'black',
         parts: () => [
@@ -50,7 +53,7 @@ export default {
             side('steel', '-1.2,11.5 3.4,11.5 3,22 1.4,28 -1.2,32', 0.3),
         ],
     }),
-    katana: held(12, {
+    katana: handheld(12, {
         words: 'samurai sword',
         color: 'navy',
         parts: () => [
@@ -59,7 +62,7 @@ export default {
             side('steel', '-1.6,26 1.6,26 1,52 -1.6,78 -5.4,97 -8.4,101 -4.6,77 -2.2,52', 0.7),
         ],
     }),
-    cutlass: held(6, {
+    cutlass: handheld(6, {
         words: 'sabre, saber, machete, scimitar',
         color: 'leather',
         parts: () => [
@@ -68,7 +71,7 @@ export default {
             side('steel', '-1.8,13 2,13 3,40 2,62 -3,74 -10,80 -5.6,62 -2.4,40', 0.7),
         ],
     }),
-    axe: held(14, {
+    axe: handheld(14, {
         words: 'hatchet, ax',
         color: 'oak',
         parts: () => [
@@ -76,7 +79,7 @@ export default {
             side('steel', '-4,64 3,64 14,58 16,66 15,75 3,72 -4,72', 2.6, [0, 0, 0], { round: 1 }),
         ],
     }),
-    'battle-axe': held(26, {
+    'battle-axe': handheld(26, {
         words: 'war axe',
         color: 'walnut',
         parts: () => [
@@ -85,7 +88,7 @@ export default {
             cone('iron', 2.4, 10, [0, 110, 0]),
         ],
     }),
-    spear: held(100, {
+    spear: handheld(100, {
         words: 'lance, pike, javelin',
         color: 'oak',
         parts: () => [
@@ -94,7 +97,7 @@ export default {
             side('steel', '0,186 4.6,197 0,222 -4.6,197', 1.2),
         ],
     }),
-    mace: held(10, {
+    mace: handheld(10, {
         words: 'morning star, cudgel',
         color: 'walnut',
         parts: () => [
@@ -108,7 +111,7 @@ export default {
             ),
         ],
     }),
-    'baseball-bat': held(10, {
+    'baseball-bat': handheld(10, {
         words: 'truncheon, baton',
         color: 'pine',
         parts: () => [
@@ -152,7 +155,7 @@ export default {
             ];
         },
     },
-    bow: held(70, {
+    bow: handheld(70, {
         name: 'Longbow',
         words: 'bow and arrow',
         color: 'oak',
@@ -162,7 +165,7 @@ export default {
             drum('leather', 2.3, 12, [0, 64, 0]),
         ],
     }),
-    arrow: held(20, {
+    arrow: handheld(20, {
         color: 'red',
         parts: () => [
             haft('pine', 70, 0.5),

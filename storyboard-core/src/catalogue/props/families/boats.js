@@ -152,7 +152,7 @@ export default {
             limb('main', '0,120,-780,26,12 0,260,-835,18,10 0,360,-820,12,8 0,385,-775,9,7 0,350,-755,4', { sides: 6 }),
             rod('bark', 12, '0,50,0 0,980,0'),
             squareSail(['red', 'cream', 'red', 'cream', 'red', 'cream', 'red'], 760, 560, [0, 340, 0]),
-            ends(rod('linen', 2, '0,970,0 0,240,800', { sides: 3, shell: true })),
+            ends(rod('linen', 2, '0,970,0 0,240,800', { sides: 3, passable: true })),
             mirror(
                 times(8, (i) =>
                     disc(
@@ -220,7 +220,7 @@ export default {
             drum('bark', 16, 850, [0, 0, 0], { tip: 9 }),
             drum('iron', 21, 30),
             squareSail(['main', 'main+', 'main', 'main+', 'main'], 520, 420, [0, 320, 4]),
-            mirror(row(3, [0, 0, -40], rod('linen', 1.5, '6,820,0 240,0,-20', { sides: 3, shell: true }))),
+            mirror(row(3, [0, 0, -40], rod('linen', 1.5, '6,820,0 240,0,-20', { sides: 3, passable: true }))),
         ],
     },
     anchor: {

@@ -59,6 +59,7 @@ function bodywork(car) {
         [-end, tail - 14],
         [4 - end, sill],
     ];
+    const doorBack = Math.max(back, axles[0] + tyre);
     const flank = [...axles.flatMap((z) => archAt(z, tyre, sill)), ...bonnet, ...boot];
     return [
         mirror(side('main', flank, 16, [half - 8, 0, 0], { round: 4, shell: true })),
@@ -72,7 +73,7 @@ function bodywork(car) {
             box('lamp', [30, 11, 12], [half - 27, nose - 20, end - 5]),
             box('signal', [30, 10, 10], [half - 25, tail - 22, 4 - end]),
             box('main', [20, 11, 7], [half + 2, waist - 2, dash - 24], { round: 2 }),
-            box('linen-', [3, waist - sill - 4, dash - back - 4], [half - 17, sill + 1, (dash + back) / 2]),
+            box('linen-', [3, waist - tyre - 6, dash - doorBack - 8], [half - 17, tyre + 3, (dash + doorBack) / 2]),
             pad('leather', [24, 17, 9], [half - 52, seat + 53, rows[0] - 35]),
             pointsOf(car.pillars)
                 .slice(0, -1)
@@ -242,7 +243,10 @@ export default {
         box('red', [220, 22, 70], [0, 174, -120]),
     ]),
     'camper-van': car({ words: 'motorhome, caravan, rv, trailer', color: 'cream' }, VAN, () => [
-        side('main', '-275,82 32,82 32,203 170,203 186,232 150,275 -275,275', 214, [0, 0, 0], { round: 8 }),
+        side('main', '-275,82 32,82 32,203 170,203 186,232 150,275 -275,275', 214, [0, 0, 0], {
+            round: 8,
+            shell: true,
+        }),
         box('clay', [217, 18, 286], [0, 112, -122]),
         row(2, [0, 0, 140], box('pane', [217, 56, 96], [0, 165, -195])),
     ]),

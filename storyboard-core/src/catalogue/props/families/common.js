@@ -126,3 +126,6 @@ export const spine = (paint, path, options) =>
 export const limbs = (paint, x, path) => mirror(put([x, 0, 0], spine(paint, path, { sides: 6 })));
 
 export const eyes = (radius, at, paint = 'black') => mirror(ball(paint, radius, at, { sides: 5 }));
+
+/** A tool or weapon, written upright with its grip at `height`, that lies on its side when put down. */
+export const handheld = (height, fields) => ({ rests: 'side', grip: [0, height, 0], ...fields });

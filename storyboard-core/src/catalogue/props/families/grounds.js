@@ -143,7 +143,10 @@ export default {
         parts: () => [
             corners(rod('main', 4, '140,0,85 125,230,0')),
             rod('main', 4.5, '-130,230,0 130,230,0'),
-            mirror(box('black', [46, 4, 18], [55, 44, 0]), row(2, [42, 0, 0], rod('steel', 0.9, '34,46,0 34,228,0'))),
+            mirror(
+                box('black', [46, 4, 18], [55, 44, 0]),
+                row(2, [42, 0, 0], rod('steel', 0.9, '34,46,0 34,228,0', { passable: true })),
+            ),
         ],
     },
     slide: {

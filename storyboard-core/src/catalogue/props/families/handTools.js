@@ -1,12 +1,10 @@
 import { ball, beam, box, disc, drum, ends, front, hoop, lathe, limb, mirror, rod, side, times } from '../kit/parts.js';
-import { FLAT, SIDEWAYS } from './common.js';
+import { FLAT, SIDEWAYS, handheld } from './common.js';
 
-/** Written upright with the grip at `height`, and lying on its side when put down. */
-const tool = (height, fields) => ({ rests: 'side', grip: [0, height, 0], ...fields });
 const shaft = (paint, radius, length, from = 0) => drum(paint, radius, length, [0, from, 0], { sides: 6 });
 
 export default {
-    hammer: tool(7, {
+    hammer: handheld(7, {
         words: 'mallet',
         color: 'oak',
         parts: () => [
@@ -15,7 +13,7 @@ export default {
             disc('steel', 2, 2, [0, 30, 5.5]),
         ],
     }),
-    saw: tool(5, {
+    saw: handheld(5, {
         words: 'handsaw',
         color: 'red',
         parts: () => [
@@ -23,7 +21,7 @@ export default {
             beam('main', 2.4, '0,11,-4 0,1,-3 0,0,5 0,11,6 0,11,-3'),
         ],
     }),
-    wrench: tool(7, {
+    wrench: handheld(7, {
         words: 'spanner',
         color: 'steel',
         parts: () => [
@@ -35,7 +33,7 @@ export default {
             hoop('main', 1.9, 0.7, [0, 0.6, 0], SIDEWAYS),
         ],
     }),
-    screwdriver: tool(5, {
+    screwdriver: handheld(5, {
         color: 'yellow',
         parts: () => [
             lathe('main', '1,0 1.6,1 1.6,7 1,8.5 1.5,10'),
@@ -43,7 +41,7 @@ export default {
             box('steel', [0.2, 2, 0.9], [0, 20.5, 0]),
         ],
     }),
-    scissors: tool(2, {
+    scissors: handheld(2, {
         words: 'shears, pliers',
         color: 'orange',
         parts: () => [
@@ -62,11 +60,11 @@ export default {
             disc('steel', 0.4, 9, [0, 19, 11]),
         ],
     },
-    crowbar: tool(12, {
+    crowbar: handheld(12, {
         color: 'red',
         parts: () => [limb('main', '0,0,-3,0.3,1.4 0,6,0,1.1 0,62,0,1.1 0,69,3,1.1 0,69,9,1 0,63,13,0.2,1.5')],
     }),
-    shovel: tool(80, {
+    shovel: handheld(80, {
         words: 'spade',
         color: 'oak',
         rests: 'back',
@@ -76,11 +74,11 @@ export default {
             rod('black', 1.3, '0,99 7,108 7,113 -7,113 -7,108 0,99'),
         ],
     }),
-    pickaxe: tool(20, {
+    pickaxe: handheld(20, {
         color: 'oak',
         parts: () => [shaft('main', 1.9, 90), limb('iron', '0,77,-29,0 0,84,-15,1.8 0,86,0,3 0,84,15,1.8 0,77,29,0')],
     }),
-    pitchfork: tool(60, {
+    pitchfork: handheld(60, {
         color: 'oak',
         rests: 'back',
         parts: () => [
@@ -97,7 +95,7 @@ export default {
             box('main', [28, 2, 2], [0, 14, 0]),
         ],
     },
-    scythe: tool(70, {
+    scythe: handheld(70, {
         words: 'sickle',
         color: 'oak',
         parts: () => [
@@ -116,7 +114,7 @@ export default {
             box('red', [20, 2.5, 8], [0, 22, 0]),
         ],
     },
-    paintbrush: tool(6, {
+    paintbrush: handheld(6, {
         color: 'red',
         rests: 'back',
         parts: () => [
@@ -135,7 +133,7 @@ export default {
             box('red', [1.2, 1, 2.4], [0, 4.5, 1]),
         ],
     },
-    'magnifying-glass': tool(5, {
+    'magnifying-glass': handheld(5, {
         color: 'black',
         rests: 'back',
         parts: () => [
@@ -152,7 +150,7 @@ export default {
             box('grey', [4, 1.6, 6], [0, 3, -1]),
         ],
     },
-    syringe: tool(5, {
+    syringe: handheld(5, {
         words: 'needle',
         color: 'sky',
         rests: 'back',
@@ -170,7 +168,7 @@ export default {
         grip: [0, 90, 4],
         parts: () => [rod('main', 1.2, '0,2,0 0,84,0 0,89,2 0,91,6 0,89,10 0,83,12'), shaft('black', 1.5, 3)],
     },
-    'fishing-rod': tool(20, {
+    'fishing-rod': handheld(20, {
         words: 'fishing pole',
         color: 'black',
         parts: () => [

@@ -33,12 +33,12 @@ export default {
         color: 'oak',
         sit: '0,37,140',
         parts: () => [
-            side('white', steps(14, 18, 26), 100),
+            side('white', steps(14, 18, 26), 100, [0, 0, 0], { shell: true }),
             row(14, [0, 18, -26], box('main', [104, 2.5, 28], [0, 17, 171], TOP)),
             row(7, [0, 36, -52], box('white', [3, 88, 3], [47, 19, 169])),
             box('main', [9, 108, 9], [47, 0, 186]),
             box('main', [7, 92, 7], [47, 253, -174]),
-            beam('main', 6, '47,100,184 47,346,-174'),
+            beam('main', 6, '47,100,184 47,346,-174', { passable: true }),
         ],
     },
     steps: {

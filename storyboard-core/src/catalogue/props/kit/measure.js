@@ -31,8 +31,9 @@ function coarsened(boxes, freeSpace) {
     return boxes;
 }
 
-/** A big arch, hull or bent pole is mostly empty, so it counts face by face. */
+/** A big arch, hull or bent pole is mostly empty, so it counts face by face. A rope or handrail is in nobody's way. */
 function boxesOf({ bounds, form, points, part }) {
+    if (part.passable) return [];
     if (!part.shell) return [bounds.clone()];
     return form.faces.map((face) => new Box3().setFromPoints(face.map((corner) => points[corner])));
 }
