@@ -8,7 +8,7 @@ const LAYOUTS = {
     1: { columns: 1, rows: 1, isLandscape: true, textSize: 11 },
     2: { columns: 1, rows: 2, isLandscape: false, textSize: 10 },
     4: { columns: 2, rows: 2, isLandscape: true, textSize: 8 },
-    6: { columns: 2, rows: 3, isLandscape: false, textSize: 8 },
+    6: { columns: 2, rows: 3, isLandscape: false, textSize: 9 },
 };
 
 export const SHOTS_PER_PAGE = Object.keys(LAYOUTS).map(Number);

@@ -13,7 +13,11 @@ const MARGIN = 28;
 const HEADER_HEIGHT = 26;
 
 // Generous widths in ems, so that an estimate errs towards spare room.
-const glyphWidth = (glyph) => (glyph.codePointAt(0) >= 0x2e80 ? 1 : /[A-Z0-9@%]/.test(glyph) ? 0.7 : 0.54);
+function glyphWidth(glyph) {
+    if (glyph.codePointAt(0) >= 0x2e80) return 1;
+    if (/[ .,:;'!il·]/.test(glyph)) return 0.3;
+    return /[A-Z@%mw]/.test(glyph) ? 0.74 : 0.57;
+}
 
 export const textWidth = (text, size) => [...text].reduce((sum, glyph) => sum + glyphWidth(glyph), 0) * size;
 

@@ -48,7 +48,9 @@ function readSpeech(line, cast, recent) {
     const members = lookups.get(cast)(line.speaker ?? '');
     if (isUnseen(line)) return { speakers: [], unseen: members, named: [], directions: [], props: [] };
     const aside = line.parenthetical ?? '';
-    const [addressee] = /\bto\b/i.test(aside) ? membersNamedIn(aside, cast) : [];
+    // "(to Oda)" says whom a line is for, and so does "Oda, run!"
+    const called = /^[^,.!?]{2,30}(?=[,!])|, [^,.!?]{2,30}[.!?]*$/.exec(line.text.slice(0, 300))?.[0] ?? '';
+    const [addressee] = membersNamedIn(/\bto\b/i.test(aside) ? aside : called, cast);
     recent.unshift(...members);
     return {
         speakers: members,

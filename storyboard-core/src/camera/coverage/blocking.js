@@ -1,9 +1,11 @@
 import { seatCharacter } from '../../catalogue/figures.js';
 import { isClearSpot, seatMarks, standingMarks } from '../../set/marks.js';
 import { along, bearing, groundDistance, wrapAngle } from '../vectors.js';
+import { isVigorous } from './directions.js';
 
-const FLOOR_POSES = { sit: 'sit-floor', lie: 'lie-back', kneel: 'kneel' };
-const LISTENING_POSES = ['stand-relaxed', 'stand', 'arms-crossed', 'stand-relaxed', 'hands-on-hips'];
+const FLOOR_POSES = { sit: 'sit-floor', lie: 'lie-back', kneel: 'kneel', crouch: 'crouch' };
+const LISTENING_POSES = ['stand-relaxed', 'stand', 'hands-clasped', 'hands-in-pockets', 'hand-on-hip'];
+const TALKING_POSES = ['talk', 'explain', 'talk', 'stand-relaxed'];
 // Actors cheat their shoulders open to the master's side, which is +Z.
 const CHEAT = 0.22;
 const WALK_LENGTHS = [1.5, 1, 0.6];
@@ -43,7 +45,7 @@ function placeOf(character, member, state, marks) {
     return {
         position,
         rotation,
-        poseId: state.gesture === 'run' ? 'run' : 'walk',
+        poseId: isVigorous(state.gesture) ? state.gesture : 'walk',
         endMark: { position: end, rotation },
     };
 }
@@ -75,7 +77,9 @@ export function blockingOf(moment, characters, marks) {
         const acting = {
             ...place,
             rotation: place.rotation ?? facing(place.position, places.get(watched)?.position),
-            poseId: place.poseId ?? (isTalking ? 'talk' : restingPose),
+            poseId:
+                place.poseId ??
+                (isTalking ? TALKING_POSES[moment.lines[0].text.length % TALKING_POSES.length] : restingPose),
             expressionPreset: expressionOf(member, state, moment),
             lookAt: watched && isAwake && !state.exits ? characters.get(watched).id : null,
         };

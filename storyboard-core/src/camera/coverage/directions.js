@@ -1,3 +1,5 @@
+import { poseById } from '../../catalogue/figures.js';
+
 // What a script's words ask of an actor. The first match in each list wins.
 
 const verbs = (list) => new RegExp(`\\b(?:${list})\\b`, 'i');
@@ -19,20 +21,45 @@ export const POSTURES = [
         ),
     ],
     ['sit', verbs('sits?|sitting|seated|takes? a seat|slumps?|slumped|perched')],
-    ['kneel', verbs('kneels?|kneeling|crouch(?:es|ed|ing)?|squats?|to (?:his|her|their) knees')],
+    ['kneel', verbs('kneels?|kneeling|to (?:his|her|their) knees')],
+    ['crouch', verbs('crouch(?:es|ed|ing)?|squats?|ducks (?:down|behind)')],
 ];
 
 /** These last for one shot, and need an actor who is standing. */
 export const GESTURES = [
-    ['run', verbs('runs?(?! (?:a|his|her|their)\\b)|running|sprints?|races|charges?|flees?|dashes|chases?')],
-    ['punch', verbs('punch(?:es)?|fights?|fighting|attacks?|strikes?|hits?|swings?')],
+    ['sprint', verbs('sprints?|races|flees?|dashes|bolts|chases?')],
+    ['run', verbs('runs?(?! (?:a|his|her|their)\\b)|running|rushes|scrambles?')],
+    ['sneak', verbs('sneaks?|creeps?|tiptoes?|stalks?')],
+    ['leap', verbs('leaps?|jumps?|dives?')],
+    ['fall', verbs('falls? (?:back|down|over|to)|trips|stumbles?')],
+    ['back-away', verbs('backs? (?:away|off)|recoils?|retreats?')],
+    ['cower', verbs('cowers?|flinches')],
+    ['throw', verbs('throws?|hurls?|tosses|flings?')],
+    ['punch', verbs('punch(?:es)?|hits?|slugs')],
+    ['kick', verbs('kicks?')],
+    ['strike', verbs('strikes?|swings?|stabs?|slashes|attacks?')],
+    ['fight-stance', verbs('fights?|fighting|squares? up')],
     ['aim-pistol', verbs('aims?|shoots?')],
+    ['push', verbs('pushes|shoves?')],
     ['point', verbs('points?|pointing')],
     ['wave', verbs('waves? (?:to|at|goodbye|back)|waving')],
+    ['shrug', verbs('shrugs?')],
+    ['cheer', verbs('cheers?|celebrates?')],
+    ['clap', verbs('claps?|applauds?')],
+    ['bow', verbs('bows')],
+    ['salute', verbs('salutes?')],
+    ['handshake', verbs('shakes? hands')],
+    ['plead', verbs('pleads?|pleading|begs?|begging')],
+    ['drink', verbs('drinks|sips?')],
+    ['dance', verbs('dances|dancing')],
+    ['thinking', verbs('thinks|ponders?|considers')],
     ['phone', verbs('(?:on|into) (?:the |his |her )?phone|dials?')],
     ['arms-crossed', verbs('arms (?:crossed|folded)|(?:crosses|folds) (?:his|her) arms')],
     ['walk', verbs('walks?|walking|strolls?|strides?|approach(?:es)?|marches|trudges?|follows?|hurries')],
 ];
+
+/** Whether a gesture is one of the whole body, which gets an actor up and needs a frame that shows it. */
+export const isVigorous = (gesture) => Boolean(gesture) && ['moving', 'action'].includes(poseById(gesture).group);
 
 export const EXPRESSIONS = [
     ['crying', verbs('cries(?! out)|crying|sobs?|sobbing|weeps?|weeping|(?:in|through) tears|tearful')],
@@ -54,7 +81,7 @@ export const EXPRESSIONS = [
 ];
 
 export const TAKES_HOLD = verbs(
-    'holds?|holding|grabs?|picks? up|raises?|carries|carrying|draws?|lifts?|wields?|clutch(?:es|ing)|sips?|pulls? out|takes|brandish(?:es|ing)|with (?:a|an|his|her)',
+    'holds?|holding|grips?|hurls?|throws?|aims?|swings?|reads?|drinks?|grabs?|picks? up|raises?|carries|carrying|draws?|lifts?|wields?|clutch(?:es|ing)|sips?|pulls? out|takes|brandish(?:es|ing)|with (?:a|an|his|her)',
 );
 
 /** People whom the action shows but does not name: how many, and who. */

@@ -9,7 +9,7 @@ import { suggestedDuration } from '../../screenplay/duration.js';
 import { putSet } from '../../set/readyMade.js';
 import { actorsIn, beatsOf } from './beats.js';
 import { blockingOf, markKeeper } from './blocking.js';
-import { dressingFor } from './dressing.js';
+import { dressingFor, piecesNamed } from './dressing.js';
 import { extrasIn } from './extras.js';
 import { momentsOf } from './moments.js';
 import { passagesOf } from './passages.js';
@@ -74,8 +74,10 @@ export function draftScene(tx, sceneId, standing) {
     const base = { ...own, objects: [...setObjects, ...dressing, ...newcomers] };
 
     const moments = momentsOf(passagesOf(beats), actors, set.isSeated ? 'sit' : 'stand');
-    const insertFor = ({ props }) => base.objects.find(({ assetId }) => props.some(({ id }) => id === assetId));
-    const choices = shotChoices(moments, { isExterior: !set.room, insertFor });
+    // An empty scene has only its details to show, so any that its text names will do.
+    const detailsFor = ({ props, subject }) =>
+        piecesNamed(base.objects, subject || props.length ? props : beats.flatMap((beat) => beat.props));
+    const choices = shotChoices(moments, { set, detailsFor });
     const takes = [];
     moments.forEach((moment, index) => {
         const idsOf = ({ who, prop }) => (prop ? [prop.id] : who.map((member) => characters.get(member).id));

@@ -1,6 +1,6 @@
 import { newProp } from '../../catalogue/props.js';
 import { covers, sizeOf } from '../../set/footprint.js';
-import { centreOf } from '../../set/marks.js';
+import { centreOf, stageFloorOf } from '../../set/marks.js';
 import { mountedNear } from '../../set/mounting.js';
 import { freeSpotFor } from '../../set/placing.js';
 import { topsFor } from '../../set/resting.js';
@@ -13,6 +13,15 @@ const FARTHEST_TOP = 4;
 // From the back of the horseshoe of marks to the front of the lens.
 const ACTING_AREA = { offset: [0, 0, 1.2], scale: [3.4, 2, 5.6] };
 
+// A script's "table" is satisfied by the set's round table.
+const familyOf = (id) => id.split('-').at(-1);
+
+/** The pieces of a set that are the named `props`, in their order. */
+export const piecesNamed = (objects, props) =>
+    props.flatMap(
+        ({ id }) => objects.find(({ kind, assetId }) => kind === 'prop' && familyOf(assetId) === familyOf(id)) ?? [],
+    );
+
 function belongs(prop, floor) {
     if (prop.opening || prop.mount?.on === 'ceiling') return false;
     if (!floor?.ceiling) return !prop.mount;
@@ -23,7 +32,7 @@ function belongs(prop, floor) {
 
 function spotFor(piece, objects, side) {
     const centre = centreOf(objects);
-    const floor = objects.find(({ kind }) => kind === 'floor');
+    const floor = stageFloorOf(objects);
     const search = (position, solids, within) =>
         freeSpotFor(
             { ...piece, position },
@@ -52,17 +61,16 @@ function spotFor(piece, objects, side) {
         scale: ACTING_AREA.scale,
     };
     const upstage = add(centre, [side * (1.2 + width / 2), 0, -1.8 - depth / 2]);
-    const spot = search(
+    return search(
         floor && !covers(floor, upstage) ? add(centre, [side * 1.9, 0, -1]) : upstage,
         [...objects, actingArea],
         floor,
     );
-    return spot;
 }
 
 /** Object fields for the props that the action names and the set lacks, placed where they block no mark. */
 export function dressingFor(beats, setObjects) {
-    const floor = setObjects.find(({ kind }) => kind === 'floor');
+    const floor = stageFloorOf(setObjects);
     const heldIds = beats.flatMap(({ directions }) =>
         directions.filter(({ kind }) => kind === 'holds').map(({ value }) => value),
     );
@@ -73,7 +81,7 @@ export function dressingFor(beats, setObjects) {
     for (const prop of named) {
         const objects = [...setObjects, ...added];
         const isHeld = heldIds.includes(prop.id);
-        const isThere = !isHeld && objects.some(({ assetId }) => assetId === prop.id);
+        const isThere = !isHeld && piecesNamed(objects, [prop]).length > 0;
         if (added.length === MOST_ADDED || isThere || !belongs(prop, floor)) continue;
         const side = added.length % 2 ? -1 : 1;
         // Long things, such as cars and horses, read best from the side.

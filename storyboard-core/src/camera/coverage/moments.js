@@ -1,3 +1,5 @@
+import { isVigorous } from './directions.js';
+
 const FEWEST_SHOTS = 3;
 
 const distinct = (items) => [...new Set(items)];
@@ -43,11 +45,7 @@ function follow(states, beats) {
             if (!state) continue;
             state[kind] = value;
             if (kind === 'enters') state.isAway = false;
-            if (
-                kind === 'enters' ||
-                kind === 'exits' ||
-                (kind === 'gesture' && (value === 'walk' || value === 'run'))
-            ) {
+            if (kind === 'enters' || kind === 'exits' || (kind === 'gesture' && isVigorous(value))) {
                 state.posture =
                     directions.findLast((other) => other.member === member && other.kind === 'posture')?.value ??
                     'stand';

@@ -1,6 +1,6 @@
 import { clamp } from '../vectors.js';
 
-const SHOTS = { fewest: 5, most: 12 };
+const SHOTS = { fewest: 7, most: 12 };
 const WORDS_PER_SHOT = 22;
 // In words: how much longer a passage may grow before these are given up.
 const KEEP_APART = { entrance: 25, changeOfSpeaker: 6 };

@@ -1,11 +1,15 @@
-import { lineCrossings, pointOnSettledSide } from '../axis.js';
+import { lineCrossings, sideToKeep } from '../axis.js';
 import { frameSubject } from '../framing.js';
 import { shotProblem } from '../obstruction.js';
 import { dolly, placementOf } from '../operate.js';
+import { objectsWithIds } from '../subject.js';
 import { distance } from '../vectors.js';
 
 const SAME_PLACE_M = 0.35;
 const PUSH_IN = 0.22;
+
+/** There is no shoulder to look over when two people sit side by side. */
+const faceEachOther = ([a, b]) => Math.cos(a.rotation[1] - b.rotation[1]) < 0.5;
 
 /** Two shots in a row from one place would be a jump cut. */
 function repeats(camera, previous) {
@@ -20,8 +24,9 @@ export function shoot(take, requests, earlier) {
     const masterPlace = (earlier[0] ?? take).camera.camPosition;
     let best = { faults: Infinity };
     for (const request of requests) {
+        if (request.framing === 'overShoulder' && !faceEachOther(objectsWithIds(take, request.objectIds))) continue;
         const pair = request.objectIds.slice(0, 2);
-        const sideOf = (pair.length === 2 && pointOnSettledSide(earlier, take, pair)) || masterPlace;
+        const sideOf = (pair.length === 2 && sideToKeep(earlier, take, pair)) || masterPlace;
         const camera = { ...take.camera, ...frameSubject(take, { ...request, sideOf, chooseLens: true }) };
         const framed = { ...take, camera };
         const crosses = lineCrossings([...earlier, framed]).at(-1);

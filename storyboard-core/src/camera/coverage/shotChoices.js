@@ -1,3 +1,5 @@
+import { isVigorous } from './directions.js';
+
 // From the start of a conversation to its height. Two shots in a row share a rung, so that reverses match.
 const LADDER = [
     { framing: 'overShoulder', size: 'medium' },
@@ -7,18 +9,19 @@ const LADDER = [
 ];
 const ALONE = ['medium', 'mediumCloseUp', 'closeUp'];
 
-const onTheMove = ({ enters, exits, gesture }) => enters || exits || ['run', 'walk', 'punch'].includes(gesture);
+const onTheMove = ({ enters, exits, gesture }) => enters || exits || isVigorous(gesture);
 
 function rungOf(rungs, place, count) {
     const pairs = Math.ceil(count / 2);
     return rungs[pairs < 2 ? 1 : Math.round((Math.floor(place / 2) * (rungs.length - 1)) / (pairs - 1))];
 }
 
-function masterChoices(everyone, isExterior) {
-    const group = (size, angle) => ({ framing: 'group', who: everyone, size, angle });
-    return isExterior || !everyone.length
-        ? [group('wide'), group('wide', 'high')]
-        : [group('full'), group('full', 'high')];
+const group = (who, size, angle) => ({ framing: 'group', who, size, angle });
+
+function masterChoices(everyone, { room, isSeated }) {
+    const size =
+        isSeated && everyone.length ? (room ? 'mediumWide' : 'medium') : room && everyone.length ? 'full' : 'wide';
+    return [group(everyone, size), group(everyone, size, 'high')];
 }
 
 function speechChoices({ subject, partner }, place, count) {
@@ -28,54 +31,51 @@ function speechChoices({ subject, partner }, place, count) {
     return [rung, { ...rung, framing: 'single' }].map((choice) => ({ ...choice, who }));
 }
 
-function actionChoices({ subject, partner, named, states, lines }, insert) {
-    const who = [subject, partner].filter(Boolean);
-    const single = (size, angle) => ({ framing: 'single', who, size, angle });
-    const detail = insert ? [{ framing: 'single', prop: insert, size: 'full', angle: 'high' }] : [];
-    if (!subject)
-        return [
-            ...detail,
-            ...[
-                ['extremeWide', 'high'],
-                ['full', 'low'],
-                ['wide', 'high'],
-            ].map(([size, angle]) => ({ framing: 'group', who, size, angle })),
-        ];
+/** A set with nobody on it is covered by its details and, outdoors, by the landscape. */
+function emptySetChoices(details, { room }, index) {
+    const views = room
+        ? [group([], 'full', 'low'), group([], 'full')]
+        : [group([], 'extremeWide'), group([], 'full', 'low')];
+    return index % 2 ? [...details, ...views] : [...views, ...details];
+}
+
+function actionChoices({ subject, partner, named, states, lines }, details, { room }) {
+    const single = (size, angle) => ({ framing: 'single', who: [subject, partner].filter(Boolean), size, angle });
     const state = states.get(subject);
     if (onTheMove(state) && lines.length) return [single('full'), single('mediumWide', 'low')];
-    if (state.expression) return [single('closeUp'), single('medium')];
-    if (named.length > 2) return [{ framing: 'group', who: named, size: 'mediumWide' }];
-    if (named.length === 2)
-        return [
-            { framing: 'twoShot', who: [subject, named.find((other) => other !== subject)], size: 'mediumWide' },
-            single('medium'),
-        ];
+    // A face carries a feeling, and also a voice from off screen.
+    if (state.expression || lines.some(({ kind }) => kind === 'dialogue')) return [single('closeUp'), single('medium')];
+    if (named.length > 2) return [group(named, 'mediumWide')];
+    if (named.length === 2) {
+        const who = [subject, named.find((other) => other !== subject)];
+        return [{ framing: 'twoShot', who, size: 'mediumWide' }, single('medium')];
+    }
     if (!lines.length) return [single('medium'), single('closeUp')];
-    return named.length
-        ? [single('medium'), single('mediumWide', 'low')]
-        : [...detail, { framing: 'group', who: [...states.keys()], size: 'wide', angle: 'high' }, single('medium')];
+    if (named.length) return [single('medium'), single('mediumWide', 'low')];
+    return [...details, group([...states.keys()], room ? 'mediumWide' : 'full', 'high'), single('medium')];
 }
 
 /** What is left to try when the set is in the way of every first choice. */
 function fallbacks({ subject, partner }) {
     const who = [subject, partner].filter(Boolean);
-    if (!subject) return [{ framing: 'group', who, size: 'wide', angle: 'overhead' }];
+    if (!subject) return [group(who, 'medium', 'high')];
     const sizes = [['medium'], ['closeUp'], ['medium', 'high'], ['full', 'overhead']];
     return sizes.map(([size, angle]) => ({ framing: 'single', who, size, angle }));
 }
 
 /**
  * For each moment, the framings that a director would try, best first: `{ framing, who | prop, size, angle }`.
- * `insertFor(moment)` gives the object, if any, that would make a good detail shot.
+ * `detailsFor(moment)` gives the objects that would make a good insert.
  */
-export function shotChoices(moments, { isExterior, insertFor }) {
+export function shotChoices(moments, { set, detailsFor }) {
     const isSpeech = ({ speakers, subject, states }) => speakers.includes(subject) && !states.get(subject).enters;
     const speeches = moments.slice(1).filter(isSpeech);
     return moments.map((moment, index) => {
         const firstChoices = () => {
-            if (index === 0) return masterChoices([...moment.states.keys()], isExterior);
+            if (index === 0) return masterChoices([...moment.states.keys()], set);
             if (isSpeech(moment)) return speechChoices(moment, speeches.indexOf(moment), speeches.length);
-            return actionChoices(moment, insertFor(moment));
+            const details = detailsFor(moment).map((prop) => ({ framing: 'single', prop, size: 'full' }));
+            return moment.subject ? actionChoices(moment, details, set) : emptySetChoices(details, set, index);
         };
         return [...firstChoices(), ...fallbacks(moment)];
     });

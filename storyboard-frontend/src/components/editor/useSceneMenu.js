@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { sceneOf, shotsOf } from 'storyboard-core/project/selectors.js';
 import useMenu from '../../utilities/useMenu.js';
+import useDraftScene from '../draft/useDraftScene.js';
 import useSetCopies from '../project/useSetCopies.js';
 import { useEditor } from './EditorContext.js';
 import { useEditorSettings } from './editorSettings.js';
@@ -11,6 +12,7 @@ export default function useSceneMenu(title, showPicker) {
     const navigation = useNavigation();
     const showMenu = useMenu();
     const setCopiesFor = useSetCopies(showPicker);
+    const draft = useDraftScene();
     const snaps = useEditorSettings((settings) => settings.snaps);
     const { projectId, sceneId, cursor, parts, canEdit, hasChanges } = editor;
     const hasShots = shotsOf(parts, sceneId).length > 0;
@@ -21,6 +23,7 @@ export default function useSceneMenu(title, showPicker) {
 
     return () =>
         showMenu(title, [
+            draft && { label: 'Draft coverage', onPress: draft },
             (hasShots || hasChanges) && { label: 'Export', onPress: openWhenSettled('Export') },
             hasShots && {
                 label: 'Compare shots',

@@ -3,11 +3,13 @@ import CharactersTab from './CharactersTab.js';
 import ItemGrid from './ItemGrid.js';
 import { LIGHT_ITEMS, propItem } from './items.js';
 import PropsTab from './PropsTab.js';
+import SetsTab from './SetsTab.js';
 
 /** Each `Tab` is given `onPlace(objectFields)` and its own `props`. */
 export const LIBRARY_TABS = [
     { value: 'props', label: 'Props', Tab: PropsTab },
     { value: 'characters', label: 'Characters', Tab: CharactersTab },
+    { value: 'sets', label: 'Sets', Tab: SetsTab },
     { value: 'lights', label: 'Lights', Tab: ItemGrid, props: { items: LIGHT_ITEMS } },
     { value: 'shapes', label: 'Shapes', Tab: ItemGrid, props: { items: SHAPES.map(propItem) } },
 ];

@@ -2,20 +2,23 @@ import { StyleSheet, View } from 'react-native';
 import { palette, shared } from '../../../styles/theme.js';
 import AppText from '../../AppText.js';
 import Button from '../../Button.js';
+import useDraftScene from '../../draft/useDraftScene.js';
 import { useEditor } from '../EditorContext.js';
 
 /** The first things to do on a bare stage. The first is the main one. */
 function usePrompts() {
     const { openPanel, setTool } = useEditor();
+    const draft = useDraftScene();
     return [
+        draft && { icon: 'auto-fix', label: 'Draft coverage', onPress: draft },
+        { icon: 'home-outline', label: 'Choose a set', onPress: () => openPanel('library', { firstTab: 'sets' }) },
         {
             icon: 'account-plus',
             label: 'Place an actor',
             onPress: () => openPanel('library', { firstTab: 'characters' }),
         },
-        { icon: 'sofa-single', label: 'Place a prop', onPress: () => openPanel('library') },
         { icon: 'vector-rectangle', label: 'Draw a room', onPress: () => setTool('room') },
-    ];
+    ].filter(Boolean);
 }
 
 export default function EmptyScenePrompt() {
