@@ -61,7 +61,7 @@ export function revertPatches(tx, patches) {
     for (const { part, id, before, after } of parentsFirst.filter((patch) => patch.before)) {
         const current = tx.get(part, id);
         if (current && after) tx.put(revertValues(current, before, after, MAP_FIELDS));
-        else if (!current && !after && hasParents(tx, before)) tx.put(before);
+        else if (!current && !after && hasParents(tx, before)) tx.putBack(before);
     }
     const untouched = parentsFirst.filter(({ part, id, before, after }) => !before && isEqual(tx.get(part, id), after));
     removeUnused(tx, untouched.map(({ after }) => after).reverse());

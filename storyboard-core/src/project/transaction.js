@@ -35,7 +35,11 @@ class Transaction {
     }
 
     put(record) {
-        const valid = recordSchema.parse(withoutUndefined(record));
+        return this.putBack(recordSchema.parse(withoutUndefined(record)));
+    }
+
+    /** Puts a record that was checked when it was first put. */
+    putBack(valid) {
         if (valid.type === 'scene' && !this.get(INDEX, valid.id)) this.#parts[valid.id] ??= {};
         this.#write(partOf(valid), valid.id, valid);
         return valid;

@@ -32,11 +32,12 @@ export default class Journal {
         const starts = (await this.#starts()).filter((start) => start > seq);
         const entries = [];
         let lastSeq = seq;
+        let size = 0;
         let isDamaged = false;
         for (const start of starts) {
-            const bytes = await this.#files.read(this.#path(start));
+            const bytes = (await this.#files.read(this.#path(start))) ?? [];
             const lines = unseal(bytes);
-            this.bytes += bytes.length;
+            size += bytes.length;
             isDamaged ||= lines.at(-1) === null && bytes.at(-1) === NEWLINE;
             for (const entry of lines) {
                 if (!entry || entry.seq <= lastSeq) continue;
@@ -45,9 +46,17 @@ export default class Journal {
                 entries.push(entry);
             }
         }
-        this.#firstSeq = starts.at(-1) ?? seq + 1;
-        const nextSeq = Math.max(lastSeq + 1, this.#firstSeq);
-        return { entries, seq: nextSeq - 1, isDamaged: isDamaged || nextSeq > lastSeq + 1 };
+        const firstSeq = starts.at(-1) ?? seq + 1;
+        isDamaged ||= firstSeq > lastSeq + 1;
+        return { entries, seq: Math.max(lastSeq, firstSeq - 1), isDamaged, size, firstSeq };
+    }
+
+    /** Reads as `readAfter` does, and goes on from where the journal ends. */
+    async resumeAfter(seq) {
+        const read = await this.readAfter(seq);
+        this.#firstSeq = read.firstSeq;
+        this.bytes = read.size;
+        return read;
     }
 
     append(entry) {

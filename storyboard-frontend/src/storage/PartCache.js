@@ -18,7 +18,7 @@ export default class PartCache {
 
     set = (partId, state) => this.#states.set(partId, state);
 
-    entries = () => [...this.#states];
+    loaded = () => [...this.#states];
 
     isHeld = (partId) => this.#holds.get(partId) > 0;
 

@@ -60,9 +60,9 @@ export default class ProjectFolder {
         for (const seq of await this.#indexSeqs()) {
             const name = (await this.readIndex(seq))?.snapshots[partId];
             const state = name && (await this.readSnapshot(name)).value;
-            if (state) return state;
+            if (state) return { state, seq };
         }
-        return null;
+        return { state: null, seq: 0 };
     }
 
     /** Removes every index but these, and every snapshot that they do not name. */

@@ -95,9 +95,14 @@ export default class ProjectLibrary {
 
     async duplicate(id) {
         const replica = await this.#downloaded(id);
+        const { personId, link } = replica.meta;
         const storage = roleOf(replica) === 'owner' ? replica.meta.storage : 'local';
+        const copyId = newProjectId();
+        // The copy belongs to the same account, whoever is signed in now.
+        const copyLink =
+            link && storage !== 'local' ? { ...link, storage, remoteId: copyId, version: null, savedAt: 0 } : null;
         const contents = await this.contents(id, (index) => retitled(index, 'copy'));
-        return (await this.add({ storage, personId: replica.meta.personId }, contents)).id;
+        return (await this.add({ storage, personId, link: copyLink }, contents, copyId)).id;
     }
 
     /** A project's parts and assets, for a copy or a project file. */
@@ -166,7 +171,7 @@ export default class ProjectLibrary {
     async #downloaded(id) {
         const replica = await this.#replica(id);
         if (replica.meta.deletedAt) throw new Refusal('This project is in Recently deleted.');
-        if (replica.meta.isArriving) await this.sync?.syncProject(replica);
+        if (replica.meta.isArriving) await this.sync?.fetchRecords(replica);
         if (!replica.meta.isArriving) return replica;
         throw new Refusal('This project has not been downloaded yet. Check that you are signed in and online.');
     }

@@ -11,6 +11,13 @@ const CHECKPOINT_BYTES_PER_SCENE = 4096;
 const REPAIRED = 'A damaged file was found and repaired from its second copy. Nothing was lost.';
 const FELL_BACK = 'A damaged file was found, so part of this project went back to its last good state.';
 
+/** `steps` are `{ seq, changes }`. */
+const replay = (state, steps, lastSeq) =>
+    applyChanges(
+        state,
+        steps.flatMap(({ seq, changes = [] }) => (seq <= lastSeq ? changes : [])),
+    );
+
 /**
  * One project on this device: an index, the snapshots that it names, and the journal entries since.
  * Every change is a `commit`, which takes effect at once and survives a kill whole or not at all.
@@ -29,7 +36,8 @@ export default class Replica {
     seq;
     #index;
     #summaries = {};
-    #tail = [];
+    /** The journal's steps since the index, by part. */
+    #tail = new Map();
     #journal;
     #listeners = new Set();
     #checkpoints = Promise.resolve();
@@ -64,7 +72,7 @@ export default class Replica {
     /** A loaded part's state. */
     part = (partId) => this.#cache.get(partId);
 
-    loadedRecords = () => Object.fromEntries(this.#cache.entries().map(([id, { records }]) => [id, records]));
+    loadedRecords = () => Object.fromEntries(this.#cache.loaded().map(([id, { records }]) => [id, records]));
 
     hold = (partIds) => this.#cache.hold(partIds);
 
@@ -151,7 +159,7 @@ export default class Replica {
 
     async #read() {
         const { index, isDamaged, usedTwin } = await this.folder.readNewestIndex();
-        const journal = await this.#journal.readAfter(index.seq);
+        const journal = await this.#journal.resumeAfter(index.seq);
         this.#index = index;
         this.#take({ meta: index.meta, summaries: index.summaries, marks: index.marks });
         journal.entries.forEach((entry) => this.#take(entry));
@@ -161,7 +169,10 @@ export default class Replica {
     }
 
     #take(entry) {
-        if (entry.seq) this.#tail.push(entry);
+        for (const [partId, changes] of Object.entries(entry.parts ?? {})) {
+            if (!this.#tail.has(partId)) this.#tail.set(partId, []);
+            this.#tail.get(partId).push({ seq: entry.seq, changes });
+        }
         this.meta = { ...this.meta, ...entry.meta };
         if (entry.marks) this.marks = { ...this.marks, ...entry.marks };
         const recounted = {};
@@ -194,20 +205,26 @@ export default class Replica {
         this.tidy();
     }
 
-    async #rebuild(partId, snapshots, entries) {
-        const read = snapshots[partId] ? await this.folder.readSnapshot(snapshots[partId]) : { value: EMPTY_PART };
-        const snapshot = read.value ?? (await this.folder.readLastGoodSnapshot(partId)) ?? EMPTY_PART;
-        const state = applyChanges(
-            snapshot,
-            entries.flatMap(({ parts }) => parts[partId] ?? []),
-        );
-        return { state, damage: read.value ? read.isDamaged && REPAIRED : FELL_BACK };
+    async #rebuild(partId, index, lastSeq = Infinity) {
+        const name = index.snapshots[partId];
+        const read = name ? await this.folder.readSnapshot(name) : { value: EMPTY_PART };
+        const snapshot = read.value ?? (await this.#lastGoodPart(partId, index.seq));
+        const damage = read.value ? read.isDamaged && REPAIRED : FELL_BACK;
+        return { state: replay(snapshot, this.#tail.get(partId) ?? [], lastSeq), damage };
+    }
+
+    /** An earlier snapshot, brought as near to entry `seq` as the journals that remain allow. */
+    async #lastGoodPart(partId, seq) {
+        const good = await this.folder.readLastGoodSnapshot(partId);
+        const { entries } = await this.#journal.readAfter(good.seq);
+        const steps = entries.map((entry) => ({ seq: entry.seq, changes: entry.parts[partId] }));
+        return replay(good.state ?? EMPTY_PART, steps, seq);
     }
 
     async #load(partId) {
         await breathe();
-        const [index, tail] = [this.#index, this.#tail];
-        const { state, damage } = await this.#rebuild(partId, index.snapshots, tail);
+        const index = this.#index;
+        const { state, damage } = await this.#rebuild(partId, index);
         if (this.part(partId)) return;
         if (index.snapshots[partId] !== this.#index.snapshots[partId]) return this.#load(partId);
         this.#cache.set(partId, state);
@@ -218,25 +235,25 @@ export default class Replica {
         this.#isCheckpointDue = false;
         while (!this.isWritten) await this.flush();
         const previous = this.#index;
-        if (!this.#tail.length || this.isErased) return previous;
+        if (this.seq === previous.seq || this.isErased) return previous;
 
         const { seq, meta, marks } = this;
         const index = { seq, meta, marks, summaries: { ...this.#summaries }, snapshots: { ...previous.snapshots } };
-        const entries = [...this.#tail];
-        const loaded = new Map(this.#cache.entries());
+        const loaded = new Map(this.#cache.loaded());
         this.#journal.startFileAfter(seq);
-        for (const partId of new Set(entries.flatMap(({ parts }) => Object.keys(parts)))) {
+        for (const partId of [...this.#tail.keys()]) {
             await breathe();
             const { state, damage } = loaded.has(partId)
                 ? { state: loaded.get(partId) }
-                : await this.#rebuild(partId, previous.snapshots, entries);
+                : await this.#rebuild(partId, previous, seq);
             if (damage) this.#reportDamage(damage);
             index.snapshots[partId] = await this.folder.writeSnapshot(partId, state);
         }
         await this.flush();
         await this.folder.writeIndex(index);
         this.#index = index;
-        this.#tail = this.#tail.slice(entries.length);
+        const later = [...this.#tail].map(([partId, steps]) => [partId, steps.filter((step) => step.seq > seq)]);
+        this.#tail = new Map(later.filter(([, steps]) => steps.length));
 
         // The index before stays, with its journal, in case a power cut keeps the new files from reaching the disk.
         const points = [...meta.points, ...this.meta.points].map((point) => point.seq);

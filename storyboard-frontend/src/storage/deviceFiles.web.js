@@ -8,7 +8,12 @@ import { tell } from '../utilities/dialogs.js';
 const tabId = newId();
 const tabs = new BroadcastChannel('3d-storyboard');
 const blobUris = new Map();
+// The provider sends a person back to the app in a pop-up, which must leave the files to the tab that opened it.
+const isSignInPopup = Boolean(window.opener) && /[?&#]state=/.test(window.location.href);
 let hasYielded = false;
+let hasUnsavedEdits = false;
+
+window.addEventListener('beforeunload', (event) => hasUnsavedEdits && event.preventDefault());
 
 const opening = openDB('3d-storyboard', 1, {
     upgrade(database) {
@@ -17,6 +22,7 @@ const opening = openDB('3d-storyboard', 1, {
         database.createObjectStore('owner');
     },
 }).then(async (database) => {
+    if (isSignInPopup) await new Promise(() => {});
     await database.put('owner', tabId, 'tab');
     tabs.postMessage(tabId);
     // Asks the browser not to clear the projects when it runs short of space.
@@ -61,10 +67,18 @@ const replace = (chunks, path, bytes) =>
 export const deviceFiles = {
     exists: async (path) => Boolean(await (await opening).getKey('chunks', chunksOf(path))),
     write: (path, bytes) => change((chunks) => replace(chunks, path, bytes)),
-    append: (path, bytes) =>
-        change(async (chunks) => chunks.put(tight(bytes), [path, await chunks.count(chunksOf(path))])),
     remove: (path) =>
         change((chunks) => Promise.all([chunks.delete(chunksOf(path)), chunks.delete(chunksUnder(path))])),
+
+    async append(path, bytes) {
+        try {
+            await change(async (chunks) => chunks.put(tight(bytes), [path, await chunks.count(chunksOf(path))]));
+            hasUnsavedEdits = false;
+        } catch (error) {
+            hasUnsavedEdits = !hasYielded;
+            throw error;
+        }
+    },
 
     async list(path) {
         const keys = await (await opening).getAllKeys('chunks', chunksUnder(path));

@@ -12,7 +12,6 @@ const HINTS = {
 /** Where a project is kept, as a field of a form. */
 export default function StorageField({ control, name = 'storage', label = 'Save to', ...rest }) {
     const storage = useWatch({ control, name });
-    const hint =
-        storage === 'local' || sync.isConnected ? HINTS[storage] : 'It stays on this device until you sign in.';
+    const hint = storage === 'local' || sync.hasAccount ? HINTS[storage] : 'It stays on this device until you sign in.';
     return <ChoiceField control={control} name={name} label={label} hint={hint} options={STORAGE_PLACES} {...rest} />;
 }

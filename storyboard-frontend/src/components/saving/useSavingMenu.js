@@ -23,7 +23,7 @@ async function move(project, navigation) {
     });
     if (!storage || (storage === 'local' && project.remoteId && !(await askToConfirm(LEAVING_SERVER)))) return;
     await library.move(project.id, storage);
-    if (sync.isConnected || (storage === 'local' && !project.remoteId)) return;
+    if (sync.hasAccount || (storage === 'local' && !project.remoteId)) return;
     showMessage('It moves once you sign in.', { label: 'Sign in', onPress: () => navigation.navigate('Account') });
 }
 

@@ -6,8 +6,8 @@ export default class Connection {
     hasEnded = false;
     #server;
 
-    constructor({ id, email, address, server }) {
-        Object.assign(this, { id, email, address });
+    constructor({ id, email, address, isGuest, server }) {
+        Object.assign(this, { id, email, address, isGuest });
         this.#server = server;
     }
 

@@ -32,7 +32,7 @@ export default class SyncEngine {
         library.sync = this;
     }
 
-    /** `account` is `{ id, email, address, server }`, where `server` makes the calls listed in docs/project-format.md. */
+    /** `account` is `{ id, email, address, isGuest, server }`, where `server` makes the calls listed in docs/project-format.md. */
     connect(account) {
         this.disconnect();
         this.#connection = new Connection(account);
@@ -51,8 +51,9 @@ export default class SyncEngine {
         }
     }
 
-    get isConnected() {
-        return Boolean(this.#connection);
+    /** Whether there is an account to keep projects in. A guest has only what was shared with them. */
+    get hasAccount() {
+        return Boolean(this.#connection) && !this.#connection.isGuest;
     }
 
     localIdOf = (remoteId) => this.#linkedTo(remoteId)?.id;
@@ -74,7 +75,7 @@ export default class SyncEngine {
         const connection = this.#connection;
         if (!connection) return;
         if (!replica.meta.link) {
-            if (!isLeaving(replica)) link(replica, connection);
+            if (!isLeaving(replica) && !connection.isGuest) link(replica, connection);
             return;
         }
         const isOwn = connection.owns(replica.meta.link);
@@ -95,6 +96,16 @@ export default class SyncEngine {
             replica.announce();
         });
         return job.next;
+    }
+
+    /** Resolves once a new project's records are here, or cannot be had. Its assets follow. */
+    async fetchRecords(replica) {
+        let unsubscribe;
+        const arrival = new Promise((resolve) => {
+            unsubscribe = replica.subscribe(() => replica.meta.isArriving || resolve());
+        });
+        await Promise.race([arrival, this.syncProject(replica)]);
+        unsubscribe();
     }
 
     /** Makes sure that the device has an asset. False if it cannot be had from the server. */

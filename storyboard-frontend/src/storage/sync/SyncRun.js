@@ -144,8 +144,9 @@ export default class SyncRun {
         const replica = this.#replica;
         const { state, changes, isReset } = await this.#download();
         const remote = groupByPart(changes);
+        const isUnchanged = state.version === this.#link.version && state.savedAt === this.#link.savedAt;
+        if (this.#wasRefused && isUnchanged) await this.#keepUnexplainedCopy();
         if (isReset) await this.#rebase(remote);
-        else if (this.#wasRefused && state.version === this.#link.version) await this.#keepUnexplainedCopy();
 
         const finalMeta = () => ({ ...this.#metaFor(state), isArriving: false });
         if (changes.length) {
