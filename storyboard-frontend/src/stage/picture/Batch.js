@@ -48,9 +48,9 @@ const hasSameShapes = (a, b) => a === b || a.shapes.every((shape, variant) => sh
  * so that dragging, recolouring or selecting an object merges nothing again.
  */
 export default class Batch {
-    constructor(materials, defines) {
+    constructor(materials, defines, options) {
         this.slots = { value: null };
-        this.skin = materials.skin({ ...defines, BATCH: true }, { slots: this.slots });
+        this.skin = materials.skin({ ...defines, BATCH: true }, { slots: this.slots }, options);
         this.mesh = new Mesh(undefined, this.skin.surface);
         this.mesh.frustumCulled = false;
         this.items = [];

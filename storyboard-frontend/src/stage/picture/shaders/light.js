@@ -20,6 +20,11 @@ float softKey(vec3 normal) {
     return wrapped * wrapped * wrapped;
 }
 
+// Seen from low down the ground fades sooner than what stands on it, which softens the horizon.
+float groundHaze() {
+    return 1.0 + 2.5 / (1.0 + abs(cameraPosition.y) / 5.0);
+}
+
 vec3 throughHaze(vec3 color, float metres) {
     float depth = metres * haze;
     return mix(color, horizonColor, depth * depth / (depth * depth + 1.0));

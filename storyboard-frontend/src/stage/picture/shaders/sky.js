@@ -23,7 +23,7 @@ void main() {
     vec3 sky = mix(horizonColor, zenithColor, 1.25 * height / (height + 0.25));
     sky += sunGlow * (nearSun * min(height * 30.0, 1.0) + 4.0 * smoothstep(0.994, 0.997, nearSun));
     vec3 light = skyLight + keyColor * softKey(vec3(0.0, 1.0, 0.0)) + sunColor * sunDirection.y;
-    vec3 ground = throughHaze(baseColor * light, 3.0 * max(cameraPosition.y, 0.01) / max(-ray.y, 0.00001));
+    vec3 ground = throughHaze(baseColor * light, groundHaze() * max(cameraPosition.y, 0.01) / max(-ray.y, 0.00001));
     gl_FragColor = vec4(toDisplay(ray.y > 0.0 ? sky : ground) + (grain(gl_FragCoord.xy) - 0.5) / 255.0, 1.0);
 }
 `;

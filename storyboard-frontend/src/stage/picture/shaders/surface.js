@@ -51,7 +51,7 @@ varying vec4 vPaint;
     varying vec2 vUv;
 #endif
 // A figure takes the set's shadows but not its own, which at this map's size would blotch a face.
-#ifdef USE_SKINNING
+#ifdef FIGURE
     const float SHADOW_SLACK = 0.2;
 #else
     const float SHADOW_SLACK = 0.0;
@@ -107,7 +107,7 @@ void main() {
     #ifdef GROUND
         const vec3 normal = vec3(0.0, 1.0, 0.0);
         vec3 light = skyLight + keyColor * softKey(normal);
-        metres *= 3.0;
+        metres *= groundHaze();
     #else
         vec3 normal = normalize(gl_FrontFacing ? vNormal : -vNormal);
         vec3 room = abs(vRoomPlace);
@@ -129,6 +129,10 @@ void main() {
         paint = mix(paint, vec3(0.75), 0.25 * gridLines(1.0) + 0.3 * gridLines(5.0));
     #endif
     light += sunColor * sun * max(dot(normal, sunDirection), 0.0) + lampLight(vWorld, normal, SHADOW_SLACK);
+    #ifdef FIGURE
+        // An eye light, which matters only where a face would otherwise be lost in the dark.
+        light += 0.32 * softKey(normal) * max(1.0 - 1.3 * light.g, 0.0);
+    #endif
     #ifdef FIXTURE
         light = vec3(0.65 + 0.9 * softKey(normal));
     #endif
@@ -145,6 +149,14 @@ void main() {
     #else
         gl_FragColor = vec4(shown, 1.0 - vPaint.a);
     #endif
+}
+`;
+
+/** The soft patch under a figure. Its vertices' colour is how dark it is. */
+export const CONTACT_FRAGMENT = /* glsl */ `
+${SHARED}
+void main() {
+    gl_FragColor = vec4(0.0, 0.0, 0.0, 0.3 * smoothstep(0.0, 1.0, vPaint.r));
 }
 `;
 
