@@ -13,7 +13,15 @@ import { covers, footprintOf, overlaps, toWorld } from '../src/set/footprint.js'
 import { aimPointOf, newLight, shiningAt } from '../src/set/lights.js';
 import { placeNew } from '../src/set/placing.js';
 import { PLAN_INKS, planOf } from '../src/set/plan.js';
-import { roomBetween, wallBetween, wallEnds, wallsOf, withNewOpening } from '../src/set/rooms.js';
+import {
+    cornerMoves,
+    moveCorners,
+    roomBetween,
+    wallBetween,
+    wallEnds,
+    wallsOf,
+    withNewOpening,
+} from '../src/set/rooms.js';
 import { startSlide } from '../src/set/sliding.js';
 import { snapAngle, snapCorner } from '../src/set/snapping.js';
 import { workingScene } from './support/workingScene.js';
@@ -104,6 +112,27 @@ test('a new spot is aimed at the nearest character, and a new door goes into the
     });
     assert.equal(place(newLight('spot')).aimAt, ids[0]);
     near(place(newProp('door')).position, [1, 0, -2]);
+});
+
+test('a new painting hangs on the far wall, beside its window and facing the room', () => {
+    const [floor, north, ...others] = room();
+    const { place } = setWith(floor, { ...north, openings: withNewOpening(north, 'window') }, ...others);
+    const [first, second] = [place(newProp('painting')), place(newProp('painting'))];
+    const [width, , depth] = propById('painting').size;
+    near([first.position[2], first.rotation[1]], [-1.935 + depth / 2, 0]);
+    assert.ok(Math.abs(first.position[0]) >= 0.65 + width / 2 && first.position[1] > 0.5);
+    assert.ok(!overlaps(first, second));
+});
+
+test("dragging a room's corner keeps it square", () => {
+    const { scene, ids, get } = setWith(...room());
+    const { objects } = scene.take;
+    scene.edit(changeObjects, moveCorners(objects, cornerMoves(objects, [3, 0, 2], [4, 0, 4])));
+    near(get(ids[0]).scale, [7, 1, 6]);
+    near(
+        ids.slice(1).map((id) => get(id).scale[0]),
+        [7, 6, 7, 6],
+    );
 });
 
 test('pushing a wall stretches the room, and leaves the doors in its neighbours where they were', () => {

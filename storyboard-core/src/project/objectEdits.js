@@ -22,6 +22,8 @@ export function addObject(tx, cursor, fields) {
 /** Blocking goes to the live setup; the rest changes the set, and so every shot. A linked look changes the cast member. */
 export function changeObject(tx, cursor, objectId, changes) {
     const object = tx.get(cursor.sceneId, objectId);
+    // It can be deleted, here or on another device, while a change to it is still being made.
+    if (!object) return;
     const blocking = pickFields(changes, isBlocked({ ...object, ...changes }) ? BLOCKING_FIELDS : ['hidden']);
     const shared = Object.fromEntries(Object.entries(changes).filter(([field]) => !(field in blocking)));
     const { castMemberId } = tx.update(object, shared);

@@ -3,9 +3,8 @@ import { axesOf } from '../camera/view.js';
 import { covers, overlaps, sizeOf } from './footprint.js';
 import { faceOf, isSpot, newLight, shiningAt } from './lights.js';
 import { standingMarks } from './marks.js';
-import { mountedNear } from './mounting.js';
+import { firstMounting } from './mounting.js';
 import { catalogueEntry, landingOf, topsFor } from './resting.js';
-import { wallsOf } from './rooms.js';
 import { snapAngle, snapToGrid } from './snapping.js';
 
 const ELBOW_ROOM = { character: 0.35, other: 0.08 };
@@ -91,12 +90,16 @@ function placePiece(object, take, { ray, point, grid }) {
     const landing = landingOf(ray, tops);
     const top = landing?.[1] > 0 && tops.find((other) => other.position[1] === landing[1] && covers(other, landing));
     const wanted = { ...object, position: [point[0], (room?.position[1] ?? 0) + height, point[2]] };
+    const [x, , z] = ray.direction;
+    const heading = x || z ? Math.atan2(x, z) : bearing(take.camera.camPosition, point);
+    const mounted = firstMounting(wanted, take.objects, heading);
+    if (mounted) return mounted;
     const position =
         (top && freeSpotFor({ ...object, position: landing }, take, { within: top })) ||
         (room && freeSpotFor(wanted, take, { grid, within: room })) ||
         freeSpotFor(wanted, take, { grid }) ||
         wanted.position;
-    return mountedNear({ ...object, position }, wallsOf(take.objects), 6) ?? { position };
+    return { position };
 }
 
 /**

@@ -121,6 +121,16 @@ export function moveCorners(objects, moves) {
     return changes;
 }
 
+/** The moves that take one corner to a new place. If it is a floor's, its neighbours keep the room square. */
+export function cornerMoves(objects, from, to) {
+    const isDragged = (corner) => groundDistance(corner, from) < JOINED;
+    const floor = objects.find((object) => object.kind === 'floor' && footprintOf(object).some(isDragged));
+    if (!floor) return [[from, to]];
+    const [before, after] = [toLocal(floor, from), toLocal(floor, to)];
+    const followed = (value, axis) => (axis !== 1 && Math.abs(value - before[axis]) < JOINED ? after[axis] : value);
+    return footprintOf(floor).map((corner) => [corner, toWorld(floor, toLocal(floor, corner).map(followed))]);
+}
+
 /** Whether another wall meets this one at either end. */
 export const isJoined = (wall, objects) =>
     wallsOf(objects).some(

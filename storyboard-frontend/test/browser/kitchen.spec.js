@@ -83,7 +83,7 @@ test('a kitchen is built, blocked, lit and covered in six shots, by touch', asyn
     await test.step('furniture, and a cup that lands on the table', async () => {
         await furnish(page, 'Kitchen sink', -0.6, -0.82);
         await furnish(page, 'Kitchen counter', 0.6, -0.82);
-        await furnish(page, 'Wall cabinet', 0.75, -0.95, { Turn: 0 });
+        await furnish(page, 'Wall cabinet', 0.75, -0.95);
         await furnish(page, 'Fridge', 1.8, -0.75);
         await furnish(page, 'Chair', -1.3, 1.2, { Turn: 90 });
         await furnish(page, 'Dining table', -0.3, 1.2);

@@ -1,7 +1,14 @@
 import { groundDistance } from 'storyboard-core/camera/vectors.js';
 import { formatLength } from 'storyboard-core/project/units.js';
 import { footprintOf, toLocal } from 'storyboard-core/set/footprint.js';
-import { SHORTEST_WALL, moveCorners, roomBetween, wallBetween, withOpeningChanged } from 'storyboard-core/set/rooms.js';
+import {
+    SHORTEST_WALL,
+    cornerMoves,
+    moveCorners,
+    roomBetween,
+    wallBetween,
+    withOpeningChanged,
+} from 'storyboard-core/set/rooms.js';
 import { snapCorner, snapLength } from 'storyboard-core/set/snapping.js';
 import { groundAt } from './viewMoves.js';
 
@@ -52,7 +59,7 @@ export function drawWall(context, start) {
 
 export function moveCorner(context, wall, corner) {
     const { objects } = context.take;
-    const meeting = moveCorners(objects, [[corner, corner]]) ?? {};
+    const meeting = moveCorners(objects, cornerMoves(objects, corner, corner)) ?? {};
     const cornerAt = cornerFinder(
         context,
         objects.filter(({ id }) => !meeting[id]),
@@ -61,7 +68,7 @@ export function moveCorner(context, wall, corner) {
         label: 'Move corner',
         move(point) {
             const to = cornerAt(point);
-            const changes = to && moveCorners(objects, [[corner, [to[0], corner[1], to[2]]]]);
+            const changes = to && moveCorners(objects, cornerMoves(objects, corner, [to[0], corner[1], to[2]]));
             return changes && { objects: changes, readout: formatLength(changes[wall.id].scale[0], context.units) };
         },
     };

@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
 import { Platform, StyleSheet, View } from 'react-native';
 import { toDegrees, toRadians } from 'storyboard-core/camera/lens.js';
@@ -43,13 +44,19 @@ function TypedField({ label, type = 'length', value, onChange, ...range }) {
     const format = { angle: ANGLE_FORMAT, name: NAME_FORMAT }[type] ?? lengthFormat(units, range);
     const { write, read, problemWith, ...input } = format;
     const shown = write(value);
-    const { control, handleSubmit, reset } = useForm({ values: { text: shown } });
+    const { control, handleSubmit, getValues, reset } = useForm({ values: { text: shown } });
     const submit = handleSubmit(({ text }) => {
         // What is shown is rounded, so leaving a field untouched must not write it back.
         if (text === shown) return;
         reset({ text: shown });
         onChange(read(text));
     });
+    // On a phone, closing the sheet takes a field away without its ever losing the focus.
+    const keepTypedText = useEffectEvent(() => {
+        const { text } = getValues();
+        if (text !== shown && !problemWith(read(text))) onChange(read(text));
+    });
+    useEffect(() => () => keepTypedText(), []);
     return (
         <TextField
             control={control}
