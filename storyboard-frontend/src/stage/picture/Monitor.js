@@ -6,7 +6,7 @@ const SURROUND = '#221E24';
 // Drawn pixels to the point, at most. Finer than this cannot be seen, and costs a phone its frame rate.
 const DENSITY = 2;
 // A moving picture is drawn this much coarser than one at rest.
-const QUICK_SCALE = 0.75;
+const QUICK_SCALE = 0.7;
 
 // A refusal means that an asset has not reached this device yet. The set is drawn without it meanwhile.
 export const reportFault = (error) => error.name !== 'Refusal' && console.error(error);

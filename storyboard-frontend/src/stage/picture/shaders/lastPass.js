@@ -33,10 +33,10 @@ float softness() {
 }
 
 float outline(float own) {
-    vec2 reach = outlineWidth * texel, other = vec2(reach.x, -reach.y);
-    float lowest = min(
-        min(texture2D(colorMap, vUv + reach).a, texture2D(colorMap, vUv - reach).a),
-        min(texture2D(colorMap, vUv + other).a, texture2D(colorMap, vUv - other).a));
+    vec2 reach = outlineWidth * texel;
+    float lowest = texture2D(colorMap, vUv + reach * vec2(0.0, 1.3)).a;
+    lowest = min(lowest, texture2D(colorMap, vUv + reach * vec2(1.1, -0.8)).a);
+    lowest = min(lowest, texture2D(colorMap, vUv - reach * vec2(1.1, 0.8)).a);
     return smoothstep(0.3, 0.7, own - lowest);
 }
 
