@@ -13,6 +13,7 @@ import {
     type,
 } from './support/editor.js';
 
+// PICTURE_SCALE=2 gives screenshots sharp enough for the docs.
 test.use({ deviceScaleFactor: Number(process.env.PICTURE_SCALE ?? 1) });
 
 const FIRST_CAMERA_Z = 5;
@@ -148,7 +149,7 @@ test('a kitchen is built, blocked, lit and covered in six shots, by touch', asyn
         await expect(page.getByLabel(/Crosses the line/)).toHaveCount(0);
     });
 
-    const views = { '1B': 'Camera view', '1A': 'Top', '1C': '3D' };
+    const views = { '1A': 'Top', '1B': 'Camera view', '1C': '3D' };
     for (const [number, view] of Object.entries(views)) {
         await shotTile(page, number).tap();
         await choice(page, view).tap();

@@ -1,10 +1,10 @@
 import { useState } from 'react';
+import PanelScroll from '../editor/PanelScroll.js';
 import Tabs from '../Tabs.js';
 import FocusTab from './FocusTab.js';
 import LensTab from './LensTab.js';
 import MoveTab from './MoveTab.js';
 import OperateTab from './OperateTab.js';
-import PanelPage from './PanelPage.js';
 import ShotTab from './ShotTab.js';
 
 const TABS = [
@@ -21,9 +21,9 @@ export default function CameraPanel() {
     return (
         <>
             <Tabs tabs={TABS} value={tab} onChange={setTab} />
-            <PanelPage key={tab}>
+            <PanelScroll key={tab}>
                 <Body />
-            </PanelPage>
+            </PanelScroll>
         </>
     );
 }

@@ -9,11 +9,11 @@ import AppText from '../AppText.js';
 import Button from '../Button.js';
 import CheckRow from '../CheckRow.js';
 import { useEditor } from '../editor/EditorContext.js';
+import PanelScroll from '../editor/PanelScroll.js';
 import IconButton from '../IconButton.js';
 import Notice from '../Notice.js';
 import { reframeLiveShot } from '../shots/reframeLiveShot.js';
 import { useCameraSettings } from './cameraSettings.js';
-import PanelPage from './PanelPage.js';
 import SegmentField from './SegmentField.js';
 import useFraming from './useFraming.js';
 
@@ -57,7 +57,7 @@ export default function FramingPanel() {
     }
 
     return (
-        <PanelPage>
+        <PanelScroll>
             {hasSubjectMoved(take) && !moveEnd && (
                 <Notice
                     warns
@@ -102,7 +102,7 @@ export default function FramingPanel() {
                 </AppText>
                 {faceEachOther && <Button look="link" label="Face each other" onPress={faceEachOther} />}
             </View>
-        </PanelPage>
+        </PanelScroll>
     );
 }
 

@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
+/** A panel's body. It scrolls where the phone is small or the text large. */
 export default function PanelScroll({ children }) {
     return (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
@@ -9,5 +10,5 @@ export default function PanelScroll({ children }) {
 }
 
 const styles = StyleSheet.create({
-    body: { gap: 12, paddingHorizontal: 16, paddingBottom: 16 },
+    body: { gap: 8, paddingHorizontal: 12, paddingVertical: 8 },
 });

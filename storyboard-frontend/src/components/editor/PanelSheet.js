@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     room: { flexShrink: 1, overflow: 'hidden' },
     sheet: { flex: 1, backgroundColor: palette.white },
     below: { borderTopLeftRadius: 16, borderTopRightRadius: 16 },
-    heading: { paddingLeft: 16, paddingRight: 4 },
+    heading: { paddingLeft: 12, paddingRight: 4 },
 });

@@ -24,7 +24,7 @@ const INITIAL_VIEW = {
     question: null,
     // `{ shotId }` while the end of that shot's move is being set.
     endOf: null,
-    // `{ earlier }` just after set pieces were moved: how they stood before.
+    // `{ earlier, isPaint }` just after set pieces were changed in every shot: how they were before.
     setChange: null,
     // Counts the times that the view has been asked to take in the whole set.
     fitRequests: 0,

@@ -1,3 +1,4 @@
+import { focalLabel } from 'storyboard-core/camera/describe.js';
 import { horizontalFov } from 'storyboard-core/camera/lens.js';
 import { dolly, pan, pedestal, placementOf, tilt, truck, zoom } from 'storyboard-core/camera/operate.js';
 import { subjectDistanceOf } from 'storyboard-core/camera/subject.js';
@@ -33,7 +34,10 @@ export function operateCamera({ stage, take, settings }) {
             return changeTo(pedestal(truck(camera, -dx * metres), dy * metres));
         },
         pinch(factor) {
-            if (settings.pinch === 'zoom') return changeTo(zoom(camera, factor));
+            if (settings.pinch === 'zoom') {
+                const zoomed = zoom(camera, factor);
+                return changeTo(zoomed, focalLabel(Math.round(zoomed.focalMm)));
+            }
             const travel = reach - reach / factor;
             reach = Math.max(NEAREST_SUBJECT, reach - travel);
             return changeTo(dolly(camera, travel));

@@ -96,13 +96,14 @@ export function glideTo(stage, { target, distance }) {
 export const centreOn = (stage, objects) =>
     glideTo(stage, viewHolding(stage, objects.flatMap(outlineOf), stage.view.mode));
 
-/** Slides the view over to `objects`, unless they are already well inside it. */
+/** Slides the view over to `objects`, unless they are already well inside it. Says whether it did. */
 export function bringIntoView(stage, objects) {
     const { centre } = boxAround(objects.flatMap(outlineOf));
     const { x, y, isInFront } = stage.project(centre);
     const isCentral = (place, length) => Math.abs(place / length - 0.5) < 0.3;
-    if (isInFront && isCentral(x, stage.size.width) && isCentral(y, stage.size.height)) return;
-    glideTo(stage, { target: centre, distance: stage.view.distance });
+    if (isInFront && isCentral(x, stage.size.width) && isCentral(y, stage.size.height)) return false;
+    stage.setView({ target: centre });
+    return true;
 }
 
 /** What the view is looking at, as `placeNew` takes it. */

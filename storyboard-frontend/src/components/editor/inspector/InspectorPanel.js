@@ -57,9 +57,11 @@ function ObjectFields({ object, changeEach }) {
 }
 
 export default function InspectorPanel() {
-    const { selected } = useEditor();
+    const { selected, changeView } = useEditor();
     const { only, changeEach, endMarkItem, editCharacter, duplicate, remove, showMore } = useSelectionActions();
     if (!selected.length) return <EmptyState title="Nothing is selected" message="Tap something on the set." />;
+    const paint = (color) =>
+        changeEach('Paint', { color }) && changeView({ setChange: { earlier: selected, isPaint: true } });
     const colors = new Set(selected.map(({ color }) => color ?? null));
     return (
         <PanelScroll>
@@ -74,7 +76,7 @@ export default function InspectorPanel() {
                     label="Colour"
                     colors={PAINT_COLORS}
                     value={colors.size === 1 ? [...colors][0] : undefined}
-                    onChange={(color) => changeEach('Paint', { color })}
+                    onChange={paint}
                 />
             )}
             {only && <ObjectFields key={only.id} object={only} changeEach={changeEach} />}

@@ -16,6 +16,7 @@ import GestureHints from './GestureHints.js';
 import Inset, { insetRect } from './Inset.js';
 import SelectionBar from './SelectionBar.js';
 import StageNotes from './StageNotes.js';
+import useEditedInView from './useEditedInView.js';
 import useStageView from './useStageView.js';
 import ViewTools from './ViewTools.js';
 
@@ -57,7 +58,8 @@ function StageControls({ size }) {
 export default function StageArea() {
     const editor = useEditor();
     const [size, setSize] = useState(null);
-    useStageView(editor, size);
+    useStageView(editor, Boolean(size));
+    useEditedInView(editor, size);
     return (
         <View testID="viewport" style={styles.area} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
             <Viewport take={editor.shownTake} onStage={editor.setStage} style={StyleSheet.absoluteFill} />

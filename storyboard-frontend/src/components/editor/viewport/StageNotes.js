@@ -1,7 +1,9 @@
 import { useEffect } from 'react';
+import { focalLabel, shotSizeOf } from 'storyboard-core/camera/describe.js';
 import { countShotsShowing, keepChangeToShot } from 'storyboard-core/project/objectEdits.js';
 import { useGesture } from '../../../stage/gestures/gestureStore.js';
 import { useEditor } from '../EditorContext.js';
+import useEditorLayout from '../useEditorLayout.js';
 import StageNote from './StageNote.js';
 
 const SET_CHANGE_MS = 8000;
@@ -13,7 +15,7 @@ const TOOL_PROMPTS = {
     window: 'Tap a wall to put a window in it',
 };
 
-function SetChangeNote({ earlier, shotCount }) {
+function SetChangeNote({ earlier, isPaint, shotCount }) {
     const { editScene, changeView } = useEditor();
     useEffect(() => {
         const timer = setTimeout(() => changeView({ setChange: null }), SET_CHANGE_MS);
@@ -23,12 +25,19 @@ function SetChangeNote({ earlier, shotCount }) {
         editScene('Only this shot', (tx, cursor) =>
             earlier.forEach((object) => keepChangeToShot(tx, cursor, object.id, object)),
         );
-    return <StageNote text={`Changed ${shotCount} shots`} action={{ label: 'Only this shot', onPress: keepToShot }} />;
+    return (
+        <StageNote
+            text={`Changed ${shotCount} shots`}
+            action={isPaint ? null : { label: 'Only this shot', onPress: keepToShot }}
+        />
+    );
 }
 
 /** The one thing most worth saying about what the editor is doing now. */
 export default function StageNotes() {
-    const { parts, sceneId, question, tool, setTool, moveEnd, setMoveEnd, setChange, panel } = useEditor();
+    const { parts, sceneId, take, mode, panel, selected, question, tool, setTool, moveEnd, setMoveEnd, setChange } =
+        useEditor();
+    const { isShort } = useEditorLayout();
     const readout = useGesture((gesture) => gesture.readout);
     const done = (onPress) => ({ label: 'Done', onPress });
     if (readout) return <StageNote text={readout} />;
@@ -40,5 +49,8 @@ export default function StageNotes() {
         return <StageNote text="Setting the end of the move" action={panel ? null : done(() => setMoveEnd(false))} />;
     const changedIds = setChange?.earlier.map(({ id }) => id);
     const shotCount = changedIds ? countShotsShowing(parts, sceneId, changedIds) : 0;
-    return shotCount > 1 && <SetChangeNote earlier={setChange.earlier} shotCount={shotCount} />;
+    if (shotCount > 1) return <SetChangeNote {...setChange} shotCount={shotCount} />;
+    // On its side a phone's view is all frame, with no room for a caption.
+    if (mode !== 'camera' || panel || selected.length || isShort) return null;
+    return <StageNote text={[shotSizeOf(take), focalLabel(take.camera.focalMm)].filter(Boolean).join(' · ')} />;
 }

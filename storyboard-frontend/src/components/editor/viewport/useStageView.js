@@ -1,8 +1,6 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { boxAround } from 'storyboard-core/set/footprint.js';
-import { bringIntoView, setOutline, viewOfSet } from '../../../stage/gestures/viewMoves.js';
-
-const SELECTION_PANELS = ['inspector', 'objects'];
+import { setOutline, viewOfSet } from '../../../stage/gestures/viewMoves.js';
 
 const extentOf = (take, mode) => boxAround(setOutline(take, mode)).size.map(Math.round).join();
 
@@ -10,8 +8,7 @@ const extentOf = (take, mode) => boxAround(setOutline(take, mode)).size.map(Math
  * Keeps the stage in the editor's view, with its selection. The 3D and top views each come back
  * as they were left, unless the set has changed size in the meantime; then they take it all in.
  */
-export default function useStageView({ stage, mode, shownTake, highlighted, panel, fitRequests }, size) {
-    const isMeasured = Boolean(size);
+export default function useStageView({ stage, mode, shownTake, highlighted, fitRequests }, isMeasured) {
     const left = useRef({});
     const enter = useEffectEvent(() => {
         const before = left.current[mode];
@@ -35,11 +32,4 @@ export default function useStageView({ stage, mode, shownTake, highlighted, pane
     useEffect(() => {
         stage?.setSelection(highlighted.map(({ id }) => id));
     }, [stage, highlighted]);
-
-    // A sheet takes its room from the view, which must go on showing what the sheet is editing.
-    const editedIds = SELECTION_PANELS.includes(panel) ? highlighted.map(({ id }) => id).join() : '';
-    const showEdited = useEffectEvent(() => mode !== 'camera' && stage && bringIntoView(stage, highlighted));
-    useEffect(() => {
-        if (editedIds) showEdited();
-    }, [editedIds, size]);
 }
