@@ -8,8 +8,9 @@ import { newProp, propById } from '../src/catalogue/props.js';
 import { addObject, changeObjects } from '../src/project/objectEdits.js';
 import { shotsOf } from '../src/project/selectors.js';
 import { changeSetup, newShot } from '../src/project/setupEdits.js';
+import { actingAreaOf } from '../src/set/actingArea.js';
 import { turned } from '../src/set/arranging.js';
-import { covers, footprintOf, overlaps, toWorld } from '../src/set/footprint.js';
+import { boxAround, covers, footprintOf, overlaps, toWorld } from '../src/set/footprint.js';
 import { aimPointOf, newLight, shiningAt } from '../src/set/lights.js';
 import { placeNew } from '../src/set/placing.js';
 import { PLAN_INKS, planOf } from '../src/set/plan.js';
@@ -170,6 +171,11 @@ test('objects turn together about their middle, in steps of 15° while snapping'
     const chair = { id: 'a', position: [1, 0, 0], rotation: [0, 0, 0] };
     const { a } = turned([chair], [0, 0, 0], snapAngle(1.5, GRID));
     near([...a.position, a.rotation[1]], [0, 0, -1, Math.PI / 2]);
+});
+
+test('the acting area holds the actors and the room, and leaves out distant scenery', () => {
+    const { scene } = setWith(newCharacter({ name: 'Ann' }), at('chair', 40), ...room());
+    near(boxAround(actingAreaOf(scene.take.objects)).size, [6.12, 2.7, 4.12]);
 });
 
 test('a spot lands where it was aimed', () => {

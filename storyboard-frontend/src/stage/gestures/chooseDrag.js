@@ -1,3 +1,4 @@
+import { isLandscape } from 'storyboard-core/set/actingArea.js';
 import { isArchitecture } from 'storyboard-core/set/footprint.js';
 import { TOUCH_SIZE } from '../../styles/theme.js';
 import { carryCamera, operateCamera } from './cameraDrags.js';
@@ -36,7 +37,7 @@ export function handleAt({ stage, handles }, { x, y }) {
 function isLoose(object, { mode, selection }) {
     if (object.locked || mode === 'camera') return false;
     if (isArchitecture(object)) return object.kind === 'wall' && mode === 'top' && selection.includes(object.id);
-    if (selection.includes(object.id) || mode === 'top') return true;
+    if (selection.includes(object.id) || (mode === 'top' && !isLandscape(object))) return true;
     return object.kind === 'character' || object.kind === 'light';
 }
 

@@ -1,5 +1,6 @@
 import { add, bearing, clamp } from 'storyboard-core/camera/vectors.js';
 import { rotationTowards } from 'storyboard-core/camera/view.js';
+import { actingAreaOf } from 'storyboard-core/set/actingArea.js';
 import { boxAround, outlineOf } from 'storyboard-core/set/footprint.js';
 import { aheadOfCamera } from 'storyboard-core/set/plan.js';
 import { hitLevel } from 'storyboard-core/set/resting.js';
@@ -63,9 +64,9 @@ export function viewHolding(stage, points, mode) {
     return { target: centre, distance: clamp(distance, DISTANCE.min, DISTANCE.max) };
 }
 
-/** Points round the whole set. A lone chair keeps some floor about it, and the plan also holds the camera. */
+/** Points round the acting area. A lone chair keeps some floor about it, and the plan also holds the camera. */
 export function setOutline({ objects, camera }, mode) {
-    const points = objects.filter(({ heldBy }) => !heldBy).flatMap(outlineOf);
+    const points = actingAreaOf(objects);
     const [x, , z] = points.length ? boxAround(points).centre : [0, 0, 0];
     const surroundings = EMPTY_SET.map((corner) => add(corner, [x, 0, z]));
     return [...points, ...surroundings, ...(mode === 'top' ? [camera.camPosition] : [])];

@@ -1,8 +1,12 @@
 import { lineOf } from 'storyboard-core/camera/axis.js';
 import { takeAt } from 'storyboard-core/camera/move.js';
+import { isLandscape } from 'storyboard-core/set/actingArea.js';
 import { isSpot } from 'storyboard-core/set/lights.js';
 import { freeMarks } from 'storyboard-core/set/placing.js';
 import * as plan from 'storyboard-core/set/plan.js';
+
+// The stage draws a tree or a hill from above better than a box could.
+const isMarked = (object) => !object.heldBy && !isLandscape(object);
 
 const marksByObject = new WeakMap();
 
@@ -27,7 +31,7 @@ export function stageMarks({ mode, take, shots, moveEnd }) {
     const stillMarks = [plan.tapeMark(isCast ? [] : freeMarks(take)), ...plan.shotMarks(shots)];
     const pair = lineOf(take)?.ids ?? [];
     return (shown, draft) => {
-        const marked = plan.inDrawingOrder(shown.objects.filter(({ heldBy }) => !heldBy));
+        const marked = plan.inDrawingOrder(shown.objects.filter(isMarked));
         const [from, to] = marked.filter(({ id }) => pair.includes(id)).map(({ position }) => position);
         return [
             ...marked.map((object) => markOf(object, marked)),

@@ -35,6 +35,6 @@ export default function EmptyScenePrompt() {
 }
 
 const styles = StyleSheet.create({
-    card: { alignSelf: 'center', maxWidth: 560, gap: 8, padding: 12, borderColor: palette.white },
+    card: { alignSelf: 'center', maxWidth: 700, gap: 8, padding: 12, borderColor: palette.white },
     prompt: { flexGrow: 1, paddingHorizontal: 10 },
 });

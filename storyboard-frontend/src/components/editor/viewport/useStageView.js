@@ -26,7 +26,9 @@ export default function useStageView({ stage, mode, shownTake, highlighted, fitR
 
     const fit = useEffectEvent(() => mode !== 'camera' && stage?.setView(viewOfSet(stage, shownTake, mode)));
     useEffect(() => {
-        if (fitRequests) fit();
+        if (!fitRequests) return;
+        left.current = {};
+        fit();
     }, [fitRequests]);
 
     useEffect(() => {
