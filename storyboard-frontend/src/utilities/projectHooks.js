@@ -1,7 +1,7 @@
 import { createContext, use, useCallback, useEffect } from 'react';
 import Refusal from 'storyboard-core/project/Refusal.js';
 import { useStore } from 'zustand';
-import { showError } from './messages.js';
+import { showError, withdrawOffer } from './messages.js';
 import { countSceneAsEdited, passPaywall } from './plan.js';
 
 export const SessionContext = createContext(null);
@@ -40,6 +40,7 @@ export function useEdit() {
                     throw new Refusal('You can view this project, not change it.');
                 if (sceneId && !passPaywall({ action: 'editScenes', sceneIds: [sceneId] }, session)) return null;
                 const result = session.edit(label, recipe, options);
+                withdrawOffer();
                 if (sceneId) countSceneAsEdited(session, sceneId);
                 return { result };
             } catch (error) {
