@@ -1,4 +1,5 @@
 import { recordsOfType } from 'storyboard-core/project/records.js';
+import { cachedByPart } from 'storyboard-core/project/selectors.js';
 
 /**
  * A part as the device keeps it. `editedAt` has every id that the part ever held, so an id without a record is a
@@ -12,12 +13,15 @@ export function freshPart(records, time) {
 
 /** A change is `{ id }` with any of `record` (null deletes), `editedAt`, and `base` or `isSynced`. */
 export function applyChanges(state, changes) {
-    const setsRecords = changes.some(({ record }) => record !== undefined);
-    const records = setsRecords ? { ...state.records } : state.records;
-    const next = { records, editedAt: { ...state.editedAt }, bases: { ...state.bases } };
+    const copyIf = (field, values) => (changes.some((change) => change[field] !== undefined) ? { ...values } : values);
+    const next = {
+        records: copyIf('record', state.records),
+        editedAt: copyIf('editedAt', state.editedAt),
+        bases: { ...state.bases },
+    };
     for (const { id, record, editedAt, base, isSynced } of changes) {
-        if (record) records[id] = record;
-        else if (record === null) delete records[id];
+        if (record) next.records[id] = record;
+        else if (record === null) delete next.records[id];
         if (editedAt !== undefined) next.editedAt[id] = editedAt;
         if (base !== undefined) next.bases[id] = base;
         if (isSynced) delete next.bases[id];
@@ -25,16 +29,18 @@ export function applyChanges(state, changes) {
     return next;
 }
 
+const countShots = cachedByPart((records) => recordsOfType(records, 'shot').length);
+
 /** What must be known of a part while it is not loaded. */
 export const summaryOf = ({ records, bases }) => ({
-    shots: recordsOfType(records, 'shot').length,
+    shots: countShots(records),
     unsent: Object.keys(bases).length,
 });
 
-export const headlineOf = (index) => ({
+export const headlineOf = cachedByPart((index) => ({
     ...(index.project && { title: index.project.title }),
     sceneCount: recordsOfType(index, 'scene').length,
-});
+}));
 
 export function groupByPart(changes) {
     const groups = {};
