@@ -51,8 +51,8 @@ export const PELVIS_ROWS = [
 ];
 const SHOULDER_ROWS = [
     [1.4, 0.152, 0.086, -0.104],
-    [1.455, 0.112, 0.046, -0.086],
-    [1.5, 0.05, 0.012, -0.062],
+    [1.455, 0.116, 0.046, -0.093],
+    [1.51, 0.05, 0.008, -0.076],
 ];
 export const WAIST_ROWS = {
     flat: [
@@ -68,7 +68,7 @@ export const WAIST_ROWS = {
 };
 
 const BUST = ellipsoid([0.058, 1.285, 0.078], [0.072, 0.066, 0.068]);
-const SHOULDER_SLOPE = tube([0.03, 1.462, -0.028], [0.168, 1.418, -0.012], 0.034, 0.04);
+const SHOULDER_SLOPE = tube([0.03, 1.462, -0.028], [0.17, 1.419, -0.012], 0.034, 0.044);
 
 /** The trunk of a `flat` or `curved` figure, over whatever rows a garment has below the chest. */
 export function torsoOf(figure, lowerRows = [...PELVIS_ROWS, ...WAIST_ROWS[figure]]) {

@@ -174,7 +174,7 @@ export function lips(head, { teeth = 0, sneer = 0, fullLips = 0 }) {
             const body = Math.abs(sin) ** 1.25;
             const side = Math.sign(sin);
             const isUpper = sin > 0;
-            const line = [MOUTH_WIDTH * cos, head.mouthY + 0.0024 * cos * cos - 0.0006 * bell(cos, 0, 0.22)];
+            const line = [MOUTH_WIDTH * cos, head.mouthY + 0.003 * cos * cos - 0.0006 * bell(cos, 0, 0.22)];
             const height = fullness * body * (isUpper ? 0.0056 * (1 - 0.2 * bell(cos, 0, 0.16)) : -0.0074);
             const parting = Math.abs(sin) ** 0.6 * (isUpper ? 0.0032 * teeth + 0.003 * sneer : -0.0048 * teeth);
             const pout = fullness * body * (isUpper ? 0.0032 : 0.004);
@@ -198,8 +198,8 @@ export function lips(head, { teeth = 0, sneer = 0, fullLips = 0 }) {
                 () => cavity(0, 0, 0.035),
                 () => cavity(0.028, 0.014, 0.056),
                 () => ({ ...at(0, -0.004), paint: 'mouth' }),
-                () => ({ ...tilted(at(0, pout * 0.2 - 0.0008), -0.9), flush: 0.9, shade: 0.3 }),
-                () => ({ ...tilted(at(0.3, pout * 0.85, 0.0006), -0.55), ...color }),
+                () => ({ ...tilted(at(0, pout * 0.2 - 0.0008), -0.9), flush: 1, shade: 0.12 }),
+                () => ({ ...tilted(at(0.36, pout * 0.85, 0.0006), -0.55), ...color }),
                 () => ({ ...tilted(at(0.9, pout * 0.7, 0.0008), 0.25), ...color }),
                 () => ({
                     ...tilted(at(1, pout * 0.3, 0.002, 0.85), 0.4),

@@ -354,8 +354,8 @@ function long() {
             return [
                 hanging(round, -0.04, 1.17),
                 hanging(round, -0.1, 1.12, -0.005),
-                hanging(ahead, -0.17, 1.2, -0.022),
-                hanging(ahead, -0.25 + side * 0.0002, 1.08, -0.066),
+                hanging(ahead, -0.17, 1.14, -0.016),
+                hanging(ahead, -0.25 + side * 0.0002, 1.02, -0.052),
             ];
         }
         const behind = Math.sign(round) * lerp(side, 180, 0.42);

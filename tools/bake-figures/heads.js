@@ -56,7 +56,7 @@ function complexion(head) {
         const nostril = bell(x, 0.008, 0.005) * bell(y, head.mouthY + 0.0215, 0.003) * ramp(0.085, 0.092, z);
         const ear = ramp(0.078, 0.09, x) * ramp(0.025, 0.01, y);
         return {
-            shade: lerp(0.8, 1, openness) * (1 - 0.55 * nostril),
+            shade: lerp(0.8, 1, Math.max(openness, ramp(head.mouthY, head.mouthY - 0.015, y))) * (1 - 0.55 * nostril),
             flush: 0.08 + (0.16 + 0.14 * head.lipColor) * cheek + 0.22 * noseTip + 0.28 * ear + 0.35 * (1 - openness),
         };
     };

@@ -138,6 +138,7 @@ function underlayer(figure, bottom, paint) {
         field,
         part: trim(field, keep, {
             lift: 0,
+            hem: 0,
             box: [
                 [-1, bottom - 0.02, -0.04],
                 [0.1, 1.53, 0.17],
@@ -253,8 +254,8 @@ function dress(figure) {
     const field = bodiceOf(figure, { sleeves: 'short', ease: 0.005 });
     const [[y, width, front, back]] = WAIST_ROWS[figure];
     const flare = [
-        [0.42, 0.285, 0.19, -0.205],
-        [0.7, 0.238, 0.15, -0.172],
+        [0.42, 0.262, 0.115, -0.185],
+        [0.7, 0.228, 0.12, -0.165],
         [0.94, 0.182, 0.112, -0.132],
         [y, width + 0.005, front + 0.005, back - 0.005],
         [y + 0.06, width - 0.01, front - 0.01, back],

@@ -64,7 +64,7 @@ export function weightsAt(point, drape = 0) {
     const down = -inArm(point)[1];
     const nearerArm = ramp(-0.05, 0.035, TORSO(...point) - BARE_ARM(...point));
     const isArm =
-        point[0] > 0.36 && point[1] > 0.8 ? 1 : ramp(-0.075, 0.075, down) * nearerArm * ramp(1.02, 1.1, point[1]);
+        point[0] > 0.36 && point[1] > 0.8 ? 1 : ramp(-0.06, 0.11, down) * nearerArm * ramp(1.02, 1.1, point[1]);
     const body = legWeights(point, trunkWeights(point), drape);
     return isArm ? through(body, 'leftShoulder', armWeights(point, down), isArm) : body;
 }

@@ -55,9 +55,12 @@ export function hangingRows(figure, lower = [[0.8, 0.184, 0.108, -0.128]]) {
     return [...lower, [0.93, 0.173, 0.106, -0.125], [y + 0.01, width + 0.012, front + 0.01, back - 0.012], ...chest];
 }
 
+/** Folds that fall from the chest towards the waist, from -1 in a hollow to 1 on a ridge. */
+const drapeAt = (x, y, z) => Math.sin(Math.atan2(z, Math.abs(x)) * 9 + y * 22) * bell(y, 1.06, 0.14);
+
 /** A garment's body and sleeves, `ease` metres clear of the skin. */
 export function bodiceOf(figure, { rows, sleeves, ease }) {
-    const drape = (x, y, z) => ease + 0.003 * Math.sin(Math.atan2(z, Math.abs(x)) * 9 + y * 22) * bell(y, 1.04, 0.11);
+    const drape = (x, y, z) => ease + 0.003 * drapeAt(x, y, z);
     const sleeve = inflated(SLEEVES[sleeves], (...point) => {
         const local = inArm(point);
         return folds(local, ELBOW, 0.07, 0.0022) + folds(local, WRIST - 0.07, 0.04, 0.0015);
@@ -72,15 +75,23 @@ const UPPER_BODY = [
 // Necklines are what a close-up shows.
 const magnifyNeckline = ([x, y, z]) => plus([x, y, z], [x, y - 1.44, z], 0.7 * bell(y, 1.48, 0.1) * bell(x, 0, 0.16));
 
+// Hollows of the folds are darkened, so that they read in flat light too.
+function creased({ point: [x, y, z], shade }) {
+    const isSleeve = downArm(x, y, z) > 0.1;
+    const fold = isSleeve ? folds(inArm([x, y, z]), ELBOW, 0.08, 1) : drapeAt(x, y, z);
+    return { shade: shade * (1 + 0.16 * fold) * lerp(0.82, 1.04, ramp(0.9, 1.4, y)) };
+}
+
 export const garment = (field, keep, options) =>
     shell({
         field,
         keep,
         box: UPPER_BODY,
-        triangles: [900, 170],
+        triangles: [1000, 170],
         paint: 'cloth',
         hem: 0.022,
         magnify: magnifyNeckline,
+        finish: creased,
         normalWeight: 0.12,
         ...options,
     });

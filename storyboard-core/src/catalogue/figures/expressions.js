@@ -26,13 +26,13 @@ export const EXPRESSIONS = [
         jawOpen: 0.6,
         teeth: 0.6,
         squint: 1,
-        eyesClosed: 0.6,
+        eyesClosed: 0.12,
         browsUp: 0.5,
     }),
     expression('talking', 'Talking', { jawOpen: 0.32, teeth: 0.35, browsUp: 0.3 }),
     expression('smirk', 'Smirk', { smirk: 1, oneBrow: 0.5, eyesClosed: 0.2 }),
     expression('sad', 'Sad', { frown: 0.85, browsSad: 1, eyesClosed: 0.3 }),
-    expression('crying', 'Crying', { frown: 1, browsSad: 1, eyesClosed: 0.9, squint: 0.7, teeth: 0.6, jawOpen: 0.25 }),
+    expression('crying', 'Crying', { frown: 1, browsSad: 1, eyesClosed: 1, squint: 0.7, teeth: 0.6, jawOpen: 0.25 }),
     expression('worried', 'Worried', { browsSad: 0.9, browsUp: 0.2, frown: 0.35, eyesWide: 0.3, pucker: 0.2 }),
     expression('afraid', 'Afraid', { browsSad: 1, browsUp: 0.5, eyesWide: 1, frown: 0.7, teeth: 0.7, jawOpen: 0.35 }),
     expression('surprised', 'Surprised', { browsUp: 1, eyesWide: 0.9, jawOpen: 0.6, pucker: 0.65 }),
@@ -46,7 +46,7 @@ export const EXPRESSIONS = [
         browsAngry: 0.35,
         frown: 0.25,
     }),
-    expression('asleep', 'Asleep', { eyesClosed: 1, jawOpen: 0.06 }),
+    expression('asleep', 'Asleep', { eyesClosed: 1 }),
 ];
 
 /** Custom sliders, where a character has them, stand in place of its preset. */

@@ -3,7 +3,7 @@ import { childJoint, pointOn, turnOf } from './rotations.js';
 import { SKULL, SKULL_CENTRE } from './skeleton.js';
 
 export const BETWEEN_EYES = [0, SKULL_CENTRE[1], SKULL_CENTRE[2] + SKULL.eye[2] + SKULL.eyeRadius];
-export const HEAD_LIMITS = [45, 75, 30];
+export const HEAD_LIMITS = [42, 75, 30];
 const EYE_LIMITS = [14, 24, 0];
 // The head turns most of the way, and the eyes do the rest.
 const HEAD_SHARE = 0.82;

@@ -5,6 +5,8 @@ import { ANKLE_HEIGHT } from './skeleton.js';
 // As shares of a limb's length: a knee or elbow neither locks nor folds flat.
 const LONGEST_REACH = 0.999;
 const SHORTEST_REACH = 0.22;
+// In arm lengths: room under a wrist for the fingers to curl.
+const WRIST_CLEARANCE = 0.11;
 const WRIST_LIMIT = MathUtils.degToRad(80);
 export const PALM_CENTRE = [-0.022, -0.065, 0];
 export const SOLE = { heel: -0.062, toe: 0.175 };
@@ -98,10 +100,12 @@ export function placeArm(joints, proportions, arm, limb, { frame: bodyFrame, flo
     const target = wristTarget(joints, proportions, arm, limb, frame, floor);
     target.addScaledVector(new Vector3(nudge[0] * sign, nudge[1], nudge[2]), proportions.armLength);
 
+    if (arm.on !== 'floor') target.y = Math.max(target.y, floor + WRIST_CLEARANCE * proportions.armLength);
+
     // The shoulder follows a hand that reaches up or ahead.
     const reach = target.clone().sub(joints[names[0]].position).divideScalar(proportions.armLength).clampLength(0, 1);
     reach.applyQuaternion(joints.chest.rotation.clone().invert());
-    const raise = Math.max(0, reach.y + 0.2) * 22 + shrug - 6;
+    const raise = Math.max(0, reach.y + 0.2) * 22 + shrug - 4;
     collar.rotation = collar.rotation.clone().multiply(turnOf([0, -reach.z * 12 * sign, raise * sign]));
 
     // An arm dragged far from its pose bends as a free arm does, and its hand follows the forearm.

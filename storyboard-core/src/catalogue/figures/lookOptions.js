@@ -41,14 +41,14 @@ export const FACES = options({
 });
 
 export const SKIN_COLORS = swatches({
-    Porcelain: '#f6d7c3',
-    Fair: '#efc3a4',
+    Porcelain: '#f2cbb2',
+    Fair: '#ebba98',
     Beige: '#e2ad87',
     Olive: '#cf9a6e',
     Tan: '#b97f55',
-    Bronze: '#9c6541',
-    Brown: '#7d4c31',
-    Deep: '#5c3725',
+    Bronze: '#9e6a48',
+    Brown: '#83523a',
+    Deep: '#68412c',
 });
 
 export const HAIR_COLORS = swatches({
@@ -74,18 +74,18 @@ export const EYE_COLORS = swatches({
 });
 
 export const CLOTHING_COLORS = swatches({
-    Blue: '#3570ab',
-    Red: '#c13b3b',
-    Mustard: '#dba738',
-    Green: '#3f8557',
-    Purple: '#76519e',
-    Orange: '#dd7434',
-    Teal: '#2c9c9e',
-    Pink: '#de86a5',
-    White: '#e9e6df',
-    Charcoal: '#3b3c44',
-    Navy: '#2b3a5e',
+    Blue: '#3d6a9c',
+    Red: '#ab3a3a',
+    Charcoal: '#3f4049',
+    Mustard: '#cc9c3c',
+    Green: '#437a55',
     Brown: '#7d5a3c',
+    Purple: '#6f5291',
+    White: '#e4e0d6',
+    Orange: '#cc6d36',
+    Navy: '#2f3f66',
+    Teal: '#348b8e',
+    Pink: '#d2869f',
     Olive: '#6f7441',
     Grey: '#8e939a',
 });

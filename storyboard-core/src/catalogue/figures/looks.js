@@ -9,7 +9,7 @@ export const DEFAULT_LOOK = {
     hairColor: '#46302a',
     skinColor: '#e2ad87',
     eyeColor: '#6b4024',
-    clothingColor: '#3570ab',
+    clothingColor: '#3d6a9c',
     hairStyle: 'parted',
     outfit: 'tshirt',
     face: 'oval',
@@ -19,15 +19,17 @@ export const DEFAULT_LOOK = {
 const WARDROBES = {
     male: {
         hair: ['parted', 'tousled', 'cropped', 'swept', 'curly', 'parted', 'bald'],
-        outfits: ['shirt', 'hoodie', 'suit', 'tshirt', 'coat'],
+        outfits: ['shirt', 'hoodie', 'shirt', 'tshirt'],
     },
     female: {
         hair: ['long', 'bob', 'ponytail', 'curly', 'bun'],
-        outfits: ['shirt', 'dress', 'tshirt', 'coat', 'hoodie', 'suit'],
+        outfits: ['shirt', 'dress', 'tshirt', 'shirt', 'hoodie'],
     },
     boy: { hair: ['tousled', 'curly', 'parted', 'cropped'], outfits: ['tshirt', 'hoodie', 'shirt'] },
     girl: { hair: ['ponytail', 'bob', 'long', 'curly'], outfits: ['dress', 'tshirt', 'hoodie'] },
 };
+// Adults who draw a sober colour wear it tailored.
+const TAILORED = { Charcoal: 'suit', Brown: 'coat', Navy: 'suit', Olive: 'coat', Grey: 'suit' };
 const BUILDS = ['average', 'slim', 'athletic', 'average', 'heavy', 'average', 'slim'];
 const YOUNG_FACES = ['oval', 'square', 'heart', 'round', 'long', 'broad'];
 // Past these places in their lists, hair is grey or dyed and skin is dark.
@@ -46,7 +48,7 @@ const nth = (list, place) => list[place % list.length];
 
 /**
  * A look that suits a name, the same every time. `index` is the character's place in a cast:
- * neighbours differ in hair and outfit, and no two of the first fourteen wear one colour.
+ * neighbours differ in skin and hair, and no two of the first fourteen wear one colour.
  */
 export function lookFor(name = '', given = {}) {
     const hints = hintsIn(name);
@@ -57,6 +59,7 @@ export function lookFor(name = '', given = {}) {
     const isChild = ageGroup === 'child';
     const isElder = hints.isElder && !isChild;
     const wardrobe = WARDROBES[isChild ? { male: 'boy', female: 'girl' }[gender] : gender];
+    const cloth = nth(CLOTHING_COLORS, index);
     const skin = (index * 3 + 1) % SKIN_COLORS.length;
     const isLight = skin < LIGHT_SKINS;
     const hair = isElder
@@ -70,9 +73,9 @@ export function lookFor(name = '', given = {}) {
         hairColor: HAIR_COLORS[hair].value,
         skinColor: SKIN_COLORS[skin].value,
         eyeColor: EYE_COLORS[(seed >> 2) % (isLight ? EYE_COLORS.length : 3)].value,
-        clothingColor: nth(CLOTHING_COLORS, index).value,
+        clothingColor: cloth.value,
         hairStyle: isElder ? { male: 'balding', female: 'bun' }[gender] : nth(wardrobe.hair, index),
-        outfit: nth(wardrobe.outfits, index),
+        outfit: (!isChild && TAILORED[cloth.label]) || nth(wardrobe.outfits, index),
         face: isElder ? 'aged' : nth(YOUNG_FACES, index),
         beard: gender === 'male' && !isChild && index % 3 === 2,
     };

@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
+import { shared } from '../../styles/theme.js';
 import Chips from '../Chips.js';
 
-/** A line of chips above a picture grid. */
-export default function ChipBar(props) {
+/** A line of chips above a picture grid, with any `children` beside it. */
+export default function ChipBar({ children, ...chips }) {
     return (
-        <View style={styles.bar}>
-            <Chips scrolls {...props} />
+        <View style={[styles.bar, children && shared.row]}>
+            <Chips scrolls={!children} {...chips} />
+            {children}
         </View>
     );
 }

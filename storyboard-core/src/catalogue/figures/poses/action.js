@@ -139,7 +139,7 @@ export default [
         spine: [30, 12, 0],
         head: [-48, -8, 0],
         arms: [reach([0.7, 0.2, -0.62], { shape: 'open', elbow: UP }), press([-0.06, 0.1], AHEAD, { elbow: BACK })],
-        legs: [plant([0.16, -0.42, 0.28], { splay: 22 }), { ...KNEELING, at: [0.05, -0.48, -0.26] }],
+        legs: [plant([0.16, -0.42, 0.28], { splay: 22 }), { ...KNEELING, at: [0.05, -0.42, -0.26] }],
     }),
     pose('open-door', 'Opening a door', {
         hips: [4, 6, 0],

@@ -38,7 +38,7 @@ export const swinging = (ahead) => reach([0.14, -Math.sqrt(0.9 - ahead * ahead),
 export const APART = plant([0.13, -0.985, 0], { splay: 14 });
 export const AT_EASE = [plant([-0.04, -0.99, 0]), plant([0.17, -0.99, 0.1], { splay: 24, heel: 6 })];
 export const SEATED = plant([0.05, -0.51, 0.52]);
-export const KNEELING = plant([0.03, -0.545, -0.47], { heel: 75, splay: 0, knee: AHEAD });
+export const KNEELING = plant([0.03, -0.48, -0.47], { heel: 75, splay: 0, knee: AHEAD });
 export const CROSS_LEGGED = { at: [-0.24, -0.03, 0.36], heel: 30, knee: [1, 0.28, 0.2] };
 
 /** One foot ahead and one behind, with the hips `height` of a leg above the ankles. */

@@ -4,7 +4,9 @@ import { AHEAD, BACK, IN, lift, plant, pose, press, reach, touch } from './notat
 // Each is described upright, then tilted down with the feet ahead.
 const FACE_UP = [-90, 0, 0];
 const FACE_DOWN = [90, 180, 0];
-const ON_SIDE = [0, -90, 90];
+const ON_SIDE = [0, 90, -90];
+
+const PILLOWING = { fingers: [0, 1, 0.3], palm: IN, shape: 'flat' };
 
 const STRAIGHT = lift([0.05, -0.995, -0.055], { heel: 28, splay: 20 });
 const TOES_BACK = lift([0.06, -0.99, 0.07], { heel: 68, knee: AHEAD });
@@ -46,32 +48,32 @@ export default [
     }),
     pose('lie-side', 'On the side', {
         tilt: ON_SIDE,
-        spine: [8, 0, -4],
-        head: [6, 0, 22],
+        spine: [8, 0, 4],
+        head: [6, 0, -22],
         arms: [
-            reach([-0.5, -0.4, 0.5], { palm: IN, elbow: [0.6, -1, 0] }),
-            reach([-0.04, 0.3, 0.46], { palm: IN, elbow: [-0.05, -1, 0.5] }),
+            reach([-0.04, 0.3, 0.46], { ...PILLOWING, elbow: [-0.05, -1, 0.5] }),
+            reach([-0.4, -0.4, 0.5], { fingers: [-0.3, 0, 1], palm: IN, shape: 'flat', elbow: [0.6, -1, 0] }),
         ],
-        legs: [lift([-0.2, -0.78, 0.1], { knee: [-0.25, 0, 1] }), lift([0.08, -0.92, -0.12], { knee: [0.1, 0, 1] })],
+        legs: [lift([0.08, -0.92, -0.12], { knee: [0.1, 0, 1] }), lift([-0.2, -0.78, 0.1], { knee: [-0.25, 0, 1] })],
     }),
     pose('lie-curled', 'Curled up', {
         tilt: ON_SIDE,
-        spine: [38, 0, -4],
-        head: [22, 0, 20],
+        spine: [38, 0, 4],
+        head: [22, 0, -20],
         arms: [
-            reach([-0.48, -0.1, 0.3], { shape: 'grip', elbow: [0.2, -1, 0] }),
-            reach([-0.08, 0.02, 0.36], { shape: 'grip', elbow: [-0.05, -1, 0] }),
+            reach([-0.08, 0.02, 0.36], { ...PILLOWING, elbow: [-0.05, -1, 0] }),
+            reach([-0.42, -0.1, 0.3], { ...PILLOWING, elbow: [0.2, -1, 0] }),
         ],
         legs: [
-            lift([-0.08, -0.42, 0.18], { knee: [-0.1, 0.5, 1] }),
             lift([0.08, -0.46, 0.12], { knee: [0.1, 0.4, 1] }),
+            lift([-0.08, -0.42, 0.18], { knee: [-0.1, 0.5, 1] }),
         ],
     }),
     pose('lie-face-down', 'Face down', {
         tilt: FACE_DOWN,
         head: [-8, 70, 0],
         arms: [
-            reach([0.45, 0.5, 0.18], { palm: AHEAD, elbow: [1, -0.4, 0] }),
+            reach([0.45, 0.5, 0.18], { palm: AHEAD, shape: 'flat', elbow: [1, -0.4, 0] }),
             reach([0.25, -0.93, 0.18], { palm: BACK, elbow: [1, 0, 0] }),
         ],
         legs: [lift([0.12, -0.88, 0.06], { heel: 50, knee: [1, 0, 0.12] }), TOES_BACK],

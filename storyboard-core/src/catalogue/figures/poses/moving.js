@@ -86,8 +86,8 @@ export default [
         head: [-50, 0, 0],
         arms: [press([0.05, 0.22]), press([0.05, -0.05])].map((arm) => ({ ...arm, elbow: BACK })),
         legs: [
-            { ...KNEELING, at: [0.03, -0.53, -0.58] },
-            { ...KNEELING, at: [0.03, -0.53, -0.32] },
+            { ...KNEELING, at: [0.03, -0.465, -0.58] },
+            { ...KNEELING, at: [0.03, -0.465, -0.32] },
         ],
     }),
     pose('back-away', 'Backing away', {
