@@ -8,7 +8,7 @@ import EmptyState from '../components/EmptyState.js';
 import ScreenFrame from '../components/ScreenFrame.js';
 import { useCanEdit, useLoadedScene, useProject } from '../utilities/projectHooks.js';
 
-const LINKED_NOTE = 'In the cast: looks change everywhere';
+const LINKED_NOTE = 'Linked to the cast';
 
 function Missing() {
     return (
