@@ -5,4 +5,4 @@ export { capsulesOf, handMatrix, jointsOf } from './figures/landmarks.js';
 export { DEFAULT_LOOK, changedLook, lookFor, newCharacter } from './figures/looks.js';
 export { POSES, POSE_GROUPS, poseById } from './figures/poses.js';
 export { seatCharacter, seatsOf } from './figures/seats.js';
-export { showcaseOf } from './figures/showcase.js';
+export { poseShowcaseOf, showcaseOf } from './figures/showcase.js';

@@ -5,7 +5,7 @@ import {
     POSE_GROUPS,
     lookFor,
     newCharacter,
-    showcaseOf,
+    poseShowcaseOf,
 } from 'storyboard-core/catalogue/figures.js';
 import { BODY_TYPES, FACES, HAIR_STYLES, OUTFITS } from 'storyboard-core/catalogue/figures/lookOptions.js';
 
@@ -19,7 +19,7 @@ const CAST = ['Tom', 'Maria', 'Victor', 'Joan', 'Old man', 'Mrs Lee', 'Boy', 'Pr
 const posesIn = (id) => POSES.filter(({ group }) => group === id);
 const cell = (label, look, acting, framing) => ({
     label,
-    objects: showcaseOf({ ...newCharacter({ look }), ...acting }),
+    objects: poseShowcaseOf({ ...newCharacter({ look }), ...acting }),
     framing,
 });
 

@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { useState } from 'react';
-import { POSES, POSE_GROUPS, poseById, showcaseOf } from 'storyboard-core/catalogue/figures.js';
+import { POSES, POSE_GROUPS, poseById, poseShowcaseOf } from 'storyboard-core/catalogue/figures.js';
 import { deletePose } from 'storyboard-core/project/characterEdits.js';
 import { savedPosesOf } from 'storyboard-core/project/selectors.js';
 import CataloguePicture from '../../stage/CataloguePicture.js';
@@ -52,7 +52,7 @@ export default function PosePicker({ subject: { character, change } }) {
                     items={isSaved ? savedPoses : POSES.filter((pose) => pose.group === group)}
                     chosenId={chosenId}
                     renderPicture={(pose) => (
-                        <CataloguePicture objects={showcaseOf({ look, ...fieldsOf(pose) })} style={shared.fill} />
+                        <CataloguePicture objects={poseShowcaseOf({ look, ...fieldsOf(pose) })} style={shared.fill} />
                     )}
                     onPick={(pose) => change('Change pose', fieldsOf(pose))}
                     onHold={isSaved ? offerDelete : undefined}
