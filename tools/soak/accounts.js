@@ -13,8 +13,11 @@ export function accountOf({ url, token, user }) {
         getChanges: (id, params) => http.get(`/projects/${id}`, { params }),
         putChanges: (id, push) => http.put(`/projects/${id}`, push),
         deleteProject: (id, params) => http.delete(`/projects/${id}`, { params }),
-        uploadAsset: async ({ projectId, readBytes }) =>
-            http.postForm('/assets', { file: new Blob([await readBytes()]) }, { params: { projectId } }),
+        async uploadAsset({ projectId, readBytes }) {
+            const form = new FormData();
+            form.append('file', new Blob([await readBytes()]), 'asset');
+            return http.post('/assets', form, { params: { projectId } });
+        },
         downloadAsset: ({ projectId, hash }) =>
             http.get(`/assets/${hash}`, { params: { projectId }, responseType: 'arraybuffer' }),
     };
