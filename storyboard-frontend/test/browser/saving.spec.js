@@ -1,6 +1,6 @@
 import { catchDownload, expect, expectAccessibleControls, pickFile, saveScreenshot, test } from './harness/index.js';
 import { button } from './support/editor.js';
-import { addSavedScene, chooseFromCard, createProject, sceneCards } from './support/saving.js';
+import { addSavedScene, chooseFromCard, createProject, openMenu, sceneCards } from './support/saving.js';
 
 test('a project comes back from a restore point, from Recently deleted and from its file', async ({
     page,
@@ -32,7 +32,7 @@ test('a project comes back from a restore point, from Recently deleted and from 
     await button(page, 'Restore Harbour').tap();
     await button(page, 'Back').tap();
 
-    await button(page, 'Actions for Harbour').tap();
+    await openMenu(page, 'Actions for Harbour');
     const { name, bytes } = await catchDownload(page, button(page, 'Share project file'));
     expect(name).toBe('Harbour.storyboard');
     const file = { name, mimeType: 'application/zip', buffer: Buffer.from(bytes) };
@@ -45,7 +45,7 @@ test('a project comes back from a restore point, from Recently deleted and from 
 
     // On the free plan, a second project file opens for viewing, beside the first.
     await other.goto('/');
-    await button(other, 'Add project').tap();
+    await openMenu(other, 'Add project');
     await pickFile(other, button(other, 'Open project file'), file);
     await expect(other.getByText(/open for viewing/)).toBeVisible();
     await other.goto('/');

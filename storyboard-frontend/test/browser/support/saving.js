@@ -1,5 +1,5 @@
 import { expect } from '../harness/index.js';
-import { addScene, button } from './editor.js';
+import { addScene, button, nextFrames } from './editor.js';
 
 export const sceneCards = (page) => button(page, /^Scene \w+:/);
 export const shown = (page, text) => page.getByText(text).filter({ visible: true });
@@ -20,7 +20,19 @@ export async function addSavedScene(page, heading, status = 'Saved on this devic
     await expect(shown(page, status)).toBeVisible();
 }
 
+const isOpaque = (element) => {
+    for (let node = element; node; node = node.parentElement) if (getComputedStyle(node).opacity !== '1') return false;
+    return true;
+};
+
+/** An action sheet ignores taps until it has faded in. */
+export async function openMenu(page, name) {
+    await button(page, name).tap();
+    await expect.poll(() => button(page, 'Cancel').evaluate(isOpaque)).toBe(true);
+    await nextFrames(page);
+}
+
 export async function chooseFromCard(page, title, item) {
-    await button(page, `Actions for ${title}`).tap();
+    await openMenu(page, `Actions for ${title}`);
     await button(page, item).tap();
 }
