@@ -20,7 +20,7 @@ const refused = () => problems.signInRefused('The provider’s answer was not ac
 /** The app signs in at the issuer with PKCE, and trades the ID token here, once, for a session. */
 export function openIdProvider({ settings, log, createLimit }) {
     const { OIDC_ISSUER, OIDC_CLIENT_ID: clientId, OIDC_NAME: name } = settings;
-    const useOnce = createLimit('idTokens', { times: 1, seconds: TOKEN_SECONDS + 2 * CLOCK_SLACK_SECONDS });
+    const spendOnce = createLimit('idTokens', { times: 1, seconds: TOKEN_SECONDS + 2 * CLOCK_SLACK_SECONDS });
 
     function unreachable(err) {
         log.warn({ err }, 'The OpenID Connect issuer is not answering');
@@ -70,7 +70,7 @@ export function openIdProvider({ settings, log, createLimit }) {
             const { data: claims } = claimsSchema.safeParse(await verify(token, found));
             if (!claims || (claims.azp ?? clientId) !== clientId) throw refused();
             // One token can be spelt with several signatures, so it is known by its claims.
-            await useOnce(sha256(token.split('.')[1])).catch(() => Promise.reject(refused()));
+            await spendOnce(sha256(token.split('.')[1])).catch(() => Promise.reject(refused()));
             const email = claims.email_verified === false ? null : claims.email;
             return { issuer: found.issuer, subject: claims.sub, email, name: claims.name };
         },
