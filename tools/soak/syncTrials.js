@@ -7,7 +7,7 @@ import { readProjectFile } from 'storyboard-core/project/projectFile.js';
 import { scratchFolder, spawnBackend } from '../../storyboard-backend/test/support/servers.js';
 import { accountOf, share } from './accounts.js';
 import SyncTrial from './SyncTrial.js';
-import { startWebDav } from './webDav.js';
+import { startWebDav } from '../../storyboard-backend/test/support/programs.js';
 
 const ROUNDS_PER_CHECK = 10;
 const KILL_WITHIN_MS = 12;

@@ -50,12 +50,12 @@ async function startListening(program, args, port) {
 }
 
 /** A real WebDAV server on loopback. Given an earlier one's details, it starts again in its place. */
-export async function startWebDav({ folder = scratchFolder(), password = newId(), port, flags = [] } = {}) {
+export async function startWebDav({ folder = scratchFolder(), password = newId(), port } = {}) {
     const host = { folder, username: 'director', password, port: port ?? (await freePort()) };
     const access = ['--addr', `${LOOPBACK}:${host.port}`, '--user', host.username, '--pass', password, '--config', ''];
     const { stop } = await startListening(
         required('rclone', 'rclone'),
-        ['serve', 'webdav', folder, ...access, ...flags],
+        ['serve', 'webdav', folder, ...access],
         host.port,
     );
     return { ...host, url: `http://${LOOPBACK}:${host.port}`, stop };

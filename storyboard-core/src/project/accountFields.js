@@ -22,3 +22,12 @@ export const fileHostSchema = z.object({
     username: shortText.min(1, 'Enter the user name'),
     password: z.string().min(1, 'Enter the password').max(1000, 'Use at most 1,000 characters'),
 });
+
+const INVITATION_LINK = /(https?:\/\/\S+?)\/invite\/([\w-]+)/;
+
+/** The link may be pasted with the message that it came in. */
+export const invitationLinkSchema = z
+    .string()
+    .max(2000, 'Paste only the link')
+    .regex(INVITATION_LINK, 'Paste the whole link that you were sent')
+    .transform((text) => ({ server: INVITATION_LINK.exec(text)[1], invitation: INVITATION_LINK.exec(text)[2] }));

@@ -1,5 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { ASPECTS, SENSORS } from 'storyboard-core/camera/lens.js';
+import { nameOf } from '../components/account/accountActions.js';
+import { useAccount } from '../components/account/AccountProvider.js';
 import AppText from '../components/AppText.js';
 import ChoiceField from '../components/ChoiceField.js';
 import LinkRow from '../components/LinkRow.js';
@@ -17,6 +19,7 @@ const UNIT_OPTIONS = [
 
 export default function Settings({ navigation }) {
     const { control } = useForm({ defaultValues: useSettings.getState() });
+    const { user } = useAccount();
     const entitlement = useEntitlement();
     const setting = (name) => ({ control, name, onChosen: (value) => useSettings.setState({ [name]: value }) });
     return (
@@ -26,6 +29,13 @@ export default function Settings({ navigation }) {
             <StorageField label="Default storage" {...setting('storage')} />
             <ChoiceField label="Default sensor" options={SENSOR_OPTIONS} {...setting('sensor')} />
             <ChoiceField label="Default ratio" options={ASPECTS} {...setting('aspect')} />
+            <LinkRow
+                icon="account-circle-outline"
+                label="Account"
+                detail={user ? nameOf(user) : 'Not signed in'}
+                onPress={() => navigation.navigate('Account')}
+            />
+            <LinkRow icon="nas" label="File host" onPress={() => navigation.navigate('FileHost')} />
             <LinkRow
                 icon="star-outline"
                 label="Subscription"

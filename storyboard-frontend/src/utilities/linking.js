@@ -9,6 +9,7 @@ export const linking = {
             ProjectList: '',
             Account: 'account',
             Settings: 'settings',
+            AcceptInvitation: 'invite/:invitation',
             Project: 'project/:projectId',
             SetEditor: 'project/:projectId/scene/:sceneId',
         },

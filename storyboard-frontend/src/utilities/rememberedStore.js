@@ -4,9 +4,9 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 const restorations = [];
 
-/** A zustand hook whose state is kept in AsyncStorage under `name`. */
-export function rememberedStore(name, initialState) {
-    const storage = createJSONStorage(() => AsyncStorage);
+/** A zustand hook whose state is kept under `name`, in AsyncStorage or another `place` like it. */
+export function rememberedStore(name, initialState, place = AsyncStorage) {
+    const storage = createJSONStorage(() => place);
     const useRemembered = create(persist(() => initialState, { name, storage, skipHydration: true }));
     restorations.push(useRemembered.persist.rehydrate());
     return useRemembered;

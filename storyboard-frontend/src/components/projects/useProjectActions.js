@@ -67,6 +67,10 @@ export default function useProjectActions() {
     });
 
     const itemsFor = (project) => [
+        project.role === 'owner' && {
+            label: 'Share',
+            onPress: () => navigation.navigate('ShareProject', { projectId: project.id }),
+        },
         project.role !== 'view' && { label: 'Rename', onPress: () => rename(project) },
         { label: 'Duplicate', onPress: () => asAnotherProject(() => library.duplicate(project.id)) },
         ...savingItems(project),

@@ -24,10 +24,10 @@ async function move(project, navigation) {
     if (!storage || (storage === 'local' && project.remoteId && !(await askToConfirm(LEAVING_SERVER)))) return;
     await library.move(project.id, storage);
     if (sync.hasAccount || (storage === 'local' && !project.remoteId)) return;
-    showMessage('It moves once you sign in.', { label: 'Sign in', onPress: () => navigation.navigate('Account') });
+    showMessage('It moves once you sign in.', { label: 'Sign in', onPress: () => navigation.navigate('SignIn') });
 }
 
-async function shareProjectFile({ id, title }) {
+export async function shareProjectFile({ id, title }) {
     showMessage('Packing the project file…');
     const pieces = writeProjectFile(await library.contents(id), breathe);
     await shareFile({ name: `${title}.${PROJECT_FILE.extension}`, mimeType: PROJECT_FILE.mimeType, pieces });

@@ -1,0 +1,1 @@
+export const filePartOf = async ({ readBytes }) => new Blob([await readBytes()]);
