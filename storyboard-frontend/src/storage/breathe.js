@@ -1,10 +1,8 @@
-const SLICE_MS = 12;
+import { createPace } from 'storyboard-core/screenplay/pace.js';
 
-let sliceStart = 0;
+const pace = createPace(null, 12);
 
 /** Awaited between the steps of long work, it lets the screen draw about once a frame. */
 export async function breathe() {
-    if (Date.now() - sliceStart < SLICE_MS) return;
-    await new Promise((resolve) => setTimeout(resolve));
-    sliceStart = Date.now();
+    if (pace.isDue()) await pace.pause();
 }
