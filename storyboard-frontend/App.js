@@ -19,8 +19,10 @@ import CompareShots from './src/screens/CompareShots.js';
 import Export from './src/screens/Export.js';
 import FileHost from './src/screens/FileHost.js';
 import Paywall from './src/screens/Paywall.js';
+import Playback from './src/screens/Playback.js';
 import Project from './src/screens/Project.js';
 import ProjectList from './src/screens/ProjectList.js';
+import PropGenerator from './src/screens/PropGenerator.js';
 import RecentlyDeleted from './src/screens/RecentlyDeleted.js';
 import RestorePoints from './src/screens/RestorePoints.js';
 import ScriptImport from './src/screens/ScriptImport.js';
@@ -88,7 +90,9 @@ export default function App() {
                                         options={{ gestureEnabled: false }}
                                     />
                                     <Stack.Screen name="CompareShots" component={CompareShots} />
+                                    <Stack.Screen name="PropGenerator" component={PropGenerator} />
                                     <Stack.Screen name="RestorePoints" component={RestorePoints} />
+                                    <Stack.Screen name="Playback" component={Playback} />
                                     <Stack.Screen name="Export" component={Export} />
                                 </Stack.Group>
                             </Stack.Navigator>

@@ -5,15 +5,15 @@ import Button from './Button.js';
 import Icon from './Icon.js';
 
 /** What an empty or failed view shows. `buttons` are Button props: the next thing to do. */
-export default function EmptyState({ icon, picture, title, message, buttons = [] }) {
+export default function EmptyState({ icon, picture, title, message, buttons = [], onDark }) {
     return (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
             {picture ?? (icon && <Icon name={icon} size={52} color={palette.crimson} />)}
-            <AppText variant="heading" style={styles.text}>
+            <AppText variant="heading" color={onDark && palette.white} style={styles.text}>
                 {title}
             </AppText>
             {Boolean(message) && (
-                <AppText color={palette.slate} style={styles.text}>
+                <AppText color={onDark ? palette.line : palette.slate} style={styles.text}>
                     {message}
                 </AppText>
             )}

@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { projectOf } from 'storyboard-core/project/selectors.js';
+import ActionBar from '../components/ActionBar.js';
 import CastTab from '../components/character/CastTab.js';
 import SceneList from '../components/project/SceneList.js';
 import useProjectMenu from '../components/project/useProjectMenu.js';
 import SaveStatus, { useSaveStatusText } from '../components/saving/SaveStatus.js';
 import ScreenFrame from '../components/ScreenFrame.js';
 import Tabs from '../components/Tabs.js';
+import { scenesInScope } from '../utilities/export/boardShots.js';
 import { showingErrors } from '../utilities/messages.js';
 import { useCanEdit, useProject, useSession, useSessionState } from '../utilities/projectHooks.js';
 
@@ -20,6 +22,7 @@ export default function Project({ navigation }) {
     const canEdit = useCanEdit();
     const undoLabel = useSessionState((state) => state.undoLabel);
     const redoLabel = useSessionState((state) => state.redoLabel);
+    const firstBoardedId = useSessionState((state) => scenesInScope(state, {})[0]?.id);
     const saveStatus = useSaveStatusText();
     const showMenu = useProjectMenu();
     const [tab, setTab] = useState('scenes');
@@ -28,14 +31,23 @@ export default function Project({ navigation }) {
         { icon: 'undo', label: 'Undo', disabled: !undoLabel, onPress: showingErrors(() => session.undo()) },
         { icon: 'redo', label: 'Redo', disabled: !redoLabel, onPress: showingErrors(() => session.redo()) },
     ];
-    const actions = [...(canEdit ? history : []), { icon: 'dots-vertical', label: 'Project menu', onPress: showMenu }];
-    const importScript = () => navigation.navigate('ScriptImport', { projectId: session.projectId });
+    const actions = canEdit ? [...history, { icon: 'dots-vertical', label: 'Project menu', onPress: showMenu }] : [];
+    const opens = (screen, params) => () => navigation.navigate(screen, { projectId: session.projectId, ...params });
+    const boardActions = [
+        { icon: 'play-circle-outline', label: 'Play', onPress: opens('Playback', { sceneId: firstBoardedId }) },
+        { icon: 'export-variant', label: 'Export', onPress: opens('Export') },
+    ];
 
     return (
-        <ScreenFrame title={title} subtitle={saveStatus} actions={actions}>
+        <ScreenFrame
+            title={title}
+            subtitle={saveStatus}
+            actions={actions}
+            footer={firstBoardedId && <ActionBar actions={boardActions} />}
+        >
             <Tabs tabs={TABS} value={tab} onChange={setTab} />
             <SaveStatus />
-            {tab === 'scenes' ? <SceneList onImport={importScript} /> : <CastTab />}
+            {tab === 'scenes' ? <SceneList onImport={opens('ScriptImport')} /> : <CastTab />}
         </ScreenFrame>
     );
 }

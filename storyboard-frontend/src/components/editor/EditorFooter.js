@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-import { palette } from '../../styles/theme.js';
 import ActionBar from '../ActionBar.js';
 import { useEditor } from './EditorContext.js';
 import { PANELS } from './panels.js';
@@ -14,7 +13,8 @@ export default function EditorFooter() {
         .map(([name, { button }]) => ({
             ...button,
             'aria-expanded': name === panel,
-            style: [styles.action, name === panel && styles.open],
+            isCurrent: name === panel,
+            style: styles.action,
             onPress: () => (name === panel ? closePanel() : openPanel(name)),
         }));
     return <ActionBar actions={actions}>{hasOneBar && <ShotBar style={styles.shotBar} />}</ActionBar>;
@@ -22,6 +22,5 @@ export default function EditorFooter() {
 
 const styles = StyleSheet.create({
     action: { flex: 1, maxWidth: 96 },
-    open: { backgroundColor: palette.deepCrimson },
     shotBar: { width: 350, flexShrink: 1, marginLeft: 8 },
 });

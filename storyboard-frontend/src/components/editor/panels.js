@@ -5,6 +5,7 @@ import AddPanel from './AddPanel.js';
 import InspectorPanel from './inspector/InspectorPanel.js';
 import LightingPanel from './LightingPanel.js';
 import ObjectsPanel from './ObjectsPanel.js';
+import StylePanel from './StylePanel.js';
 
 /** What the sheet can hold. Those with a `button` are on the action bar, in this order. A tall one also takes the shot bar's room. */
 export const PANELS = {
@@ -29,5 +30,6 @@ export const PANELS = {
         button: { icon: 'script-text-outline', label: 'Script' },
         isForViewers: true,
     },
+    style: { title: 'Style', Panel: StylePanel },
     inspector: { title: 'Inspector', Panel: InspectorPanel },
 };

@@ -5,7 +5,7 @@ import { useCanEdit, useEdit } from '../../utilities/projectHooks.js';
 import { shotCommands } from './shotCommands.js';
 import useLiveTake from './useLiveTake.js';
 
-const CAMERA_PANELS = ['camera', 'framing'];
+const CAMERA_PANELS = ['camera', 'framing', 'style'];
 
 const NOTHING = [];
 

@@ -24,11 +24,13 @@ export default function useSceneMenu(title, showPicker) {
     return () =>
         showMenu(title, [
             draft && { label: 'Draft coverage', onPress: draft },
+            (hasShots || hasChanges) && { label: 'Play', onPress: openWhenSettled('Playback') },
             (hasShots || hasChanges) && { label: 'Export', onPress: openWhenSettled('Export') },
             hasShots && {
                 label: 'Compare shots',
                 onPress: () => navigation.navigate('CompareShots', { projectId, sceneId, shotId: cursor.shotId }),
             },
+            canEdit && { label: 'Style', onPress: () => editor.openPanel('style') },
             ...(canEdit ? setCopiesFor(sceneOf(parts, sceneId)) : []),
             canEdit && {
                 label: snaps ? 'Turn snapping off' : 'Turn snapping on',

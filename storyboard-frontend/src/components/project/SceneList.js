@@ -8,6 +8,7 @@ import { showingErrors } from '../../utilities/messages.js';
 import { useCanEdit, useProject, useSession, useSessionState } from '../../utilities/projectHooks.js';
 import AddButton, { ADD_BUTTON_CLEARANCE } from '../AddButton.js';
 import Button from '../Button.js';
+import DraftOffer from '../draft/DraftOffer.js';
 import EmptyState from '../EmptyState.js';
 import IconButton from '../IconButton.js';
 import Notice from '../Notice.js';
@@ -47,8 +48,8 @@ export default function SceneList({ onImport }) {
     const rowHeight = cardHeight + GAP;
 
     const open = useCallback(
-        ({ id }) => navigation.navigate('SetEditor', { projectId, sceneId: id }),
-        [navigation, projectId],
+        ({ id }) => navigation.navigate(canEdit ? 'SetEditor' : 'Playback', { projectId, sceneId: id }),
+        [navigation, projectId, canEdit],
     );
     const add = showingErrors(async () => {
         if (!(await actions.add())) return;
@@ -59,6 +60,7 @@ export default function SceneList({ onImport }) {
     const header = (
         <View style={styles.header} onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
             {!canEdit && <Notice message="You can view this project, not change it." />}
+            <DraftOffer />
             {(scenes.length > FITS_ON_SCREEN || filter !== NO_FILTER) && (
                 <SceneFilters filter={filter} onChange={setFilter} />
             )}

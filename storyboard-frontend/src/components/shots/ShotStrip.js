@@ -41,7 +41,7 @@ export default function ShotStrip({ vertical }) {
     const { sceneId, cursor, take, canEdit, showShot } = editor;
     // The viewport answers an edit first, and the strip catches up.
     const shots = useSceneShots(useDeferredValue(editor.parts), sceneId);
-    const { move, showMenuOf } = useShotActions(shots);
+    const { move, showMenuOf, play, exportActivity } = useShotActions(shots);
     const session = useSession();
     const newsOfShots = useSessionState(({ shotMarks }) => shotMarks[sceneId]);
     const listRef = useRef(null);
@@ -106,7 +106,7 @@ export default function ShotStrip({ vertical }) {
                 </View>
             </GestureDetector>
             <View style={[styles.buttons, vertical && styles.row]}>
-                {canEdit && hasSubjectMoved(take) && (
+                {canEdit && hasSubjectMoved(take) ? (
                     <IconButton
                         captioned
                         icon="image-filter-center-focus"
@@ -115,6 +115,8 @@ export default function ShotStrip({ vertical }) {
                         style={styles.reframe}
                         onPress={() => reframeLiveShot(editor)}
                     />
+                ) : (
+                    <IconButton icon="play" label="Play the scene" color={palette.white} onPress={play} />
                 )}
                 <IconButton
                     icon="dots-horizontal"
@@ -124,6 +126,7 @@ export default function ShotStrip({ vertical }) {
                     onPress={() => showMenuOf(shots[currentIndex])}
                 />
             </View>
+            {exportActivity}
         </View>
     );
 }

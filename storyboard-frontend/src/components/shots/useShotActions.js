@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { USUAL_FIELDS } from 'storyboard-core/board/fields.js';
 import { hasSubjectMoved } from 'storyboard-core/camera/subject.js';
 import { sceneOf } from 'storyboard-core/project/selectors.js';
 import { changeShotDetails, deleteShot } from 'storyboard-core/project/setupEdits.js';
@@ -8,16 +9,21 @@ import { showingErrors, showMessage } from '../../utilities/messages.js';
 import { useSession } from '../../utilities/projectHooks.js';
 import useMenu from '../../utilities/useMenu.js';
 import { useEditor } from '../editor/EditorContext.js';
+import { useExportChoices } from '../export/exportChoices.js';
+import useExport from '../export/useExport.js';
 import { reframeLiveShot } from './reframeLiveShot.js';
 import { askShotDetails } from './shotDetails.js';
 
-/** What can be done to the `shots` of useSceneShots: `move(shot, toIndex)` and `showMenuOf(shot)`. */
+const ONE_PICTURE = { target: 'share', format: 'jpeg', perPage: 1, fields: USUAL_FIELDS };
+
+/** What can be done to the `shots` of useSceneShots. `exportActivity` is to be rendered. */
 export default function useShotActions(shots) {
     const editor = useEditor();
     const { projectId, sceneId, parts, cursor, take, canEdit, hasChanges, editScene, setShotId } = editor;
     const session = useSession();
     const navigation = useNavigation();
     const showMenu = useMenu();
+    const { start: startExport, activity: exportActivity } = useExport();
 
     const mayRenumber = () =>
         !sceneOf(parts, sceneId).exportedAt ||
@@ -66,14 +72,23 @@ export default function useShotActions(shots) {
         ];
     }
 
+    const whenSettled = (action) => async () => (await editor.settleSetup()) && action();
+    const open = (screen, params) => whenSettled(() => navigation.navigate(screen, { projectId, sceneId, ...params }));
+    const share = ({ id }) =>
+        whenSettled(() =>
+            startExport({ ...ONE_PICTURE, paper: useExportChoices.getState().paper, scope: { sceneId, shotId: id } }),
+        );
+
     const showMenuOf = (shot) =>
         showMenu([`Shot ${shot.number}`, shot.size, ...shot.flags.map(({ label }) => label)].join(' · '), [
             {
                 label: 'Compare',
                 onPress: () => navigation.navigate('CompareShots', { projectId, sceneId, shotId: shot.id }),
             },
+            { label: 'Share this shot', onPress: share(shot) },
+            { label: 'Export', onPress: open('Export', { shotId: shot.id }) },
             ...(canEdit ? editingItems(shot) : []),
         ]);
 
-    return { move, showMenuOf };
+    return { move, showMenuOf, play: open('Playback'), exportActivity };
 }
