@@ -4,6 +4,7 @@ import { castHints } from '../src/screenplay/castHints.js';
 import { suggestedDuration } from '../src/screenplay/duration.js';
 import { locationsOf, parseHeading, timesOfDay } from '../src/screenplay/heading.js';
 import { castLookup, isUnseen, parseCue } from '../src/screenplay/speakers.js';
+import { readText } from './support/screenplays.js';
 
 test('a heading gives its setting, location and time of day', () => {
     const cases = [
@@ -65,4 +66,15 @@ test('gender and age are guessed from introductions and pronouns', () => {
 test('lines suggest a duration that a shot can hold', () => {
     const saying = (words) => [{ kind: 'dialogue', text: 'word '.repeat(words) }];
     assert.deepEqual([1, 25, 1000].map(saying).map(suggestedDuration), [1.5, 10.5, 60]);
+});
+
+test('a Final Draft title is the first centred line of its title page, unless that is the template’s', async () => {
+    const line = (alignment, text) => `<Paragraph Alignment="${alignment}"><Text>${text}</Text></Paragraph>`;
+    const titleOf = async (title) => {
+        const page = `<TitlePage><Content>${line('Left', 'Draft 2')}${line('Center', '')}${line('Center', title)}</Content></TitlePage>`;
+        const scene = '<Content><Paragraph Type="Scene Heading"><Text>INT. MILL - DAY</Text></Paragraph></Content>';
+        return (await readText(`<FinalDraft>${scene}${page}</FinalDraft>`)).title;
+    };
+    assert.equal(await titleOf('SALT &amp; ROPE'), 'SALT & ROPE');
+    assert.equal(await titleOf('Script Title'), '');
 });

@@ -2,7 +2,7 @@ import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { LIMITS } from '../project/limits.js';
 import { sceneNumbers } from '../project/numbering.js';
 import { unpackScript } from './formats/archive.js';
-import { finalDraftParagraphs } from './formats/finalDraft.js';
+import { finalDraftParagraphs, finalDraftTitle } from './formats/finalDraft.js';
 import { fountainParagraphs } from './formats/fountain.js';
 import { openScreenplayParagraphs } from './formats/openScreenplay.js';
 import { splitText } from './formats/textLines.js';
@@ -18,7 +18,7 @@ const OTHER_DOCUMENTS = [
     [/[\0-\b]/, 'not text: it is damaged, or another kind of file'],
 ];
 const XML_FORMATS = new Map([
-    ['FinalDraft', { format: 'fdx', read: finalDraftParagraphs }],
+    ['FinalDraft', { format: 'fdx', read: finalDraftParagraphs, titleOf: finalDraftTitle }],
     ['document', { format: 'osf', read: openScreenplayParagraphs }],
 ]);
 
@@ -38,9 +38,9 @@ function openText(text) {
     }
     const rootName = rootNameOf(text);
     if (!rootName) throw cutOff();
-    const { format, read } = XML_FORMATS.get(rootName) ?? {};
+    const { format, read, titleOf } = XML_FORMATS.get(rootName) ?? {};
     if (!read) throw unsupported(`It is XML, but not Final Draft or Open Screenplay Format. ${EXPORT_INSTEAD}`);
-    return { format, title: '', paragraphs: read(text) };
+    return { format, title: titleOf?.(text) ?? '', paragraphs: read(text) };
 }
 
 /**
