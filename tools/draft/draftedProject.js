@@ -6,23 +6,29 @@ import { runEdit } from 'storyboard-core/project/transaction.js';
 import { importScreenplay } from 'storyboard-core/screenplay/importEdits.js';
 import { readScreenplay } from 'storyboard-core/screenplay/readScreenplay.js';
 
-/** The parts of a project made from a screenplay's bytes, with every scene drafted. */
-export async function draftedProject(bytes, fileName) {
+/** The parts of a project made from a screenplay's bytes. */
+export async function importedProject(bytes, fileName) {
     const screenplay = await readScreenplay(bytes);
-    let parts = emptyParts();
+    return runEdit(emptyParts(), (tx) => {
+        startProject(tx, { title: screenplay.title || fileName });
+        importScreenplay(tx, screenplay, {});
+    }).parts;
+}
+
+/** The parts with every scene drafted. */
+export async function draftAll(imported) {
+    let parts = imported;
     const edit = (recipe) => {
         const outcome = runEdit(parts, recipe);
         parts = outcome.parts;
         return outcome;
     };
-    edit((tx) => {
-        startProject(tx, { title: screenplay.title || fileName });
-        importScreenplay(tx, screenplay, {});
-    });
     const sceneIds = scenesToDraft(parts, {}).map(({ id }) => id);
     await draftScenes(sceneIds, { edit, withScenes: (_, work) => work(parts) });
     return parts;
 }
+
+export const draftedProject = async (bytes, fileName) => draftAll(await importedProject(bytes, fileName));
 
 export const takesByScene = (parts) =>
     scenesOf(parts).map((scene) => shotsOf(parts, scene.id).map((shot) => shotTake(parts, scene.id, shot.id)));

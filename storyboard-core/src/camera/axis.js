@@ -12,11 +12,11 @@ export function sideOfLine(from, to, point) {
     return Math.abs(across) <= ON_THE_LINE * groundDistance(from, to) * reach ? 0 : Math.sign(across);
 }
 
-/** A point on that side of the line, as `sideOfLine` numbers them. */
+/** A point on that side of the line, as `sideOfLine` numbers them. It is the same whichever end comes first. */
 export const pointOnSide = (from, to, side) => [
-    from[0] - side * (to[2] - from[2]),
-    from[1],
-    from[2] + side * (to[0] - from[0]),
+    (from[0] + to[0]) / 2 - side * (to[2] - from[2]),
+    (from[1] + to[1]) / 2,
+    (from[2] + to[2]) / 2 + side * (to[0] - from[0]),
 ];
 
 function pairIn(take) {

@@ -3,7 +3,7 @@ import { wildIds } from '../catalogue/wildWalls.js';
 import { bodyOf } from './body.js';
 import { solidOf } from './solids.js';
 import { featuredCount, featuredIn, objectsWithIds } from './subject.js';
-import { along, clamp, dot, mix, subtract } from './vectors.js';
+import { along, clamp, distance, dot, mix, subtract } from './vectors.js';
 import { axesOf, isInFrame, projectorOf } from './view.js';
 
 // Room for the matte box, and a little less when only asking whether a camera is truly inside something.
@@ -32,10 +32,19 @@ function nearestOnAxis({ start, end }, from, to) {
     return mix(start, end, clamp(dot(subtract(from, start), axis) / (dot(axis, axis) || 1), 0, 1));
 }
 
+/** Adds a sphere round the capsule, which rules out most lines of sight cheaply. */
+const withBounds = ({ start, end, radius }) => ({
+    start,
+    end,
+    radius,
+    centre: mix(start, end, 0.5),
+    reach: distance(start, end) / 2 + radius,
+});
+
 /** A figure with the methods of a Solid. */
 function figureObstacle(character, take) {
     let capsules;
-    const some = (test) => (capsules ??= capsulesOf(character, take)).some(test);
+    const some = (test) => (capsules ??= capsulesOf(character, take).map(withBounds)).some(test);
     const { hips, stature } = bodyOf(character, take);
     return {
         id: character.id,
@@ -44,7 +53,11 @@ function figureObstacle(character, take) {
         contains: (point, margin) =>
             some(({ start, end, radius }) => isNearSegment(point, start, end, radius + margin)),
         isCrossedBy: (from, to) =>
-            some((capsule) => isNearSegment(nearestOnAxis(capsule, from, to), from, to, capsule.radius)),
+            some(
+                (capsule) =>
+                    isNearSegment(capsule.centre, from, to, capsule.reach) &&
+                    isNearSegment(nearestOnAxis(capsule, from, to), from, to, capsule.radius),
+            ),
     };
 }
 

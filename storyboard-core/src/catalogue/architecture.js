@@ -8,6 +8,7 @@ const TRIM = { color: '#f1eee7' };
 const CUT = { color: '#4a444d' };
 const PANE = { color: '#b9dcec' };
 const PLASTER = { color: WALL_COLOR, tint: 1 };
+const SKIRTING = { color: WALL_COLOR, tint: 0.55, shade: 0.55 };
 const FRAME_WIDTH = 0.06;
 const TRIM_DEPTH = 0.015;
 const SKIRTING_HEIGHT = 0.1;
@@ -96,12 +97,16 @@ export function buildWall(wall) {
     const skirting = boxes
         .filter(({ min, max }) => min[1] === 0 && max[1] > SKIRTING_HEIGHT)
         .map(({ min, max }) => slab(min[0], max[0], 0, SKIRTING_HEIGHT, thickness + 2 * TRIM_DEPTH));
-    const trim = [...skirting, ...holes.flatMap((hole) => frameBoxes(hole, thickness))];
+    const trim = holes.flatMap((hole) => frameBoxes(hole, thickness));
     const panes = holes
         .filter(({ type }) => type === 'window')
         .map(({ left, right, bottom, top }) => slab(left, right, bottom, top, 0.01));
     return {
-        solid: joined([...boxes.map((box) => paintedBox(box, PLASTER)), ...trim.map((box) => paintedBox(box, TRIM))]),
+        solid: joined([
+            ...boxes.map((box) => paintedBox(box, PLASTER)),
+            ...skirting.map((box) => paintedBox(box, SKIRTING)),
+            ...trim.map((box) => paintedBox(box, TRIM)),
+        ]),
         glass: joined(panes.map((box) => paintedBox(box, PANE))),
     };
 }
@@ -130,7 +135,10 @@ export function buildFloor({ scale: [width, , depth], ceiling, color }) {
     return { solid: joined(boards), glass: null };
 }
 
-export function buildCeiling({ scale: [width, , depth], ceiling }) {
+export function buildCeiling({ scale: [width, , depth], ceiling, ceilingColor = TRIM.color }) {
     // It dips into the walls' tops, so that no sun leaks through the join.
-    return { solid: paintedBox(slab(-width / 2, width / 2, ceiling - 0.01, ceiling + 0.15, depth), TRIM), glass: null };
+    return {
+        solid: paintedBox(slab(-width / 2, width / 2, ceiling - 0.01, ceiling + 0.15, depth), { color: ceilingColor }),
+        glass: null,
+    };
 }

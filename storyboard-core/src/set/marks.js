@@ -14,6 +14,7 @@ const HORSESHOE = [
     [-1.95, -0.1],
     [2, -0.2],
 ];
+const BESIDE = { reaches: [1.1, 1.5, 2], angles: [1.3, -1.3, 0.9, -0.9, 1.8, -1.8, 2.4, -2.4] };
 const SPARE_STEP = 0.8;
 const SPARE_RINGS = 12;
 const ELBOW_ROOM = 0.28;
@@ -52,10 +53,22 @@ export function isClearSpot(objects, point, margin = ELBOW_ROOM) {
     return !objects.some((object) => covers(object, point, margin) && isInTheWay(object));
 }
 
-/** `count` places for actors to stand, each `{ position, rotation }`. Marks come from the set, so they follow its edits. */
-export function standingMarks(objects, count) {
+/** Spots in front of a seat or bed, those that put both people in profile to the master first. */
+function spotsBeside({ position: [x, , z], facing, kind }, y) {
+    const angles = BESIDE.angles.filter((angle) => kind === 'lie' || Math.cos(angle - facing) > 0.1);
+    return BESIDE.reaches.flatMap((reach) =>
+        angles.map((angle) => [x + reach * Math.sin(angle), y, z + reach * Math.cos(angle)]),
+    );
+}
+
+/**
+ * `count` places for actors to stand, each `{ position, rotation }`, gathered round `seat` if one is given.
+ * Marks come from the set, so they follow its edits.
+ */
+export function standingMarks(objects, count, seat) {
     const centre = centreOf(objects);
-    const spots = [...HORSESHOE, ...SPARE_SPOTS].map(([x, z]) => [centre[0] + x, centre[1], centre[2] + z]);
+    const open = [...HORSESHOE, ...SPARE_SPOTS].map(([x, z]) => [centre[0] + x, centre[1], centre[2] + z]);
+    const spots = seat ? [...spotsBeside(seat, centre[1]), ...open] : open;
     const marks = [];
     // On a set with no room left, actors stand where they would have anyway.
     for (const isAllowed of [(spot) => isClearSpot(objects, spot), () => true]) {

@@ -1,6 +1,8 @@
 import { lookFor, newCharacter } from 'storyboard-core/catalogue/figures.js';
 import { SETS, objectsOfSet } from 'storyboard-core/catalogue/sets.js';
 import { standingMarks } from 'storyboard-core/set/marks.js';
+import { establishingCamera } from 'storyboard-core/set/readyMade.js';
+import { sceneTake } from '../../../storyboard-frontend/src/stage/picture/catalogueTake.js';
 
 const actorOn = (mark, index) => ({
     ...newCharacter({ look: lookFor('', { index, gender: index ? 'male' : 'female' }) }),
@@ -9,13 +11,12 @@ const actorOn = (mark, index) => ({
 
 function cellOf(set, timeOfDay) {
     const objects = objectsOfSet(set, timeOfDay);
-    const back = set.room ? Math.min(5, set.room.size[1] / 2 - 0.25) : 6;
-    return {
-        label: set.name,
+    const take = sceneTake({
         objects: [...objects, ...standingMarks(objects, 2).map(actorOn)],
-        camera: { camPosition: [0.5, 1.5, back], camRotation: [-0.08, 0.12, 0], focalMm: set.room ? 17 : 24 },
+        camera: establishingCamera(set),
         scene: { timeOfDay, groundColor: set.ground ?? null },
-    };
+    });
+    return { label: set.name, take };
 }
 
 export const sheets = ['day', 'night'].map((timeOfDay) => ({

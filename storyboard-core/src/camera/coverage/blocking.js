@@ -1,5 +1,5 @@
 import { seatCharacter } from '../../catalogue/figures.js';
-import { isClearSpot, seatMarks, standingMarks } from '../../set/marks.js';
+import { centreOf, isClearSpot, seatMarks, standingMarks } from '../../set/marks.js';
 import { along, bearing, groundDistance, wrapAngle } from '../vectors.js';
 import { isVigorous } from './directions.js';
 
@@ -10,22 +10,47 @@ const TALKING_POSES = ['talk', 'explain', 'talk', 'stand-relaxed'];
 const CHEAT = 0.22;
 const WALK_LENGTHS = [1.5, 1, 0.6];
 
+/** How poor a seat is for playing to someone at `company`: far from them, or with its back to them or to the master. */
+function awkwardness(seat, company) {
+    const gap = groundDistance(seat.position, company.position);
+    if (seat.prop === company.prop || seat.kind === 'lie') return gap;
+    const turnedAway = 1 - Math.cos(seat.facing - bearing(seat.position, company.position));
+    return gap + 0.6 * turnedAway + Math.max(0, -Math.cos(seat.facing));
+}
+
+/** The principal, if any, who spends most of the scene sitting or lying, as `{ member, posture }`. */
+function resterIn(moments, actors) {
+    const restings = actors.slice(0, 3).flatMap((member) => ['lie', 'sit'].map((posture) => ({ member, posture })));
+    return restings.find(
+        ({ member, posture }) =>
+            2 * moments.filter(({ states }) => states.get(member)?.posture === posture).length > moments.length,
+    );
+}
+
 /** Hands out marks, and seats as they are first needed. An actor keeps theirs for the whole scene. */
-export function markKeeper(setObjects, actors) {
-    const standing = standingMarks(setObjects, actors.length);
+export function markKeeper(setObjects, actors, moments, { isConfined }) {
     const free = seatMarks(setObjects);
     const taken = { sit: new Map(), lie: new Map() };
     const seatOf = (member, kind) => {
         if (!taken[kind].has(member)) {
-            const company = [...taken[kind].values()].find(Boolean)?.position ?? standing[0].position;
-            const nearness = (seat) => groundDistance(seat.position, company);
-            const [nearest] = free.filter((seat) => seat.kind === kind).sort((a, b) => nearness(a) - nearness(b));
-            if (nearest) free.splice(free.indexOf(nearest), 1);
-            taken[kind].set(member, nearest);
+            const company = [...taken.lie.values(), ...taken.sit.values()].find(Boolean) ?? {
+                position: centreOf(setObjects),
+            };
+            const seats = free.filter((seat) => seat.kind === kind);
+            // A vehicle lists its seats from the driver's.
+            const [best] = isConfined ? seats : seats.sort((a, b) => awkwardness(a, company) - awkwardness(b, company));
+            if (best) free.splice(free.indexOf(best), 1);
+            taken[kind].set(member, best);
         }
         return taken[kind].get(member);
     };
-    const markOf = (member) => standing[actors.indexOf(member)].position;
+    const driver = actors.find((member) => moments.some(({ states }) => states.get(member)?.drives));
+    if (isConfined && driver) seatOf(driver, 'sit');
+    const rester = resterIn(moments, actors);
+    const restingPlace = rester && seatOf(rester.member, rester.posture);
+    const standing = standingMarks(setObjects, actors.length, restingPlace);
+    const inOrder = restingPlace ? [...actors.filter((member) => member !== rester.member), rester.member] : actors;
+    const markOf = (member) => standing[inOrder.indexOf(member)].position;
     const offMarkOf = (member) => {
         const mark = markOf(member);
         const outward = [Math.sign(mark[0]) || 1, 0, -0.25];

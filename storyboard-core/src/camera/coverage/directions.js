@@ -11,13 +11,18 @@ export const EXITS = verbs(
     'exits?|departs?|leaves(?= *[.,;!]|$| the room)|(?:goes|walks?|storms?|runs?|hurries|rushes|heads?|stomps?) (?:out|off|away)',
 );
 
+export const REVEALS = verbs('reveals?|revealing|discovers?');
+export const NOTICES = verbs('sees|spots|notices|(?:looks|stares|glances) at|eyes|examines');
+export const DRIVES = verbs('drives|driving|(?:at|behind) the wheel');
+export const HANGS_UP = verbs('(?:hangs|hanging) up');
+
 /** These last until the script says otherwise. */
 export const POSTURES = [
-    ['stand', verbs('stands?|standing|gets? up|rises?|(?:jumps?|leaps?) up|to (?:his|her|their) feet|paces?')],
+    ['stand', verbs('stands?|standing|gets? up|rises?|(?:jumps?|leaps?) up|to (?:his|her|their) feet|paces|pacing')],
     [
         'lie',
         verbs(
-            '(?:lies?|lying|lays) (?:down|on|in|back|asleep|awake|dead|still|beside|there)|asleep|sleeps?|sleeping|in bed|collapses?',
+            '(?:lies?|lying|lays) (?:down|on|in|back|asleep|awake|dead|still|beside|there)|asleep|sleeps?|sleeping|in bed|collapses?|sprawled|falls (?:dead|face)',
         ),
     ],
     ['sit', verbs('sits?|sitting|seated|takes? a seat|slumps?|slumped|perched')],
@@ -28,20 +33,20 @@ export const POSTURES = [
 /** These last for one shot, and need an actor who is standing. */
 export const GESTURES = [
     ['sprint', verbs('sprints?|races|flees?|dashes|bolts|chases?')],
-    ['run', verbs('runs?(?! (?:a|his|her|their)\\b)|running|rushes|scrambles?')],
+    ['run', verbs('(?:runs?|running)(?! (?:a|his|her|their|late|low|out of)\\b)|rushes|scrambles?')],
     ['sneak', verbs('sneaks?|creeps?|tiptoes?|stalks?')],
-    ['leap', verbs('leaps?|jumps?|dives?')],
+    ['leap', verbs('(?:leaps?|jumps?|dives?)(?! (?:in|up|to)\\b)')],
     ['fall', verbs('falls? (?:back|down|over|to)|trips|stumbles?')],
     ['back-away', verbs('backs? (?:away|off)|recoils?|retreats?')],
     ['cower', verbs('cowers?|flinches')],
-    ['throw', verbs('throws?|hurls?|tosses|flings?')],
-    ['punch', verbs('punch(?:es)?|hits?|slugs')],
+    ['throw', verbs('(?:throws?|hurls?|tosses|flings?)(?! (?:\\w+ ){1,2}(?:look|glance|arms?|hands)| up| open)')],
+    ['punch', verbs('punch(?:es)?|hits (?:him|her|them)|slugs')],
     ['kick', verbs('kicks?')],
-    ['strike', verbs('strikes?|swings?|stabs?|slashes|attacks?')],
+    ['strike', verbs('strikes?|swings?(?! (?:open|shut|by|a?round))|stabs?|slashes|attacks?')],
     ['fight-stance', verbs('fights?|fighting|squares? up')],
-    ['aim-pistol', verbs('aims?|shoots?')],
-    ['push', verbs('pushes|shoves?')],
-    ['point', verbs('points?|pointing')],
+    ['aim-pistol', verbs('aims?|shoots?(?! (?:\\w+ ){1,3}(?:look|glance))')],
+    ['push', verbs('(?:pushes|shoves) (?:him|them|against)')],
+    ['point', verbs('points|pointing')],
     ['wave', verbs('waves? (?:to|at|goodbye|back)|waving')],
     ['shrug', verbs('shrugs?')],
     ['cheer', verbs('cheers?|celebrates?')],
@@ -51,14 +56,23 @@ export const GESTURES = [
     ['handshake', verbs('shakes? hands')],
     ['plead', verbs('pleads?|pleading|begs?|begging')],
     ['drink', verbs('drinks|sips?')],
-    ['dance', verbs('dances|dancing')],
+    ['dance', verbs('dances|(?:is|are) dancing')],
     ['thinking', verbs('thinks|ponders?|considers')],
-    ['phone', verbs('(?:on|into) (?:the |his |her )?phone|dials?')],
+    [
+        'phone',
+        verbs(
+            '(?:on|into) (?:the |his |her )?phone|dials?|phone call|(?:answers|takes|picks up) (?:the |his |her )phone',
+        ),
+    ],
     ['arms-crossed', verbs('arms (?:crossed|folded)|(?:crosses|folds) (?:his|her) arms')],
     ['walk', verbs('walks?|walking|strolls?|strides?|approach(?:es)?|marches|trudges?|follows?|hurries')],
 ];
 
-/** Whether a gesture is one of the whole body, which gets an actor up and needs a frame that shows it. */
+/** Whether a gesture takes an actor somewhere, and so gets them up. */
+export const isTravelling = (gesture) =>
+    Boolean(gesture) && gesture !== 'back-away' && poseById(gesture).group === 'moving';
+
+/** Whether a gesture is one of the whole body, which needs a frame that shows it. */
 export const isVigorous = (gesture) => Boolean(gesture) && ['moving', 'action'].includes(poseById(gesture).group);
 
 export const EXPRESSIONS = [
@@ -84,10 +98,32 @@ export const TAKES_HOLD = verbs(
     'holds?|holding|grips?|hurls?|throws?|aims?|swings?|reads?|drinks?|grabs?|picks? up|raises?|carries|carrying|draws?|lifts?|wields?|clutch(?:es|ing)|sips?|pulls? out|takes|brandish(?:es|ing)|with (?:a|an|his|her)',
 );
 
+/** Words for people in numbers, and who they are. These stand behind the principals. */
+export const CROWDS = [
+    [
+        { count: 4 },
+        verbs(
+            'crowd|audience|mob|villagers|towns?(?:people|folk)|guests|customers|students|passengers|patrons|mourners',
+        ),
+    ],
+    [{ count: 4, gender: 'male' }, verbs('soldiers|warriors|guards|monks|workers|officers|sailors')],
+];
+
+/** A cue that stands for nobody whom an actor could play. */
+export const NOBODY = /^(?:ALL|BOTH|EVERYONE|EVERYBODY|NARRATOR|VARIOUS .*)$|\b(?:VOICES?|CROWD|AUDIENCE|RADIO|TV)$/i;
+
+export const ROLE = new RegExp(
+    `\\b(?:${`man woman boy girl child kid teenager lady gentleman guy stranger waiter waitress bartender barman stewardess
+        attendant nurse doctor cop policeman officer detective guard soldier warrior sentry leader driver clerk cashier teacher
+        priest monk nun maid butler servant farmer fisherman sailor pilot receptionist secretary reporter customer neighbou?r
+        thug witch giant clown messenger`.replace(/\s+/g, '|')})$`,
+    'i',
+);
+
 /** People whom the action shows but does not name: how many, and who. */
 export const EXTRAS = [
-    [{ count: 4 }, verbs('crowd|people|villagers|guests|customers|students|passengers|patrons|family')],
-    [{ count: 4, gender: 'male' }, verbs('men|soldiers|warriors|guards|monks|crew|workers|officers|sailors')],
+    [{ count: 4 }, verbs('people|family')],
+    [{ count: 4, gender: 'male' }, verbs('men|crew')],
     [{ count: 3, gender: 'female' }, verbs('women')],
     [{ count: 3, ageGroup: 'child' }, verbs('children|kids')],
     [{ count: 1, gender: 'male' }, verbs('man|soldier|warrior|guard|monk|stranger')],

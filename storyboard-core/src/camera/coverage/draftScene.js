@@ -1,29 +1,40 @@
 import { newCharacter } from '../../catalogue/figures.js';
 import { setFor } from '../../catalogue/sets.js';
+import { propsNamedIn } from '../../catalogue/props.js';
 import { putObject } from '../../project/objectEdits.js';
 import Refusal from '../../project/Refusal.js';
 import { addShot, blockingOfTake } from '../../project/shotEdits.js';
 import { castOf, linesOf, objectsOf, sceneOf, shotsOf } from '../../project/selectors.js';
 import { shotTake } from '../../project/take.js';
 import { suggestedDuration } from '../../screenplay/duration.js';
+import { parseHeading } from '../../screenplay/heading.js';
+import { speakerKey } from '../../screenplay/speakers.js';
+import { centreOf, isClearSpot, seatMarks, stageFloorOf } from '../../set/marks.js';
 import { putSet } from '../../set/readyMade.js';
-import { actorsIn, beatsOf } from './beats.js';
+import { MOST_ACTORS, actorsIn, beatsOf } from './beats.js';
 import { blockingOf, markKeeper } from './blocking.js';
 import { dressingFor, piecesNamed } from './dressing.js';
-import { extrasIn } from './extras.js';
+import { castOfScene, extrasIn } from './extras.js';
 import { momentsOf } from './moments.js';
 import { passagesOf } from './passages.js';
-import { pushedIn, shoot } from './shoot.js';
+import { peakOf, pushedIn, shoot } from './shoot.js';
 import { shotChoices } from './shotChoices.js';
 
 const WORDLESS_SECONDS = 2;
 
 const isScenery = ({ kind }) => kind !== 'character' && kind !== 'light';
 
+/** What a ready-made set says of itself, read from a person's own. Where a table or car fills the middle, people sit. */
+const stagingOf = (scenery) => ({
+    room: stageFloorOf(scenery)?.ceiling,
+    isSeated: !isClearSpot(scenery, centreOf(scenery)) && seatMarks(scenery).length > 1,
+});
+
 /** The character object that plays each actor: the one that a person placed, or else a new one on its mark. */
 function castCharacters(tx, sceneId, actors, placed, marks) {
     const characterFor = (member) =>
         placed.find((object) => object === member || (member.id && object.castMemberId === member.id)) ??
+        placed.find((object) => !object.castMemberId && speakerKey(object.name) === speakerKey(member.name)) ??
         putObject(tx, sceneId, {
             ...newCharacter({ name: member.name, look: member.look, castMemberId: member.id }),
             position: marks.markOf(member),
@@ -31,14 +42,20 @@ function castCharacters(tx, sceneId, actors, placed, marks) {
     return new Map(actors.map((member) => [member, characterFor(member)]));
 }
 
+/** The props that someone carries in with them. */
+const broughtIn = (moments) =>
+    moments.flatMap(({ states }) => [...states.values()].flatMap(({ enters, holds }) => (enters && holds) || []));
+
 /** The scene as it stands in one moment. What a person placed themselves stays as they left it. */
-function takeOfMoment(base, moment, { characters, marks, placedIds, dressing }) {
+function takeOfMoment(base, moment, { characters, marks, placedIds, dressing, notYetBrought }) {
     const blocking = blockingOf(moment, characters, marks);
     for (const [member, { holds }] of moment.states) {
         const held = dressing.find(({ assetId, moves }) => assetId === holds && moves);
         if (held) blocking[held.id] = { heldBy: { characterId: characters.get(member).id, hand: 'right' } };
     }
-    const isAway = (object) => object.kind === 'character' && !placedIds.has(object.id) && !blocking[object.id];
+    const comesAndGoes = (object) =>
+        object.kind === 'character' || (dressing.includes(object) && notYetBrought.includes(object.assetId));
+    const isAway = (object) => comesAndGoes(object) && !placedIds.has(object.id) && !blocking[object.id];
     const resolve = (object) =>
         placedIds.has(object.id) || !blocking[object.id] ? object : { ...object, ...blocking[object.id] };
     const away = base.objects.filter(isAway).map((object) => ({ ...object, hidden: true }));
@@ -62,30 +79,44 @@ export function draftScene(tx, sceneId, standing) {
     const set = setFor(scene.heading);
     const own = standing ?? shotTake(parts, sceneId, null);
     const placedIds = new Set(objectsOf(parts, sceneId).map(({ id }) => id));
-    const setObjects = own.objects.some(isScenery) ? own.objects : [...own.objects, ...putSet(tx, sceneId, set)];
-
-    const beats = beatsOf(lines, castOf(parts));
     const placed = own.objects.filter(({ kind }) => kind === 'character');
-    const actors = [actorsIn(beats), placed, extrasIn(lines)].find((people) => people.length) ?? [];
-    const dressing = dressingFor(beats, setObjects).map((fields) => putObject(tx, sceneId, fields));
-    const marks = markKeeper([...setObjects, ...dressing], actors);
+    const isOwnSet = own.objects.some(isScenery);
+    const setObjects = isOwnSet ? own.objects : [...own.objects, ...putSet(tx, sceneId, set, placed)];
+
+    const beats = beatsOf(lines, castOfScene(lines, castOf(parts)));
+    const principals = [actorsIn(beats), placed].find((people) => people.length) ?? [];
+    const actors = [...principals, ...extrasIn(lines, principals.length > 0)].slice(0, MOST_ACTORS);
+    const staging = isOwnSet ? stagingOf(setObjects.filter(isScenery)) : set;
+    const moments = momentsOf(passagesOf(beats), actors, staging);
+    const landmarks = propsNamedIn(`the ${parseHeading(scene.heading).location}`);
+    const dressing = dressingFor(beats, setObjects, isOwnSet ? [] : landmarks).map((fields) =>
+        putObject(tx, sceneId, fields),
+    );
+    const marks = markKeeper([...setObjects, ...dressing], actors, moments, staging);
     const characters = castCharacters(tx, sceneId, actors, placed, marks);
     const newcomers = [...characters.values()].filter(({ id }) => !placedIds.has(id));
     const base = { ...own, objects: [...setObjects, ...dressing, ...newcomers] };
 
-    const moments = momentsOf(passagesOf(beats), actors, set.isSeated ? 'sit' : 'stand');
-    // An empty scene has only its details to show, so any that its text names will do.
-    const detailsFor = ({ props, subject }) =>
-        piecesNamed(base.objects, subject || props.length ? props : beats.flatMap((beat) => beat.props));
-    const choices = shotChoices(moments, { set, detailsFor });
+    // A shot with no lines of its own may show any detail that the scene names.
+    const detailsFor = ({ props, subject, lines: covered }) =>
+        piecesNamed(
+            base.objects,
+            (subject && covered.length) || props.length ? props : beats.flatMap((beat) => beat.props),
+        );
+    const choices = shotChoices(moments, { set: staging, detailsFor });
     const takes = [];
     moments.forEach((moment, index) => {
         const idsOf = ({ who, prop }) => (prop ? [prop.id] : who.map((member) => characters.get(member).id));
         const requests = choices[index].map((choice) => ({ ...choice, objectIds: idsOf(choice) }));
-        const take = shoot(takeOfMoment(base, moment, { characters, marks, placedIds, dressing }), requests, takes);
-        takes.push(take);
+        const notYetBrought = broughtIn(moments.slice(index + 1));
+        const take = takeOfMoment(base, moment, { characters, marks, placedIds, dressing, notYetBrought });
+        takes.push(shoot(take, requests, takes, { mayReturn: moment.speakers.length > 0 }));
+    });
+    const peak = peakOf(moments, takes);
+    moments.forEach((moment, index) => {
+        const take = takes[index];
         const camera = {
-            ...(index === moments.length - 1 ? pushedIn(take) : take.camera),
+            ...(index === peak ? pushedIn(take) : take.camera),
             lineIds: moment.lines.map(({ id }) => id),
             durationSec: moment.lines.length ? suggestedDuration(moment.lines) : WORDLESS_SECONDS,
         };

@@ -1,4 +1,4 @@
-import { newProp } from '../../catalogue/props.js';
+import { newProp, propById } from '../../catalogue/props.js';
 import { covers, sizeOf } from '../../set/footprint.js';
 import { centreOf, stageFloorOf } from '../../set/marks.js';
 import { mountedNear } from '../../set/mounting.js';
@@ -9,12 +9,14 @@ import { add, groundDistance } from '../vectors.js';
 
 const MOST_ADDED = 6;
 const OUTDOOR_CATEGORIES = ['buildings', 'nature', 'exterior', 'vehicles'];
+// A set has these already, or does without: they are not things to stand behind the actors.
+const GROUND = ['road', 'sidewalk', 'hill', 'mountain', 'grass', 'stairs'];
 const FARTHEST_TOP = 4;
 // From the back of the horseshoe of marks to the front of the lens.
 const ACTING_AREA = { offset: [0, 0, 1.2], scale: [3.4, 2, 5.6] };
 
 // A script's "table" is satisfied by the set's round table.
-const familyOf = (id) => id.split('-').at(-1);
+const familyOf = (id) => id.split('-').at(-1).replace(/^step/, '');
 
 /** The pieces of a set that are the named `props`, in their order. */
 export const piecesNamed = (objects, props) =>
@@ -23,7 +25,7 @@ export const piecesNamed = (objects, props) =>
     );
 
 function belongs(prop, floor) {
-    if (prop.opening || prop.mount?.on === 'ceiling') return false;
+    if (GROUND.includes(prop.id) || prop.opening || prop.mount?.on === 'ceiling') return false;
     if (!floor?.ceiling) return !prop.mount;
     const [width, height, depth] = prop.size;
     const fits = height < floor.ceiling && Math.max(width, depth) < Math.min(floor.scale[0], floor.scale[2]) / 2;
@@ -68,15 +70,13 @@ function spotFor(piece, objects, side) {
     );
 }
 
-/** Object fields for the props that the action names and the set lacks, placed where they block no mark. */
-export function dressingFor(beats, setObjects) {
+/** Object fields for the props that the action names, or the heading's `landmarks`, and the set lacks, placed where they block no mark. */
+export function dressingFor(beats, setObjects, landmarks) {
     const floor = stageFloorOf(setObjects);
     const heldIds = beats.flatMap(({ directions }) =>
         directions.filter(({ kind }) => kind === 'holds').map(({ value }) => value),
     );
-    const named = [...new Set(beats.flatMap(({ props }) => props))].sort(
-        (a, b) => heldIds.includes(b.id) - heldIds.includes(a.id),
-    );
+    const named = [...new Set([...heldIds.map(propById), ...landmarks, ...beats.flatMap(({ props }) => props)])];
     const added = [];
     for (const prop of named) {
         const objects = [...setObjects, ...added];

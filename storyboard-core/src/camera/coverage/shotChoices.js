@@ -1,4 +1,5 @@
-import { isVigorous } from './directions.js';
+import { sizeOf } from '../../set/footprint.js';
+import { NOTICES, isVigorous } from './directions.js';
 
 // From the start of a conversation to its height. Two shots in a row share a rung, so that reverses match.
 const LADDER = [
@@ -7,6 +8,7 @@ const LADDER = [
     { framing: 'single', size: 'mediumCloseUp' },
     { framing: 'single', size: 'closeUp' },
 ];
+const BELOW_THE_EYE_M = 1.2;
 const ALONE = ['medium', 'mediumCloseUp', 'closeUp'];
 
 const onTheMove = ({ enters, exits, gesture }) => enters || exits || isVigorous(gesture);
@@ -18,6 +20,8 @@ function rungOf(rungs, place, count) {
 
 const group = (who, size, angle) => ({ framing: 'group', who, size, angle });
 
+const principalsOf = (states) => [...states.keys()].filter((member) => !member.isBackground);
+
 function masterChoices(everyone, { room, isSeated }) {
     const size =
         isSeated && everyone.length ? (room ? 'mediumWide' : 'medium') : room && everyone.length ? 'full' : 'wide';
@@ -26,9 +30,13 @@ function masterChoices(everyone, { room, isSeated }) {
 
 function speechChoices({ subject, partner }, place, count) {
     const who = [subject, partner].filter(Boolean);
-    if (!partner) return [{ framing: 'single', who, size: ALONE[Math.min(place, ALONE.length - 1)] }];
-    const rung = rungOf(LADDER, place, count);
-    return [rung, { ...rung, framing: 'single' }].map((choice) => ({ ...choice, who }));
+    const rung = partner
+        ? rungOf(LADDER, place, count)
+        : { framing: 'single', size: ALONE[Math.min(place, ALONE.length - 1)] };
+    // When one person holds the floor for two shots, the second changes size or shows the listener.
+    const other = { framing: 'single', size: rung.size === 'closeUp' ? 'medium' : 'closeUp' };
+    const reaction = partner ? [{ framing: 'single', size: rung.size, who: [partner, subject] }] : [];
+    return [rung, { ...rung, framing: 'single' }, other, ...reaction].map((choice) => ({ who, ...choice }));
 }
 
 /** A set with nobody on it is covered by its details and, outdoors, by the landscape. */
@@ -42,17 +50,20 @@ function emptySetChoices(details, { room }, index) {
 function actionChoices({ subject, partner, named, states, lines }, details, { room }) {
     const single = (size, angle) => ({ framing: 'single', who: [subject, partner].filter(Boolean), size, angle });
     const state = states.get(subject);
-    if (onTheMove(state) && lines.length) return [single('full'), single('mediumWide', 'low')];
+    if (onTheMove(state) && lines.length) return [single('full'), single('mediumWide', 'low'), single('medium')];
+    if (details.length && lines.length === 1 && NOTICES.test(lines[0].text)) return [...details, single('closeUp')];
     // A face carries a feeling, and also a voice from off screen.
-    if (state.expression || lines.some(({ kind }) => kind === 'dialogue')) return [single('closeUp'), single('medium')];
-    if (named.length > 2) return [group(named, 'mediumWide')];
-    if (named.length === 2) {
+    if ((state.expression && lines.length) || lines.some(({ kind }) => kind === 'dialogue'))
+        return [single('closeUp'), single('mediumCloseUp'), single('medium'), ...details];
+    if (named.length > 2) return [group(named, 'mediumWide'), single('medium')];
+    if (named.length === 2 && named.every((member) => states.get(member).posture === state.posture)) {
         const who = [subject, named.find((other) => other !== subject)];
         return [{ framing: 'twoShot', who, size: 'mediumWide' }, single('medium')];
     }
-    if (!lines.length) return [single('medium'), single('closeUp')];
-    if (named.length) return [single('medium'), single('mediumWide', 'low')];
-    return [...details, group([...states.keys()], room ? 'mediumWide' : 'full', 'high'), single('medium')];
+    if (!lines.length) return [single('medium'), ...details, single('closeUp')];
+    if (named.length) return [single('medium'), single('mediumWide', 'low'), ...details, single('mediumCloseUp')];
+    const everyone = group(principalsOf(states), room ? 'mediumWide' : 'full');
+    return [...details, everyone, single('mediumCloseUp'), single('medium'), { ...everyone, angle: 'high' }];
 }
 
 /** What is left to try when the set is in the way of every first choice. */
@@ -60,7 +71,7 @@ function fallbacks({ subject, partner }) {
     const who = [subject, partner].filter(Boolean);
     if (!subject) return [group(who, 'medium', 'high')];
     const sizes = [['medium'], ['closeUp'], ['medium', 'high'], ['full', 'overhead']];
-    return sizes.map(([size, angle]) => ({ framing: 'single', who, size, angle }));
+    return sizes.map(([size, angle]) => ({ framing: 'single', who, size, angle, isLastResort: true }));
 }
 
 /**
@@ -72,9 +83,14 @@ export function shotChoices(moments, { set, detailsFor }) {
     const speeches = moments.slice(1).filter(isSpeech);
     return moments.map((moment, index) => {
         const firstChoices = () => {
-            if (index === 0) return masterChoices([...moment.states.keys()], set);
+            if (index === 0) return masterChoices(principalsOf(moment.states), set);
             if (isSpeech(moment)) return speechChoices(moment, speeches.indexOf(moment), speeches.length);
-            const details = detailsFor(moment).map((prop) => ({ framing: 'single', prop, size: 'full' }));
+            const details = detailsFor(moment).map((prop) => ({
+                framing: 'single',
+                prop,
+                size: 'full',
+                angle: prop.position[1] + sizeOf(prop)[1] < BELOW_THE_EYE_M ? 'high' : 'eye',
+            }));
             return moment.subject ? actionChoices(moment, details, set) : emptySetChoices(details, set, index);
         };
         return [...firstChoices(), ...fallbacks(moment)];

@@ -48,6 +48,8 @@ const IDIOMS = new RegExp(
     ].join('|')})\\b`,
     'g',
 );
+// The first half of "stone-tipped" or "fire-breathing" names nothing.
+const COMPOUND_ADJECTIVE = /\b[a-z]+-(?=[a-z]+(?:ed|ing)\b)/g;
 const LONGEST_NAME = 3;
 
 const isBreak = (word) => !word || BREAKS.has(word) || !/^[a-z]/.test(word);
@@ -81,7 +83,7 @@ export function mentionsIn(props) {
             ...[...props].reverse().flatMap((prop) => prop.words.map((word) => [phraseOf(word), prop])),
             ...props.map((prop) => [phraseOf(prop.name), prop]),
         ]);
-        const text = sentence.toLowerCase().replace(/’/g, "'").replace(IDIOMS, '.');
+        const text = sentence.toLowerCase().replace(/’/g, "'").replace(IDIOMS, '.').replace(COMPOUND_ADJECTIVE, '');
         const words = text.match(/[a-z]+(?:'[a-z]+)?|[.,;:!?()]|--/g) ?? [];
         const propAt = (start, length) => {
             const run = words.slice(start, start + length);

@@ -7,8 +7,9 @@ import { WALL_GAP } from '../../set/snapping.js';
 import { newProp, propById } from '../props.js';
 
 // A set is data. Its acting area is at the origin, and its master looks from +Z.
-//   room:   { size: [width, depth], height, walls, floor }, and for each of back, left, right and front
-//           a list of [propId, along, extras], where the ids 'doorway' and 'window' cut openings
+//   room:   { size: [width, depth], height, walls, floor, ceiling }, the last three colours, and for each of back,
+//           left, right and front a list of [propId, along, extras], where 'doorway' and 'window' cut openings
+//   isSeated: actors start in its seats; isConfined: and stay there, whatever the action says
 //   ground: the colour outdoors
 //   deck:   { size, at, color }, a floor with no walls, such as planking or the sea
 //   pieces: [propId, x, z, turn in degrees, extras]
@@ -17,6 +18,15 @@ import { newProp, propById } from '../props.js';
 
 const SIDES = { back: [0, -1], left: [-1, 0], right: [1, 0], front: [0, 1] };
 const OPENING_TYPES = { doorway: 'door', window: 'window' };
+
+/** The highest of a prop's surfaces over a point, so that a throne stands on the top step. */
+function topHeightAt({ surfaces, size }, x, z) {
+    const under = surfaces.filter(
+        ({ position, size: [width, depth] }) =>
+            Math.abs(x - position[0]) <= width / 2 && Math.abs(z - position[2]) <= depth / 2,
+    );
+    return under.length ? Math.max(...under.map(({ position }) => position[1])) : (surfaces[0]?.position[1] ?? size[1]);
+}
 
 function piece(id, position, yaw, { color, scale = 1, y, top = [] } = {}, ceiling = 0) {
     const prop = propById(id);
@@ -29,9 +39,8 @@ function piece(id, position, yaw, { color, scale = 1, y, top = [] } = {}, ceilin
         scale: [scale, scale, scale],
         color,
     };
-    const topHeight = (prop.surfaces[0]?.position[1] ?? prop.size[1]) * scale;
     const onTop = top.flatMap(([topId, x, z, turn = 0]) =>
-        piece(topId, toWorld(placed, [x, topHeight, z]), yaw + toRadians(turn)),
+        piece(topId, toWorld(placed, [x, topHeightAt(prop, x / scale, z / scale) * scale, z]), yaw + toRadians(turn)),
     );
     return [placed, ...onTop];
 }
@@ -62,7 +71,7 @@ function roomObjects(room) {
     const corner = [room.size[0] / 2, 0, room.size[1] / 2];
     const [floor, ...walls] = roomBetween([-corner[0], 0, -corner[2]], corner);
     const sides = Object.keys(SIDES).flatMap((side) => dressedSide(room, side, walls));
-    return [{ ...floor, color: room.floor, ceiling: room.height }, ...sides];
+    return [{ ...floor, color: room.floor, ceiling: room.height, ceilingColor: room.ceiling }, ...sides];
 }
 
 const KEY_PLACE = [1.6, 2.4, 2.1];

@@ -230,6 +230,42 @@ export const HOMES = [
         lamps: [[0, 2.2, 0.7]],
     },
     {
+        id: 'hallway',
+        name: 'Hallway',
+        words: 'foyer, landing, stairs, staircase, entryway, entry, vestibule, doorway, front hall, front door, entrance hall, upstairs hall, upstairs hallway, downstairs hall, downstairs hallway, house hallway, apartment hallway, прихожая',
+        room: {
+            size: [4.6, 6.4],
+            walls: '#cfd3bd',
+            floor: OAK,
+            back: [
+                ['doorway', -0.4],
+                ['coat-rack', -1.7],
+                ['window', 1.2],
+            ],
+            left: [
+                ['dresser', -1.6, { top: [['table-lamp', 0, 0]] }],
+                ['mirror', -0.4],
+                ['doorway', 0.9],
+                ['portrait', 2.2],
+            ],
+            right: [
+                ['grandfather-clock', -2.4],
+                ['bench', -1],
+                ['painting', -0.7],
+                ['wall-lamp', 0.5],
+                ['doorway', 1.7],
+            ],
+        },
+        pieces: [
+            ['rug', 0, -0.6, 90],
+            ['pendant-lamp', 0, -1.8],
+        ],
+        lamps: [
+            [0, 2.3, 0.9],
+            [-1.6, 1.4, -1.6],
+        ],
+    },
+    {
         id: 'plain-room',
         name: 'Plain room',
         words: 'room',
@@ -245,8 +281,15 @@ export const HOMES = [
             left: [
                 ['window', -0.4],
                 ['potted-plant', -2.3],
+                ['wall-lamp', -1.5],
+                ['bookcase', 1.3],
             ],
-            right: [['doorway', -0.6]],
+            right: [
+                ['doorway', -0.6],
+                ['portrait', -1.8],
+                ['mirror', 0.7],
+                ['coat-rack', 2],
+            ],
         },
         pieces: [
             ['chair', -0.9, -2.3, 35],

@@ -8,7 +8,7 @@ export const OUTDOORS = [
     {
         id: 'street',
         name: 'Street',
-        words: 'street, alley, sidewalk, avenue, city, town, downtown, square, plaza, parking lot, store, shop, bar, cafe, restaurant, building, office, bank, school, hospital, hotel, station, bus stop, rua, calle, rue, strasse, улица',
+        words: 'street, alley, boulevard, blvd, courthouse, court house, motel, diner, theater, theatre, church, sidewalk, avenue, city, town, downtown, square, plaza, parking lot, store, shop, bar, cafe, restaurant, building, office, bank, school, hospital, hotel, station, bus stop, rua, calle, rue, strasse, улица',
         ground: '#a5a39c',
         pieces: [
             ['shop', 0, -7.6],
@@ -36,7 +36,7 @@ export const OUTDOORS = [
     {
         id: 'front-yard',
         name: 'Front yard',
-        words: 'house, home, yard, backyard, porch, driveway, garden, lawn, suburb, mansion, casa, дом, двор',
+        words: 'house, home, yard, backyard, porch, driveway, garden, neighborhood, neighbourhood, door, doorstep, patio, pool, terrace, lawn, suburb, mansion, casa, дом, двор',
         ground: GRASS,
         pieces: [
             ['house', -0.5, -9.5],
@@ -66,7 +66,7 @@ export const OUTDOORS = [
     {
         id: 'park',
         name: 'Park',
-        words: 'park, playground, campus, orchard, cemetery, graveyard, grounds, parque, парк',
+        words: 'park, playground, campus, university, college, quad, graveside, orchard, cemetery, graveyard, grounds, parque, парк',
         ground: GRASS,
         pieces: [
             ['park-bench', 0.2, -2.4],
@@ -101,8 +101,9 @@ export const OUTDOORS = [
     },
     {
         id: 'forest',
+        setting: 'both',
         name: 'Forest',
-        words: 'forest, wood, woodland, jungle, clearing, grove, trail, camp, campsite, swamp, floresta, bosque, foret, wald, лес',
+        words: 'forest, wood, woodland, jungle, clearing, grove, trail, camp, campsite, campfire, path, shack, swamp, floresta, bosque, foret, wald, лес',
         ground: '#5d7345',
         pieces: [
             ...scattered('pine-tree', [
@@ -149,10 +150,15 @@ export const OUTDOORS = [
     {
         id: 'beach',
         name: 'Beach',
-        words: 'beach, shore, coast, bay, island, harbor, harbour, dock, pier, quay, jetty, fjord, lake, river, riverbank, praia, playa, plage, strand, пляж, берег',
+        words: 'beach, shore, coast, bay, island, harbor, harbour, dock, pier, quay, jetty, fjord, lake, river, riverbank, riverside, lakeside, creek, praia, playa, plage, strand, пляж, берег',
         ground: '#dccb9f',
         deck: { size: [400, 200], at: [0, -107], color: '#3f87a6' },
         pieces: [
+            ['hill', -32, 18],
+            ['hill', 34, 20],
+            ['boulder', -12, 5, 30],
+            ['bush', 11, 6],
+            ['bush', -9, 9],
             ...[-24, -12, 0, 12, 24].map((x, index) => ['waves', x, -10.5 - (index % 2) * 0.6]),
             ['rowboat', 5, -4.6, 55],
             ['jetty', -9, -9],
@@ -204,6 +210,12 @@ export const OUTDOORS = [
         words: 'mountain, valley, cliff, canyon, ridge, hill, hillside, hilltop, desert, volcano, pass, горы',
         ground: '#9a9268',
         pieces: [
+            ['hill', -30, 16],
+            ['hill', 32, 14],
+            ['pine-tree', -11, 5],
+            ['pine-tree', 12, 4],
+            ['pine-tree', 14, 8],
+            ['boulder', -9, 8, 40],
             ['mountain', -22, -70],
             ['mountain', 45, -85, 70, { scale: 1.3 }],
             ['mountain', -85, -20, 40],

@@ -16,6 +16,7 @@ export const PERIOD_PLACES = [
             height: 5.4,
             walls: STONE,
             floor: '#6d6357',
+            ceiling: '#4a382b',
             back: [
                 ['banner', -2, { y: 1.9, scale: 1.4 }],
                 ['banner', 2, { y: 1.9, scale: 1.4 }],
@@ -79,12 +80,13 @@ export const PERIOD_PLACES = [
     {
         id: 'cabin',
         name: 'Cabin',
-        words: 'cabin, hut, cottage, farmhouse, shack, barn, stable, tent, lodge, shed, изба',
+        words: 'cabin, hut, cottage, farmhouse, barn, stable, tent, lodge, shed, изба',
         room: {
             size: [6.4, 6],
             height: 2.9,
             walls: '#8a6848',
             floor: '#6e543b',
+            ceiling: '#6b4c33',
             back: [
                 [
                     'fireplace',
@@ -130,6 +132,7 @@ export const PERIOD_PLACES = [
             height: 6,
             walls: '#cfc6b3',
             floor: '#857a6b',
+            ceiling: '#8d7b66',
             back: [
                 ['cross', 0, { y: 2.4, scale: 1.6 }],
                 ['stained-glass-window', -2.6, { y: 2 }],
@@ -177,7 +180,7 @@ export const PERIOD_PLACES = [
     {
         id: 'village',
         name: 'Village',
-        words: 'village, settlement, farm, farmyard, homestead, marketplace, market, hut, cottage, longhouse, hall, деревня',
+        words: 'village, settlement, farm, farmyard, shack, barn, pen, ranch, homestead, marketplace, market, hut, cottage, longhouse, hall, деревня',
         ground: '#8b7d5b',
         pieces: [
             ['hut', -7, -8, 25],

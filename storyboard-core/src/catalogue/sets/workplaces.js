@@ -68,6 +68,7 @@ export const WORKPLACES = [
             height: 3,
             walls: '#5d3f37',
             floor: '#5c4636',
+            ceiling: '#4a342c',
             back: [
                 ['bar-shelf', -1.2],
                 ['bar-shelf', 0.9],
@@ -131,12 +132,16 @@ export const WORKPLACES = [
             ],
             left: [
                 ['bar-shelf', -0.6],
+                ['mirror', 0.9],
+                ['painting', -2.4],
                 ['potted-plant', -3.2],
                 ['doorway', 2],
             ],
             right: [
                 ['window', -1.6],
                 ['window', 0.6],
+                ['wall-lamp', -0.5],
+                ['painting', 2.3],
                 ['potted-plant', -3.2],
             ],
         },
@@ -177,7 +182,7 @@ export const WORKPLACES = [
     {
         id: 'shop',
         name: 'Shop',
-        words: 'shop, store, supermarket, grocery, pharmacy, mall, market, tienda, loja, laden, магазин',
+        words: 'shop, store, supermarket, grocery, pharmacy, mall, checkout, market, tienda, loja, laden, магазин',
         room: {
             size: [8, 7],
             height: 3,
@@ -301,7 +306,7 @@ export const WORKPLACES = [
     {
         id: 'corridor',
         name: 'Corridor',
-        words: 'corridor, hallway, hall, passage, lobby, foyer, landing, stairwell, entrance, station, corredor, pasillo, couloir, flur, коридор',
+        words: 'corridor, hallway, hall, passage, lobby, stairwell, entrance, station, corredor, pasillo, couloir, flur, коридор',
         room: {
             size: [3.4, 15],
             walls: '#d7d9cf',
@@ -332,12 +337,13 @@ export const WORKPLACES = [
     {
         id: 'warehouse',
         name: 'Warehouse',
-        words: 'warehouse, factory, garage, hangar, workshop, mill, basement, cellar, storage, storeroom, depot, attic, склад',
+        words: 'warehouse, factory, garage, hangar, workshop, mill, basement, cellar, storage, storeroom, depot, vault, gym, gymnasium, attic, склад',
         room: {
             size: [15, 13],
             height: 5,
             walls: '#8d8f8c',
             floor: '#7b7a76',
+            ceiling: '#6f7377',
             back: [
                 ['pallet-rack', -5.4],
                 ['pallet-rack', -2.5],
@@ -380,6 +386,7 @@ export const WORKPLACES = [
             size: [5.2, 5.2],
             walls: '#8e938e',
             floor: '#6f716e',
+            ceiling: '#85857f',
             back: [
                 ['single-bed', -1.95],
                 ['window', 0, { width: 0.7, sill: 1.8, height: 0.5 }],
@@ -395,11 +402,41 @@ export const WORKPLACES = [
         lamps: [[0, 2.4, 0.8]],
     },
     {
+        id: 'carriage',
+        name: 'Plane or train',
+        words: 'plane, airplane, aeroplane, aircraft, airliner, jet, 747, flight, train, train car, carriage, subway, subway car, bus, coach, поезд, самолет',
+        isSeated: true,
+        room: {
+            size: [4.6, 9],
+            height: 2.3,
+            walls: '#dfe2e6',
+            floor: '#4d5a70',
+            back: [
+                ['doorway', 1.3],
+                ['exit-sign', 0.2, { y: 1.9 }],
+            ],
+            ...Object.fromEntries(
+                ['left', 'right'].map((side) => [
+                    side,
+                    across([-3.2, -1.6, 0, 1.6], (z) => [['window', z, { width: 0.6, height: 0.5, sill: 0.9 }]]),
+                ]),
+            ),
+        },
+        pieces: across([0, -1.6, -3.2], (z) =>
+            [-1.3, -0.35, 1.65].map((x) => ['armchair', x, z, 0, { color: '#35598c' }]),
+        ),
+        lamps: [
+            [0, 2, 1.2],
+            [0, 2, -2],
+        ],
+    },
+    {
         id: 'car',
         name: 'Car interior',
-        words: 'car, taxi, cab, truck, van, jeep, suv, limo, limousine, sedan, carro, coche, voiture, auto, машина',
+        words: 'car, taxi, cab, truck, van, jeep, suv, limo, limousine, sedan, chevy, chevrolet, cadillac, buick, pickup, cruiser, ambulance, carro, coche, voiture, auto, машина',
         setting: 'both',
         isSeated: true,
+        isConfined: true,
         ground: '#77866a',
         pieces: [
             ...across([-24, -12, 0, 12], (z) => [['road', -1.6, z]]),

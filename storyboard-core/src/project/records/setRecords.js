@@ -48,6 +48,7 @@ export const objectRecord = recordOf('object', {
     openings: z.array(openingSchema).max(50).optional(),
     // On a floor: the height of the ceiling above it.
     ceiling: between(0.5, 100).nullable().optional(),
+    ceilingColor: hexColor.optional(),
 });
 
 export const blockingRecord = recordOf('blocking', {

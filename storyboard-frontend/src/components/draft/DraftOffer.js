@@ -4,11 +4,15 @@ import { draftScenes, scenesToDraft } from 'storyboard-core/camera/coverage/draf
 import { counted } from 'storyboard-core/screenplay/words.js';
 import { palette, shared } from '../../styles/theme.js';
 import { showMessage, showingErrors } from '../../utilities/messages.js';
-import { passPaywall, planAllows } from '../../utilities/plan.js';
+import { passPaywall, planAllows, useHasPlan } from '../../utilities/plan.js';
 import { useCanEdit, useEdit, useSession, useSessionState } from '../../utilities/projectHooks.js';
 import AppText from '../AppText.js';
 import Button from '../Button.js';
 import ProgressDialog from '../ProgressDialog.js';
+
+const EDIT_LABEL = 'Draft coverage';
+
+const emptySceneIds = ({ parts, shotCounts }) => scenesToDraft(parts, shotCounts).map(({ id }) => id);
 
 /** As many of the scenes, in order, as the plan lets this person edit. */
 function withinPlan(sceneIds, session) {
@@ -24,25 +28,28 @@ export default function DraftOffer() {
     const edit = useEdit();
     const canEdit = useCanEdit();
     const hasScript = useSessionState(({ parts }) => Boolean(parts.index.project.scriptAssetId));
-    const emptyCount = useSessionState(({ parts, shotCounts }) => scenesToDraft(parts, shotCounts).length);
+    const emptyCount = useSessionState((state) => emptySceneIds(state).length);
+    const hasPlan = useHasPlan();
     const [fraction, setFraction] = useState(null);
     const running = useRef(null);
 
     const draftAll = showingErrors(async () => {
-        const { parts, shotCounts } = session.store.getState();
-        const wanted = scenesToDraft(parts, shotCounts).map(({ id }) => id);
+        const wanted = emptySceneIds(session.store.getState());
         const sceneIds = withinPlan(wanted, session);
         if (!sceneIds.length) return passPaywall({ action: 'editScenes', sceneIds: wanted }, session, draftAll);
         running.current = new AbortController();
         setFraction(0);
         const made = await draftScenes(sceneIds, {
             withScenes: (ids, work) => session.withScenes(ids, work),
-            edit: (recipe, options) => edit('Draft coverage', recipe, options),
+            edit: (recipe, options) => edit(EDIT_LABEL, recipe, options),
             onProgress: setFraction,
             signal: running.current.signal,
         }).finally(() => setFraction(null));
+        if (!made.scenes && running.current.signal.aborted) return;
         if (!made.scenes) return showMessage('Nothing was drafted. Scenes that are being set up are left alone.');
-        const undo = { label: 'Undo', onPress: showingErrors(() => session.undo()) };
+        // The message can outlast the next edit, which it must not undo.
+        const undoDraft = () => session.store.getState().undoLabel === EDIT_LABEL && session.undo();
+        const undo = { label: 'Undo', onPress: showingErrors(undoDraft) };
         showMessage(`Drafted ${counted(made.shots, 'shot')} in ${counted(made.scenes, 'scene')}`, undo);
     });
 
@@ -57,10 +64,14 @@ export default function DraftOffer() {
         );
     }
     if (!canEdit || !hasScript || !emptyCount) return null;
+    const allowed = hasPlan ? emptyCount : withinPlan(emptySceneIds(session.store.getState()), session).length;
+    const isPartly = allowed > 0 && allowed < emptyCount;
     return (
         <View style={[shared.row, styles.offer]}>
             <AppText style={[shared.fill, styles.text]}>
-                Get a first board for {counted(emptyCount, 'empty scene')}, then make it yours.
+                Get a first board for {isPartly && `${allowed} of `}
+                {counted(emptyCount, 'empty scene')}
+                {isPartly ? ' free.' : ', then make it yours.'}
             </AppText>
             <Button icon="auto-fix" label="Draft coverage" onPress={draftAll} />
         </View>

@@ -19,7 +19,7 @@ const builtByScale = new WeakMap();
 
 /** Geometry is kept for as long as the size that it was built for, so moving a wall builds nothing. */
 function architectureOf(object) {
-    const recipe = [object.kind, object.openings, object.ceiling, Boolean(object.color)];
+    const recipe = [object.kind, object.openings, object.ceiling, object.ceilingColor, Boolean(object.color)];
     const kept = builtByScale.get(object.scale);
     if (kept?.recipe.every((part, at) => part === recipe[at])) return kept.pieces;
     const pieces =
