@@ -1,9 +1,11 @@
 // Prints what the app's own importer reads from a file, as one line of JSON. A refusal exits with 1.
 import { readFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
+import { readModel, seemsModel } from 'storyboard-core/models/readModel.js';
 import Refusal from 'storyboard-core/project/Refusal.js';
 import { previewNumbers, readScreenplay } from 'storyboard-core/screenplay/readScreenplay.js';
 import { LOST_LETTERS } from 'storyboard-core/screenplay/refusals.js';
+import { modelFilesAt } from './support/modelFiles.js';
 
 async function inspectScreenplay(bytes) {
     const { scenes, characters, hasLostLetters } = await readScreenplay(bytes);
@@ -15,13 +17,20 @@ async function inspectScreenplay(bytes) {
     };
 }
 
+async function inspectModel(file) {
+    const { triangles, size, textured, missing, unreadable } = await readModel(modelFilesAt(file));
+    if (missing.length + unreadable.length) console.error(`Left off: ${[...missing, ...unreadable].join(', ')}`);
+    return { triangles, size, textured };
+}
+
 async function inspect(path) {
     if (!path) throw new Refusal('Usage: npm run -s inspect -- FILE');
     // npm runs scripts from the root, and says in INIT_CWD where it was called.
-    const bytes = await readFile(resolve(process.env.INIT_CWD ?? '', path)).catch((error) => {
+    const file = resolve(process.env.INIT_CWD ?? '', path);
+    const bytes = await readFile(file).catch((error) => {
         throw new Refusal(`Cannot read ${path}: ${error.code}`);
     });
-    return inspectScreenplay(bytes);
+    return (await seemsModel(file, bytes)) ? inspectModel(file) : inspectScreenplay(bytes);
 }
 
 try {

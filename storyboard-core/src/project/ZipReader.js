@@ -37,6 +37,8 @@ export default class ZipReader {
 
     has = (path) => this.#entries.has(path);
 
+    sizeOf = (path) => this.#entries.get(path).originalSize;
+
     /** Yields the bytes of each path in turn, unpacking a few at a time. Throws at one that is missing or damaged. */
     *unpack(paths) {
         for (let next = 0; next < paths.length;) {

@@ -10,7 +10,7 @@ export default function usePlacing() {
     const grid = useGrid();
     return (fields) => {
         if (!stage) return false;
-        const placed = placeNew(take, fields, { ...whereViewLooks(stage), grid });
+        const { asset, ...placed } = placeNew(take, fields, { ...whereViewLooks(stage), grid });
         const outcome = editScene(`Add ${placed.name}`, (tx, cursor) => addObject(tx, cursor, placed));
         if (outcome) changeView({ selectedIds: [outcome.result.id], isSelectingSeveral: false, endOf: null });
         return Boolean(outcome);

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { sceneOf, shotsOf } from 'storyboard-core/project/selectors.js';
 import useMenu from '../../utilities/useMenu.js';
+import useArSupport from '../ar/useArSupport.js';
 import useDraftScene from '../draft/useDraftScene.js';
 import useSetCopies from '../project/useSetCopies.js';
 import { useEditor } from './EditorContext.js';
 import { useEditorSettings } from './editorSettings.js';
+import useBackdropMenu from './useBackdropMenu.js';
 
 /** Returns the function that shows what can be done with the scene as a whole. `showPicker` takes PickerDialog's props. */
 export default function useSceneMenu(title, showPicker) {
@@ -13,10 +15,13 @@ export default function useSceneMenu(title, showPicker) {
     const showMenu = useMenu();
     const setCopiesFor = useSetCopies(showPicker);
     const draft = useDraftScene();
+    const hasAr = useArSupport();
+    const showBackdropMenu = useBackdropMenu();
     const snaps = useEditorSettings((settings) => settings.snaps);
     const { projectId, sceneId, cursor, parts, canEdit, hasChanges } = editor;
     const hasShots = shotsOf(parts, sceneId).length > 0;
 
+    const openAtShot = (screen) => () => navigation.navigate(screen, { projectId, sceneId, shotId: cursor.shotId });
     const openWhenSettled = (screen) => async () => {
         if (await editor.settleSetup()) navigation.navigate(screen, { projectId, sceneId });
     };
@@ -26,11 +31,10 @@ export default function useSceneMenu(title, showPicker) {
             draft && { label: 'Draft coverage', onPress: draft },
             (hasShots || hasChanges) && { label: 'Play', onPress: openWhenSettled('Playback') },
             (hasShots || hasChanges) && { label: 'Export', onPress: openWhenSettled('Export') },
-            hasShots && {
-                label: 'Compare shots',
-                onPress: () => navigation.navigate('CompareShots', { projectId, sceneId, shotId: cursor.shotId }),
-            },
+            hasShots && { label: 'Compare shots', onPress: openAtShot('CompareShots') },
+            canEdit && hasAr && { label: 'AR', onPress: openAtShot('ArMode') },
             canEdit && { label: 'Style', onPress: () => editor.openPanel('style') },
+            canEdit && { label: 'Backdrop', onPress: showBackdropMenu },
             ...(canEdit ? setCopiesFor(sceneOf(parts, sceneId)) : []),
             canEdit && {
                 label: snaps ? 'Turn snapping off' : 'Turn snapping on',

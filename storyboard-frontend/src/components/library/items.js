@@ -30,3 +30,9 @@ export function newcomerItems(onSet) {
         return { id: name, name, fields: newCharacter({ name: numbered(), look }) };
     });
 }
+
+/** `asset` is there for its size; the placed object keeps only its id. */
+export function assetItem(asset) {
+    const { id, name, assetType } = asset;
+    return { id, name, fields: { kind: assetType === 'image' ? 'image' : 'model', name, assetId: id, asset } };
+}

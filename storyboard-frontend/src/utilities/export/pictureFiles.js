@@ -7,7 +7,7 @@ import { safeFileName } from '../safeFileName.js';
 import { shareFile } from '../shareFile';
 import { boardPages } from './boardPages.js';
 import { ExportCancelled, countShots, picturedShots } from './boardShots.js';
-import { dataUri } from './dataUri.js';
+import { dataUri } from '../dataUri.js';
 import { photoLibrary } from './photoLibrary';
 
 const EXTENSIONS = { jpeg: 'jpg', png: 'png' };

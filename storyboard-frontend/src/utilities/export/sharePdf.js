@@ -3,7 +3,7 @@ import { printToFileAsync } from 'expo-print';
 import { pagesHtml } from 'storyboard-core/board/pagesHtml.js';
 import { shareFile } from '../shareFile';
 import { inGroups } from './boardShots.js';
-import { dataUri } from './dataUri.js';
+import { dataUri } from '../dataUri.js';
 import { joinPdfs } from './joinPdfs.js';
 
 // The print engine holds every picture of its document, decoded, at 8 MB each.

@@ -8,6 +8,12 @@ jest.mock('@react-native-async-storage/async-storage', () =>
     require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
+// Its classes extend native ones, which jest-expo lacks.
+jest.mock('expo-media-library', () => ({
+    requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+    Asset: { create: jest.fn(async () => ({})) },
+}));
+
 // expo-linking reads the app's scheme from here.
 jest.mock('expo-constants', () => {
     const constants = jest.requireActual('expo-constants');

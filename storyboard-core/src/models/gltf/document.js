@@ -1,0 +1,98 @@
+import { firstCharacters } from '../ModelFiles.js';
+import { compressed, damaged, otherFormat, refuseOverTriangles } from '../refusals.js';
+import { eachTextPiece } from '../text.js';
+
+const COMPRESSIONS = [
+    [/draco/i, 'Draco compression'],
+    [/meshopt/i, 'meshopt compression'],
+    [/basisu/i, 'KTX2 compressed textures'],
+];
+const INSTANCING = 'EXT_mesh_gpu_instancing';
+const MODES = { triangles: 4, strip: 5, fan: 6 };
+const MOST_DEPTH = 500;
+const MOST_UNSTORED_VALUES = 2e6;
+
+function chunksOf(glb) {
+    const view = new DataView(glb.buffer, glb.byteOffset, glb.length);
+    if (view.getUint32(4, true) === 1) throw otherFormat('glTF 1');
+    const chunks = {};
+    for (let at = 12; at + 8 <= glb.length && !chunks['BIN\0'];) {
+        const end = at + 8 + view.getUint32(at, true);
+        if (end > glb.length) throw damaged('it is cut short');
+        chunks[firstCharacters(glb.subarray(at + 4), 4)] ??= glb.subarray(at + 8, end);
+        at = end;
+    }
+    return { text: chunks.JSON, body: chunks['BIN\0'] };
+}
+
+/** A GLB or glTF file's `json`, and a GLB's binary `body`. Refuses what cannot be read, before any side file is. */
+export async function openDocument(bytes, work) {
+    const { text, body } = firstCharacters(bytes, 4) === 'glTF' ? chunksOf(bytes) : { text: bytes };
+    const pieces = [];
+    await eachTextPiece(text, work, (piece) => pieces.push(piece.replaceAll('\0', '')));
+    const json = JSON.parse(pieces.join(''));
+    if (parseFloat(json.asset.version ?? 1) < 2) throw otherFormat('glTF 1');
+    const required = String(json.extensionsRequired);
+    const [, method] = COMPRESSIONS.find(([sign]) => sign.test(required)) ?? [];
+    if (method) throw compressed(method);
+    return { json, body };
+}
+
+/** Keeps each node under one parent. The loader would wait for ever on a loop. */
+function parentsOf(nodes) {
+    const parents = new Map();
+    nodes.forEach((node, index) => {
+        node.children = (node.children ?? []).filter((child) => {
+            if (!Number.isInteger(child) || !nodes[child]) throw damaged();
+            return !parents.has(child) && parents.set(child, index);
+        });
+    });
+    for (const start of parents.keys()) {
+        for (let at = start, depth = 0; parents.has(at); at = parents.get(at), depth += 1) {
+            if (depth > MOST_DEPTH) throw damaged('its parts contain themselves');
+        }
+    }
+    return parents;
+}
+
+function trianglesUnder(roots, { nodes, meshes, accessors }) {
+    const inPrimitive = ({ mode = MODES.triangles, indices, attributes }) => {
+        const { count } = accessors[indices ?? attributes.POSITION];
+        if (!Number.isInteger(count) || count < 0) throw damaged();
+        return mode === MODES.triangles ? Math.floor(count / 3) : Math.max(0, count - 2);
+    };
+    const inMesh = meshes.map(({ primitives }) => primitives.reduce((sum, next) => sum + inPrimitive(next), 0));
+    const under = (sum, index) => {
+        const { mesh, children, extensions } = nodes[index];
+        const [placements] = Object.values(extensions[INSTANCING]?.attributes ?? {});
+        return children.reduce(under, sum + (inMesh[mesh] ?? 0) * (accessors[placements]?.count ?? 1));
+    };
+    return roots.reduce(under, 0);
+}
+
+const isSurface = ({ mode = MODES.triangles, attributes }) =>
+    Object.values(MODES).includes(mode) && attributes.POSITION !== undefined;
+
+/** The document cut down to the surfaces of its main scene, for three's loader. Refuses too many triangles. */
+export function surfacesOf(json) {
+    const { accessors = [], bufferViews, skins, materials } = json;
+    if (accessors.some(({ bufferView, count }) => bufferView === undefined && count > MOST_UNSTORED_VALUES)) {
+        throw damaged();
+    }
+    const meshes = (json.meshes ?? []).map(({ primitives, weights }) => ({
+        weights,
+        primitives: primitives.filter(isSurface).map(({ extensions, ...primitive }) => primitive),
+    }));
+    const written = json.nodes ?? meshes.map((_, mesh) => ({ mesh }));
+    // Without names: the loader is slow to make many equal ones unique.
+    const nodes = written.map(({ name, camera, extensions, ...node }) => ({
+        ...node,
+        extensions: extensions?.[INSTANCING] ? { [INSTANCING]: extensions[INSTANCING] } : {},
+    }));
+    const parents = parentsOf(nodes);
+    const listed = json.scenes?.[json.scene ?? 0]?.nodes;
+    const roots = [...new Set(listed?.length ? listed : nodes.keys())].filter((index) => !parents.has(index));
+    const document = { asset: { version: '2.0' }, accessors, bufferViews, skins, materials, meshes, nodes };
+    refuseOverTriangles(trianglesUnder(roots, document));
+    return { ...document, scenes: [{ nodes: roots }] };
+}

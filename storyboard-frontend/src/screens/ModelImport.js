@@ -1,0 +1,67 @@
+import { useRef, useState } from 'react';
+import { LIMITS } from 'storyboard-core/project/limits.js';
+import EmptyState from '../components/EmptyState.js';
+import ModelFitting from '../components/models/ModelFitting.js';
+import { cancelled, openModel, storeModel } from '../components/models/modelSteps.js';
+import ProgressDialog from '../components/ProgressDialog.js';
+import ScreenFrame from '../components/ScreenFrame.js';
+import { showError, showMessage } from '../utilities/messages.js';
+import { pickFiles } from '../utilities/pickFile.js';
+import { useEdit, useSession } from '../utilities/projectHooks.js';
+
+const WHAT_FITS =
+    'GLB, glTF or OBJ: alone, together with its side files, or as the zip that a library hands out. Up to 50 MB and 200,000 triangles.';
+
+export default function ModelImport({ navigation }) {
+    const session = useSession();
+    const edit = useEdit();
+    const [model, setModel] = useState(null);
+    const [refusal, setRefusal] = useState(null);
+    const [fraction, setFraction] = useState(null);
+    const isCancelled = useRef(false);
+
+    const stoppable = (work) => async (argument) => {
+        isCancelled.current = false;
+        const onProgress = (done) => {
+            if (isCancelled.current) throw cancelled();
+            setFraction(done);
+        };
+        try {
+            await work(onProgress, argument);
+        } catch (error) {
+            if (error.isCancelled) return;
+            if (error.name === 'Refusal' && !model) setRefusal(error.message);
+            else showError(error);
+        } finally {
+            setFraction(null);
+        }
+    };
+    const choose = stoppable(async (onProgress) => {
+        const files = await pickFiles({ multiple: true, maxBytes: LIMITS.modelBytes, what: 'model' });
+        if (files.length) setModel(await openModel(files, onProgress));
+    });
+    const keep = stoppable(async (onProgress, choices) => {
+        const asset = await storeModel(session, model, choices, onProgress);
+        if (!edit(`Add ${asset.name} to the library`, (tx) => tx.put(asset))) return;
+        showMessage(`${asset.name} is in the library`);
+        navigation.goBack();
+    });
+
+    return (
+        <ScreenFrame title="Import a model" scrolls={Boolean(model)}>
+            {model ? (
+                <ModelFitting model={model} onKeep={keep} />
+            ) : (
+                <EmptyState
+                    icon={refusal ? 'alert-circle-outline' : 'cube-outline'}
+                    title={refusal ? 'This model cannot come in' : 'Choose a model'}
+                    message={refusal ?? WHAT_FITS}
+                    buttons={[{ label: 'Choose files', onPress: choose }]}
+                />
+            )}
+            {fraction !== null && (
+                <ProgressDialog title="Importing" fraction={fraction} onCancel={() => (isCancelled.current = true)} />
+            )}
+        </ScreenFrame>
+    );
+}
