@@ -5,12 +5,13 @@ import { accountRoutes } from '../controller/accountController.js';
 import { assetRoutes } from '../controller/assetController.js';
 import { authRoutes } from '../controller/authController.js';
 import { answerErrors } from '../controller/errors.js';
+import { generationRoutes } from '../controller/generationController.js';
 import { createGuards } from '../controller/guards.js';
 import { projectRoutes } from '../controller/projectController.js';
 import { shareRoutes } from '../controller/shareController.js';
 import { webAppRoutes } from '../controller/webAppController.js';
 
-export const API_ROUTES = [authRoutes, accountRoutes, projectRoutes, shareRoutes, assetRoutes];
+export const API_ROUTES = [authRoutes, accountRoutes, projectRoutes, shareRoutes, assetRoutes, generationRoutes];
 
 const SECURITY_HEADERS = {
     contentSecurityPolicy: {

@@ -26,10 +26,11 @@ export async function startServer({ beforeRoutes = [], ...parts }) {
     io.attach(server);
     await once(server.listen(settings.PORT, settings.HOST), 'listening');
     await services.mirrors.start();
+    await services.generations.start();
 
     async function close() {
         const impatience = setTimeout(() => server.closeAllConnections(), CLOSE_GRACE_MS);
-        await Promise.all([services.mirrors.stop(), io.close()]);
+        await Promise.all([services.mirrors.stop(), services.generations.stop(), io.close()]);
         clearTimeout(impatience);
         await db.destroy();
         redis?.close();

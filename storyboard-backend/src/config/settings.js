@@ -45,6 +45,10 @@ const schema = z
         FILE_HOST_DELAY_MS: whole(3000),
         FILE_HOST_TIMEOUT_MS: whole(8000),
 
+        GENERATOR_URL: address(/^https?$/),
+        GENERATOR_TOKEN: text,
+        GENERATOR_TIMEOUT_MS: whole(300_000),
+
         REQUESTS_PER_MINUTE: whole(3000),
         SIGN_INS_PER_MINUTE: whole(30),
         MAX_PROJECTS: whole(1000),

@@ -28,6 +28,6 @@ export function webAppRoutes({ WEB_DIR, PUBLIC_URL }) {
             response.sendFile('index.html', { root: WEB_DIR });
         })
         .use(() => {
-            throw problems.notFound('page');
+            throw problems.noRoute();
         });
 }

@@ -1,4 +1,5 @@
 import { deleteHost } from '../repository/fileHostRepository.js';
+import { deleteJobs } from '../repository/generationRepository.js';
 import { ownedProjects } from '../repository/projectRepository.js';
 import { deleteShares } from '../repository/shareRepository.js';
 import { deleteUser } from '../repository/userRepository.js';
@@ -12,6 +13,7 @@ export function createAccountService({ db, assetFiles, notifier, provider, sessi
         await deleteHost(db, user.id);
         for (const { id } of await ownedProjects(db, user.id)) await projects.remove(user, id);
         await deleteShares(db, { recipientId: user.id });
+        await deleteJobs(db, user.id);
         await assetFiles.removeAll(user.id);
         await deleteUser(db, user.id);
         notifier.hangUp(userRoom(user.id));

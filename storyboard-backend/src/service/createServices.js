@@ -2,6 +2,7 @@ import { createAccountService } from './accountService.js';
 import { createAssetService } from './assetService.js';
 import { createFileHostService } from './fileHost/fileHostService.js';
 import { createMirrorService } from './fileHost/mirrorService.js';
+import { createGenerationService } from './generator/generationService.js';
 import { createNotifier } from './notifier.js';
 import { createProjectService } from './projectService.js';
 import { limitsOver } from './rateLimits.js';
@@ -19,6 +20,7 @@ export function createServices(parts) {
         mirrors: createMirrorService,
         projects: createProjectService,
         assets: createAssetService,
+        generations: createGenerationService,
         shares: createShareService,
         accounts: createAccountService,
     };

@@ -18,6 +18,7 @@ export const problems = {
     ownerOnly: problem(403, 'owner_only', 'Only the project’s owner can do that.'),
     guest: problem(403, 'guest', 'A guest can only open shared projects. Sign in to keep your own here.'),
     notFound: (what = 'project') => new Problem(404, 'not_found', `There is no such ${what} on this server.`),
+    noRoute: problem(404, 'no_route', 'There is nothing at this address.'),
     conflict: (version) => new Problem(409, 'conflict', 'The project has changed on the server.', { version }),
     ownInvitation: problem(409, 'own_invitation', 'This is your own project. Send the link to the person it is for.'),
     deleted: problem(410, 'deleted', 'This project was deleted.'),

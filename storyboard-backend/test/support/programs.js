@@ -88,9 +88,9 @@ async function startMariaDb() {
 }
 
 /** Two backend processes over one MariaDB, one Redis and one data folder. */
-export async function startCluster() {
+export async function startCluster(extra) {
     const stores = await Promise.all([startMariaDb(), startRedis()]);
-    const settings = { DATABASE_URL: stores[0].url, REDIS_URL: stores[1].url, DATA_DIR: scratchFolder() };
+    const settings = { DATABASE_URL: stores[0].url, REDIS_URL: stores[1].url, DATA_DIR: scratchFolder(), ...extra };
     const servers = await Promise.all([spawnBackend(settings), spawnBackend(settings)]);
     async function close() {
         await Promise.all(servers.map((server) => server.close()));

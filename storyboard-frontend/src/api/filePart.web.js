@@ -1,1 +1,1 @@
-export const filePartOf = async ({ readBytes }) => new Blob([await readBytes()]);
+export const filePart = async ({ hash, readBytes }) => new File([await readBytes()], hash);
