@@ -1,19 +1,14 @@
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { palette } from '../styles/theme.js';
 import AppText from './AppText.js';
 import Button from './Button.js';
+import Overlay from './Overlay';
 
 /** Shown while mounted. `buttons` are Button props; more than two are stacked. */
 export default function Dialog({ title, message, buttons = [], onDismiss, children }) {
     const isStacked = buttons.length > 2;
     return (
-        <Modal
-            transparent
-            statusBarTranslucent
-            supportedOrientations={['portrait', 'landscape']}
-            aria-label={title}
-            onRequestClose={() => onDismiss?.()}
-        >
+        <Overlay label={title} onDismiss={onDismiss}>
             <KeyboardAvoidingView behavior="padding" style={styles.veil}>
                 <View style={styles.outerBands}>
                     <ScrollView
@@ -34,7 +29,7 @@ export default function Dialog({ title, message, buttons = [], onDismiss, childr
                     </ScrollView>
                 </View>
             </KeyboardAvoidingView>
-        </Modal>
+        </Overlay>
     );
 }
 

@@ -10,22 +10,17 @@ import Touchable from '../Touchable.js';
 const SHORT_LIST = 7;
 const MOST_SHOWN = 40;
 
-/** One choice from a list too long for a menu. `options` are `{ value, label, detail }`. */
-export default function PickerDialog({ title, message, options, onPick, onDismiss }) {
+// The search is kept inside the dialog: from outside, its text would reach the field a render late.
+function Options({ options, onPick }) {
     const [search, setSearch] = useState('');
     const wanted = plain(search.trim());
     const found = wanted ? options.filter(({ label }) => plain(label).includes(wanted)) : options;
-    const pick = (value) => {
-        onDismiss();
-        onPick(value);
-    };
-    const buttons = [{ label: 'Cancel', look: 'plain', onPress: onDismiss }];
     return (
-        <Dialog title={title} message={message} buttons={buttons} onDismiss={onDismiss}>
+        <>
             {options.length > SHORT_LIST && <SearchField label="Search" value={search} onChange={setSearch} />}
             <ScrollView nestedScrollEnabled keyboardShouldPersistTaps="handled" style={styles.list}>
                 {found.slice(0, MOST_SHOWN).map(({ value, label, detail }, place) => (
-                    <Touchable key={place} label={label} style={styles.option} onPress={() => pick(value)}>
+                    <Touchable key={place} label={label} style={styles.option} onPress={() => onPick(value)}>
                         <View style={shared.row}>
                             <AppText numberOfLines={2} style={shared.fill}>
                                 {label}
@@ -41,6 +36,20 @@ export default function PickerDialog({ title, message, options, onPick, onDismis
                     </AppText>
                 )}
             </ScrollView>
+        </>
+    );
+}
+
+/** One choice from a list too long for a menu. `options` are `{ value, label, detail }`. */
+export default function PickerDialog({ title, message, options, onPick, onDismiss }) {
+    const pick = (value) => {
+        onDismiss();
+        onPick(value);
+    };
+    const buttons = [{ label: 'Cancel', look: 'plain', onPress: onDismiss }];
+    return (
+        <Dialog title={title} message={message} buttons={buttons} onDismiss={onDismiss}>
+            <Options options={options} onPick={pick} />
         </Dialog>
     );
 }
