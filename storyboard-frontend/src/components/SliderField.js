@@ -1,6 +1,7 @@
 import Slider from '@react-native-community/slider';
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useRef, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { clamp } from 'storyboard-core/camera/vectors.js';
 import { TOUCH_SIZE, palette } from '../styles/theme.js';
 import Field from './Field.js';
 
@@ -8,13 +9,20 @@ import Field from './Field.js';
 export default function SliderField({ label, value, min, max, step = 0, format = String, onPreview, onChange, style }) {
     const [dragged, setDragged] = useState(null);
     const shown = dragged ?? value;
-    const follow = (next) => {
-        setDragged(next);
-        onPreview?.(next);
-    };
+    const isHeld = useRef(false);
+    // iOS answers in 32-bit floats, which miss the steps and can lie just outside the range.
+    const exact = (next) =>
+        clamp(Number((step ? min + Math.round((next - min) / step) * step : next).toFixed(6)), min, max);
     const finish = (next) => {
+        isHeld.current = false;
         setDragged(null);
-        onChange(next);
+        onChange(exact(next));
+    };
+    const follow = (next) => {
+        // A phone's screen reader moves the thumb without ever holding or letting go of it.
+        if (!isHeld.current && Platform.OS !== 'web') return finish(next);
+        setDragged(exact(next));
+        onPreview?.(exact(next));
     };
     return (
         <Field label={label} readout={format(shown)} style={[styles.field, style]}>
@@ -30,6 +38,7 @@ export default function SliderField({ label, value, min, max, step = 0, format =
                 maximumTrackTintColor={palette.line}
                 thumbTintColor={palette.crimson}
                 style={styles.slider}
+                onSlidingStart={() => (isHeld.current = true)}
                 onValueChange={follow}
                 onSlidingComplete={finish}
             />
