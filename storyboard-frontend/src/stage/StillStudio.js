@@ -1,14 +1,12 @@
 import { useEffect } from 'react';
-import { AppState, Platform } from 'react-native';
+import { AppState } from 'react-native';
 import { pauseStills, resumeStills } from './stills.js';
+import { isGlAsleep } from './watchSurface.js';
 
 /** Mounted once. iOS ends an app that uses GL in the background, so stills wait there. */
 export default function StillStudio() {
     useEffect(() => {
-        if (Platform.OS !== 'ios') return undefined;
-        const listener = AppState.addEventListener('change', (state) =>
-            state === 'active' ? resumeStills() : pauseStills(),
-        );
+        const listener = AppState.addEventListener('change', () => (isGlAsleep() ? pauseStills() : resumeStills()));
         return () => listener.remove();
     }, []);
     return null;

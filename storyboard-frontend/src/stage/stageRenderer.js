@@ -1,5 +1,6 @@
 import { WebGLRenderer } from 'three';
 import { decodeImage } from './decodeImage';
+import { isGlAsleep, watchSurface } from './watchSurface.js';
 
 /**
  * What React Three Fiber's canvas is given as its renderer. A frame here is several passes, and on a phone
@@ -8,15 +9,20 @@ import { decodeImage } from './decodeImage';
 export function stageRenderer(stage, canvas, { readAsset, requestFrame, onLost }) {
     const renderer = new WebGLRenderer({ canvas, alpha: true, antialias: false, powerPreference: 'high-performance' });
     const { drawFrame, detach } = stage.attach(renderer, { assets: { read: readAsset, decodeImage }, requestFrame });
+    const surface = watchSurface(requestFrame);
     canvas.addEventListener('webglcontextlost', onLost);
     return {
         domElement: canvas,
-        render: drawFrame,
+        render: () => isGlAsleep() || drawFrame(),
         getContext: () => renderer.getContext(),
         setPixelRatio: (ratio) => renderer.setPixelRatio(ratio),
-        setSize: (width, height, updatesStyle) => renderer.setSize(width, height, updatesStyle),
+        setSize(width, height, updatesStyle) {
+            renderer.setSize(width, height, updatesStyle);
+            surface.resized();
+        },
         dispose() {
             canvas.removeEventListener('webglcontextlost', onLost);
+            surface.stop();
             detach();
             renderer.dispose();
         },
