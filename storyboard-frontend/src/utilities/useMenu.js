@@ -1,5 +1,5 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
-import { useCallback } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fonts, palette } from '../styles/theme.js';
 import { showingErrors } from './messages.js';
@@ -8,24 +8,28 @@ import { showingErrors } from './messages.js';
 export default function useMenu() {
     const { showActionSheetWithOptions } = useActionSheet();
     const { bottom } = useSafeAreaInsets();
-    return useCallback(
-        (title, offered) => {
-            const items = offered.filter(Boolean);
-            const sheet = {
-                title,
-                options: [...items.map(({ label }) => label), 'Cancel'],
-                cancelButtonIndex: items.length,
-                destructiveButtonIndex: items.flatMap(({ destructive }, index) => (destructive ? [index] : [])),
-                destructiveColor: palette.deepCrimson,
-                textStyle: { fontFamily: fonts.regular, color: palette.charcoal },
-                titleTextStyle: { fontFamily: fonts.bold, color: palette.slate },
-                containerStyle: { paddingBottom: bottom },
-            };
-            showActionSheetWithOptions(
-                sheet,
-                showingErrors((index) => items[index]?.onPress()),
-            );
-        },
-        [showActionSheetWithOptions, bottom],
-    );
+    const [menu, setMenu] = useState(null);
+
+    const show = useEffectEvent(({ title, items }) => {
+        const sheet = {
+            title,
+            options: [...items.map(({ label }) => label), 'Cancel'],
+            cancelButtonIndex: items.length,
+            destructiveButtonIndex: items.flatMap(({ destructive }, index) => (destructive ? [index] : [])),
+            destructiveColor: palette.deepCrimson,
+            textStyle: { fontFamily: fonts.regular, color: palette.charcoal },
+            titleTextStyle: { fontFamily: fonts.bold, color: palette.slate },
+            containerStyle: { paddingBottom: bottom },
+        };
+        showActionSheetWithOptions(
+            sheet,
+            showingErrors((index) => items[index]?.onPress()),
+        );
+    });
+    // After a render, since the library drops a menu that is opened from one it has not yet finished closing.
+    useEffect(() => {
+        if (menu) show(menu);
+    }, [menu]);
+
+    return useCallback((title, offered) => setMenu({ title, items: offered.filter(Boolean) }), []);
 }

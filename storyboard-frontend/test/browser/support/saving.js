@@ -26,9 +26,9 @@ const isOpaque = (element) => {
 };
 
 /** An action sheet ignores taps until it has faded in. */
-export async function openMenu(page, name) {
+export async function openMenu(page, name, anItem = 'Cancel') {
     await button(page, name).tap();
-    await expect.poll(() => button(page, 'Cancel').evaluate(isOpaque)).toBe(true);
+    await expect.poll(() => button(page, anItem).evaluate(isOpaque)).toBe(true);
     await nextFrames(page);
 }
 
