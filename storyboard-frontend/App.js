@@ -9,12 +9,10 @@ import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import AccountProvider from './src/components/account/AccountProvider.js';
-import AccountProvider from './src/components/account/AccountProvider.js';
 import DialogHost from './src/components/DialogHost.js';
 import OpenProject from './src/components/OpenProject.js';
 import { OverlayHost } from './src/components/Overlay';
 import ToastHost from './src/components/ToastHost.js';
-import AcceptInvitation from './src/screens/AcceptInvitation.js';
 import AcceptInvitation from './src/screens/AcceptInvitation.js';
 import Account from './src/screens/Account.js';
 import ArMode from './src/screens/ArMode.js';
@@ -23,7 +21,6 @@ import CompareShots from './src/screens/CompareShots.js';
 import Export from './src/screens/Export.js';
 import FileHost from './src/screens/FileHost.js';
 import ModelImport from './src/screens/ModelImport.js';
-import FileHost from './src/screens/FileHost.js';
 import Paywall from './src/screens/Paywall.js';
 import Playback from './src/screens/Playback.js';
 import Project from './src/screens/Project.js';
@@ -37,7 +34,6 @@ import Settings from './src/screens/Settings.js';
 import ShareProject from './src/screens/ShareProject.js';
 import SignIn from './src/screens/SignIn.js';
 import Share from './src/screens/Share.js';
-import SignIn from './src/screens/SignIn.js';
 import StillStudio from './src/stage/StillStudio.js';
 import { shared } from './src/styles/theme.js';
 import { refreshPlan } from './src/utilities/entitlement.js';
@@ -65,60 +61,52 @@ export default function App() {
             <SafeAreaProvider>
                 <StillStudio />
                 <OverlayHost>
-                    <AccountProvider>
-                        <ActionSheetProvider>
-                            <AccountProvider>
-                                <NavigationContainer
-                                    ref={navigatorRef}
-                                    linking={linking}
-                                    documentTitle={{ formatter: () => '3D Storyboard' }}
-                                >
-                                    <StatusBar style="light" />
-                                    <Stack.Navigator
-                                        initialRouteName="ProjectList"
-                                        screenOptions={{ headerShown: false }}
-                                    >
-                                        <Stack.Group screenOptions={{ animation: 'none' }}>
-                                            <Stack.Screen name="ProjectList" component={ProjectList} />
-                                            <Stack.Screen name="Account" component={Account} />
-                                            <Stack.Screen name="Settings" component={Settings} />
-                                        </Stack.Group>
-                                        <Stack.Screen name="ScriptImport" component={ScriptImport} />
-                                        <Stack.Screen name="RecentlyDeleted" component={RecentlyDeleted} />
-                                        <Stack.Screen name="SignIn" component={SignIn} />
-                                        <Stack.Screen name="FileHost" component={FileHost} />
-                                        <Stack.Screen name="ShareProject" component={ShareProject} />
-                                        <Stack.Screen name="AcceptInvitation" component={AcceptInvitation} />
-                                        <Stack.Screen name="Paywall" component={Paywall} />
-                                        <Stack.Screen name="SignIn" component={SignIn} />
-                                        <Stack.Screen name="FileHost" component={FileHost} />
-                                        <Stack.Screen name="Share" component={Share} />
-                                        <Stack.Screen name="AcceptInvitation" component={AcceptInvitation} />
-                                        <Stack.Group screenLayout={inProject}>
-                                            <Stack.Screen name="Project" component={Project} />
-                                            <Stack.Screen
-                                                name="SetEditor"
-                                                component={SetEditor}
-                                                options={{ gestureEnabled: false }}
-                                            />
-                                            <Stack.Screen
-                                                name="CharacterEditor"
-                                                component={CharacterEditor}
-                                                options={{ gestureEnabled: false }}
-                                            />
-                                            <Stack.Screen name="CompareShots" component={CompareShots} />
-                                            <Stack.Screen name="PropGenerator" component={PropGenerator} />
-                                            <Stack.Screen name="ArMode" component={ArMode} />
-                                            <Stack.Screen name="RestorePoints" component={RestorePoints} />
-                                            <Stack.Screen name="Playback" component={Playback} />
-                                            <Stack.Screen name="ModelImport" component={ModelImport} />
-                                            <Stack.Screen name="Export" component={Export} />
-                                        </Stack.Group>
-                                    </Stack.Navigator>
-                                </NavigationContainer>
-                            </AccountProvider>
-                        </ActionSheetProvider>
-                    </AccountProvider>
+                    <ActionSheetProvider>
+                        <AccountProvider>
+                            <NavigationContainer
+                                ref={navigatorRef}
+                                linking={linking}
+                                documentTitle={{ formatter: () => '3D Storyboard' }}
+                            >
+                                <StatusBar style="light" />
+                                <Stack.Navigator initialRouteName="ProjectList" screenOptions={{ headerShown: false }}>
+                                    <Stack.Group screenOptions={{ animation: 'none' }}>
+                                        <Stack.Screen name="ProjectList" component={ProjectList} />
+                                        <Stack.Screen name="Account" component={Account} />
+                                        <Stack.Screen name="Settings" component={Settings} />
+                                    </Stack.Group>
+                                    <Stack.Screen name="ScriptImport" component={ScriptImport} />
+                                    <Stack.Screen name="RecentlyDeleted" component={RecentlyDeleted} />
+                                    <Stack.Screen name="SignIn" component={SignIn} />
+                                    <Stack.Screen name="FileHost" component={FileHost} />
+                                    <Stack.Screen name="ShareProject" component={ShareProject} />
+                                    <Stack.Screen name="AcceptInvitation" component={AcceptInvitation} />
+                                    <Stack.Screen name="Paywall" component={Paywall} />
+                                    <Stack.Screen name="Share" component={Share} />
+                                    <Stack.Group screenLayout={inProject}>
+                                        <Stack.Screen name="Project" component={Project} />
+                                        <Stack.Screen
+                                            name="SetEditor"
+                                            component={SetEditor}
+                                            options={{ gestureEnabled: false }}
+                                        />
+                                        <Stack.Screen
+                                            name="CharacterEditor"
+                                            component={CharacterEditor}
+                                            options={{ gestureEnabled: false }}
+                                        />
+                                        <Stack.Screen name="CompareShots" component={CompareShots} />
+                                        <Stack.Screen name="PropGenerator" component={PropGenerator} />
+                                        <Stack.Screen name="ArMode" component={ArMode} />
+                                        <Stack.Screen name="RestorePoints" component={RestorePoints} />
+                                        <Stack.Screen name="Playback" component={Playback} />
+                                        <Stack.Screen name="ModelImport" component={ModelImport} />
+                                        <Stack.Screen name="Export" component={Export} />
+                                    </Stack.Group>
+                                </Stack.Navigator>
+                            </NavigationContainer>
+                        </AccountProvider>
+                    </ActionSheetProvider>
                 </OverlayHost>
                 <DialogHost />
                 <ToastHost />

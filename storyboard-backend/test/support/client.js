@@ -24,10 +24,3 @@ export function clientOf(url, { token, user } = {}) {
 
     return { url, token, user, call, upload, at: (otherUrl) => clientOf(otherUrl, { token, user }) };
 }
-
-/** Shares a project between two clients, as an accepted invitation does. */
-export async function shareWith(owner, recipient, remoteId, role) {
-    const { body: share } = await owner.call('POST', `/projects/${remoteId}/shares`, { role });
-    await recipient.call('POST', '/invitations/accept', { invitation: share.invitation });
-    return share;
-}

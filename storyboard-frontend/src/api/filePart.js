@@ -1,2 +1,2 @@
-/** React Native streams the file from its path. Its Blob cannot carry bytes. */
-export const filePart = ({ hash, uri }) => ({ uri, name: hash, type: 'application/octet-stream' });
+// React Native streams the file from its address. Its Blob cannot be trusted with binary data.
+export const filePartOf = ({ uri, hash }) => ({ uri, name: hash, type: 'application/octet-stream' });

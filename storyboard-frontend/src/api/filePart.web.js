@@ -1,1 +1,1 @@
-export const filePart = async ({ hash, readBytes }) => new File([await readBytes()], hash);
+export const filePartOf = async ({ readBytes }) => new Blob([await readBytes()]);

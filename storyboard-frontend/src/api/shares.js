@@ -1,12 +1,13 @@
-import { http } from './connection.js';
+import { http } from './http.js';
 
-const sharesPath = (remoteId) => `/projects/${remoteId}/shares`;
+const sharesOf = (projectId) => `/projects/${projectId}/shares`;
 
-export const fetchShares = async (remoteId) => (await http.get(sharesPath(remoteId))).shares;
-export const createShare = (remoteId, fields) => http.post(sharesPath(remoteId), fields);
-export const changeShareRole = ({ projectId, id }, role) => http.patch(`${sharesPath(projectId)}/${id}`, { role });
-export const revokeShare = ({ projectId, id }) => http.delete(`${sharesPath(projectId)}/${id}`);
+export const listShares = async (projectId) => (await http.get(sharesOf(projectId))).shares;
+export const invite = (projectId, invitation) => http.post(sharesOf(projectId), invitation);
+export const changeRole = ({ projectId, id }, role) => http.patch(`${sharesOf(projectId)}/${id}`, { role });
+export const revokeShare = ({ projectId, id }) => http.delete(`${sharesOf(projectId)}/${id}`);
 
 export const previewInvitation = (baseURL, invitation) =>
     http.post('/invitations/preview', { invitation }, { baseURL });
-export const acceptInvitation = (baseURL, fields) => http.post('/invitations/accept', fields, { baseURL });
+export const acceptInvitation = (baseURL, invitation, guest) =>
+    http.post('/invitations/accept', { invitation, guest }, { baseURL });

@@ -1,74 +1,58 @@
-import { StyleSheet, View } from 'react-native';
+import { nameOf, openInvitation, removeAccount, signOut } from '../components/account/accountActions.js';
 import { useAccount } from '../components/account/AccountProvider.js';
-import { nameOf } from '../components/account/fields.js';
-import FileHostRow from '../components/account/FileHostRow.js';
-import { askForInvitation, askForServer, askToDeleteAccount, askToSignOut } from '../components/account/questions.js';
-import AppText from '../components/AppText.js';
 import Button from '../components/Button.js';
-import Icon from '../components/Icon.js';
+import EmptyState from '../components/EmptyState.js';
 import LinkRow from '../components/LinkRow.js';
-import Notice from '../components/Notice.js';
 import ScreenFrame from '../components/ScreenFrame.js';
-import { palette } from '../styles/theme.js';
-import { showingErrors } from '../utilities/messages.js';
-
-function standingOf(user) {
-    if (!user) return 'The app works without an account. Sign in to sync your projects and share them.';
-    if (user.isGuest)
-        return 'You are a guest, and can open what was shared with you. Sign in to sync your own projects too.';
-    return user.name && user.email ? user.email : 'Signed in';
-}
 
 export default function Account({ navigation }) {
-    const account = useAccount();
-    const { user, address, isOnline } = account;
+    const { user, address, isOnline } = useAccount();
+    const signIn = () => navigation.navigate('SignIn', { leadsToProjects: true });
+    if (!user) {
+        return (
+            <ScreenFrame title="Account" topLevel>
+                <EmptyState
+                    icon="cloud-outline"
+                    title="You are not signed in"
+                    message="Everything you make is saved on this device. Sign in for the cloud, a file host, sharing and the prop generator."
+                    buttons={[
+                        { label: 'Sign in', onPress: signIn },
+                        { label: 'Open an invitation', look: 'plain', onPress: openInvitation },
+                    ]}
+                />
+            </ScreenFrame>
+        );
+    }
     return (
         <ScreenFrame title="Account" topLevel scrolls>
-            <View style={styles.person}>
-                <View style={styles.badge}>
-                    <Icon name={user ? 'account-check' : 'account-outline'} size={40} />
-                </View>
-                <AppText variant="heading" style={styles.text}>
-                    {user ? nameOf(user) : 'Not signed in'}
-                </AppText>
-                <AppText color={palette.slate} style={styles.text}>
-                    {standingOf(user)}
-                </AppText>
-            </View>
-            {(!user || user.isGuest) && <Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />}
-            {user && !isOnline && (
-                <Notice message="Not connected. Your work is saved on this device, and syncs when the server is back." />
-            )}
             <LinkRow
-                icon="server"
-                label="Server"
-                detail={address ?? 'None set'}
-                onPress={showingErrors(() => askForServer(account))}
+                icon="account-circle-outline"
+                label={nameOf(user)}
+                detail={user.isGuest ? 'Guest' : user.name && user.email}
             />
-            <FileHostRow />
             <LinkRow
-                icon="email-open-outline"
-                label="Open an invitation"
-                detail="Paste a link that you were sent"
-                onPress={showingErrors(askForInvitation)}
+                icon={isOnline ? 'cloud-check-outline' : 'cloud-off-outline'}
+                label={isOnline ? 'Connected' : 'Not connected'}
+                detail={address}
             />
-            {user && (
-                <>
-                    <Button
-                        look="plain"
-                        icon="logout"
-                        label="Sign out"
-                        onPress={showingErrors(() => askToSignOut(user))}
-                    />
-                    <Button look="link" label="Delete account" onPress={showingErrors(askToDeleteAccount)} />
-                </>
+            {user.isGuest ? (
+                <LinkRow
+                    icon="login"
+                    label="Sign in"
+                    detail="Keep what was shared with you, and add your own"
+                    onPress={signIn}
+                />
+            ) : (
+                <LinkRow
+                    icon="nas"
+                    label="File host"
+                    detail="Nextcloud, ownCloud or a NAS"
+                    onPress={() => navigation.navigate('FileHost')}
+                />
             )}
+            <LinkRow icon="email-open-outline" label="Open an invitation" onPress={openInvitation} />
+            <Button look="plain" label="Sign out" onPress={signOut} />
+            <Button look="link" label="Delete account" onPress={removeAccount} />
         </ScreenFrame>
     );
 }
-
-const styles = StyleSheet.create({
-    person: { alignItems: 'center', gap: 6, paddingVertical: 8 },
-    badge: { padding: 16, borderRadius: 40, backgroundColor: palette.mint },
-    text: { maxWidth: '100%', textAlign: 'center' },
-});

@@ -1,73 +1,79 @@
+import { useForm } from 'react-hook-form';
 import { fileHostSchema } from 'storyboard-core/project/accountFields.js';
-import { linkFileHost, unlinkFileHost } from '../api/me.js';
-import Awaited from '../components/account/Awaited.js';
-import { ADDRESS_INPUT, VERBATIM } from '../components/account/fields.js';
-import SubmitButton from '../components/account/SubmitButton.js';
-import useFileHost from '../components/account/useFileHost.js';
-import useServerForm from '../components/account/useServerForm.js';
+import { fetchFileHost, linkFileHost, unlinkFileHost } from '../api/account.js';
+import { ADDRESS_INPUT } from '../components/account/accountActions.js';
+import NeedsAccount from '../components/account/NeedsAccount.js';
+import { submitting } from '../components/account/submitting.js';
+import useServerData from '../components/account/useServerData.js';
 import AppText from '../components/AppText.js';
+import Busy from '../components/Busy.js';
 import Button from '../components/Button.js';
 import LinkRow from '../components/LinkRow.js';
 import Notice from '../components/Notice.js';
 import ScreenFrame from '../components/ScreenFrame.js';
 import TextField from '../components/TextField.js';
 import { askToConfirm } from '../utilities/dialogs.js';
-import { showMessage, showingErrors } from '../utilities/messages.js';
+import { showingErrors } from '../utilities/messages.js';
 
 const UNLINKING = {
     title: 'Unlink this file host?',
-    message: 'Its folders are left as they are, and stop updating. Your projects stay in your account.',
+    message: 'Its folders stay as they are, and are no longer updated. Your projects stay on the server.',
     confirmLabel: 'Unlink',
 };
 
-export default function FileHost({ navigation }) {
-    const host = useFileHost();
-    const { linked, hasDefault } = host.data ?? {};
-    const form = useServerForm({ url: '', username: '', password: '' }, async (values) => {
-        await linkFileHost(values);
-        await host.reload();
-        form.reset();
-        showMessage('File host linked');
-    });
-    const field = (name) => ({ ...VERBATIM, control: form.control, name, schema: fileHostSchema.shape[name] });
-    const unlink = showingErrors(async () => (await askToConfirm(UNLINKING)) && unlinkFileHost().then(host.reload));
-    const signIn = { label: 'Sign in', onPress: () => navigation.navigate('SignIn') };
+function HostForm({ onLinked }) {
+    const form = useForm({ defaultValues: { url: '', username: '', password: '' } });
+    const field = (name) => ({ control: form.control, name, schema: fileHostSchema.shape[name] });
+    const link = submitting(form, 'url', async (host) => onLinked(await linkFileHost(host)));
+    return (
+        <>
+            <TextField label="WebDAV address" placeholder="https://" {...field('url')} {...ADDRESS_INPUT} />
+            <TextField label="User name" autoCapitalize="none" autoCorrect={false} {...field('username')} />
+            <TextField
+                label="Password"
+                hint="Use an app password if your host has them. The server keeps it encrypted."
+                secureTextEntry
+                autoCapitalize="none"
+                onSubmitEditing={link}
+                {...field('password')}
+            />
+            <Button label="Link" busy={form.formState.isSubmitting} onPress={link} />
+        </>
+    );
+}
 
+function LinkedHost() {
+    const { data, error, mutate } = useServerData(['fileHost'], fetchFileHost);
+    if (error) return <Notice warns message={error.message} action={{ label: 'Retry', onPress: () => mutate() }} />;
+    if (!data) return <Busy />;
+    if (!data.linked) {
+        return (
+            <>
+                {data.hasDefault && (
+                    <Notice message="This server has a file host of its own, which is used until you link yours." />
+                )}
+                <HostForm onLinked={mutate} />
+            </>
+        );
+    }
+    const unlink = showingErrors(async () => (await askToConfirm(UNLINKING)) && mutate(await unlinkFileHost()));
+    return (
+        <>
+            <LinkRow icon="nas" label={`Linked as ${data.linked.username}`} detail={data.linked.url} />
+            <Button look="plain" label="Unlink" onPress={unlink} />
+        </>
+    );
+}
+
+export default function FileHost() {
     return (
         <ScreenFrame title="File host" scrolls>
             <AppText>
-                Projects saved to “File host” are copied to a folder on your Nextcloud, ownCloud, NAS or other WebDAV
-                server.
+                Projects saved to a file host are also kept in a folder of your own, on any WebDAV server.
             </AppText>
-            {host.hasAccount ? <Awaited request={host} /> : <Notice message="Sign in to link one." action={signIn} />}
-            {linked && (
-                <>
-                    <LinkRow icon="nas" label={`Linked as ${linked.username}`} detail={linked.url} />
-                    <Button look="plain" label="Unlink" onPress={unlink} />
-                    <AppText variant="heading">Change host or password</AppText>
-                </>
-            )}
-            {hasDefault && !linked && <Notice message="Until you link your own, they go to the server’s file host." />}
-            {host.data && (
-                <>
-                    <TextField
-                        {...field('url')}
-                        {...ADDRESS_INPUT}
-                        label="WebDAV address"
-                        placeholder="https://"
-                        hint="Nextcloud shows it under Files settings."
-                    />
-                    <TextField {...field('username')} label="User name" />
-                    <TextField
-                        {...field('password')}
-                        label="Password"
-                        hint="Use an app password if you can. The server keeps it encrypted."
-                        secureTextEntry
-                        onSubmitEditing={form.submit}
-                    />
-                    <SubmitButton form={form} label="Link file host" />
-                </>
-            )}
+            <NeedsAccount reason="A file host is linked to your account.">
+                <LinkedHost />
+            </NeedsAccount>
         </ScreenFrame>
     );
 }

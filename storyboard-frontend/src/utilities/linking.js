@@ -8,10 +8,6 @@ export const linking = {
         screens: {
             ProjectList: '',
             Account: 'account',
-            SignIn: 'sign-in',
-            FileHost: 'account/file-host',
-            Share: 'share/:projectId',
-            AcceptInvitation: 'invite/:invitation',
             Settings: 'settings',
             AcceptInvitation: 'invite/:invitation',
             Project: 'project/:projectId',

@@ -1,33 +1,45 @@
 import { createContext, use, useEffect, useMemo, useState } from 'react';
-import { restoreSession, useConnection } from '../../api/connection.js';
-import { isSignInWindow } from '../../api/openId.js';
-import { foundAddress, useChosenServer } from '../../api/serverAddress.js';
-import { followSessions } from '../../api/signing.js';
+import { filePartOf } from '../../api/filePart';
+import { http } from '../../api/http.js';
+import { projectCalls } from '../../api/projectCalls.js';
+import { openSocket } from '../../api/socket.js';
+import { sync } from '../../storage/library.js';
+import { useSavedSession } from '../../utilities/session.js';
 
 const AccountContext = createContext(null);
 
-/** `{ user, address, isOnline, socket }`. Signed out, `user` and `socket` are null and `isOnline` is false. */
+/** `{ user, address, socket, isOnline }`. Signed out, there is no user and no socket. */
 export const useAccount = () => use(AccountContext);
 
+/** Syncs, and keeps one socket, for as long as someone is signed in. A signed-out app makes no request. */
 export default function AccountProvider({ children }) {
-    const [isRestored, setIsRestored] = useState(false);
-    const { session, socket, isOnline } = useConnection();
-    const chosen = useChosenServer(({ address }) => address);
+    const { session } = useSavedSession();
+    const [socket, setSocket] = useState(null);
+    const [isOnline, setIsOnline] = useState(false);
 
     useEffect(() => {
-        if (isSignInWindow) return undefined;
-        restoreSession().then(() => setIsRestored(true));
-        return followSessions();
-    }, []);
+        if (!session) return;
+        sync.connect({ ...session.user, address: session.address, server: projectCalls(http, filePartOf) });
+        const opened = openSocket(session);
+        const catchUp = () => sync.refresh();
+        opened.socket
+            .on('connect', () => setIsOnline(true))
+            .on('disconnect', () => setIsOnline(false))
+            .on('connect', catchUp)
+            .on('projects:changed', catchUp)
+            .on('project:changed', ({ projectId }) => sync.remoteChanged(projectId));
+        setSocket(opened.socket);
+        return () => {
+            opened.close();
+            sync.disconnect();
+            setSocket(null);
+            setIsOnline(false);
+        };
+    }, [session]);
 
     const account = useMemo(
-        () => ({
-            user: session?.user ?? null,
-            address: session?.address ?? chosen ?? foundAddress(),
-            isOnline,
-            socket,
-        }),
-        [session, chosen, isOnline, socket],
+        () => ({ user: session?.user, address: session?.address, socket, isOnline }),
+        [session, socket, isOnline],
     );
-    return isRestored ? <AccountContext value={account}>{children}</AccountContext> : null;
+    return <AccountContext value={account}>{children}</AccountContext>;
 }

@@ -1,58 +1,63 @@
 import { useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { emailSchema } from 'storyboard-core/project/accountFields.js';
 import { requestCode } from '../../api/auth.js';
-import AppText from '../AppText.js';
 import Button from '../Button.js';
 import TextField from '../TextField.js';
-import { VERBATIM } from './fields.js';
-import SubmitButton from './SubmitButton.js';
-import useServerForm from './useServerForm.js';
+import { submitting } from './submitting.js';
 
-/** Asks for an email, and then for the one-time code that the server printed for it. */
-export default function CodeSignIn({ address, provider, onProof }) {
-    const [email, setEmail] = useState(null);
-    const form = useServerForm({ email: '', code: '' }, async (values) => {
-        if (email) return onProof({ provider: 'code', email, token: values.code.replace(/\s/g, '') });
-        await requestCode(address, emailSchema.parse(values.email));
-        setEmail(emailSchema.parse(values.email));
+export default function CodeSignIn({ address, hint, onProof, buttonStyle }) {
+    const form = useForm({ defaultValues: { email: '', code: '' } });
+    const [hasAsked, setHasAsked] = useState(false);
+    const { control, formState } = form;
+
+    const askForCode = submitting(form, 'email', async ({ email }) => {
+        await requestCode(address, email);
+        setHasAsked(true);
     });
-    const field = { ...VERBATIM, control: form.control, onSubmitEditing: form.submit };
-
-    if (!email) {
-        return (
-            <>
-                <TextField
-                    {...field}
-                    name="email"
-                    label="Email"
-                    schema={emailSchema}
-                    inputMode="email"
-                    autoComplete="email"
-                />
-                <SubmitButton form={form} label="Get a code" />
-            </>
-        );
-    }
+    const signIn = submitting(form, 'code', ({ email, code }) =>
+        onProof({ provider: 'code', email, token: code.trim() }),
+    );
+    const submit = hasAsked ? signIn : askForCode;
     const startAgain = () => {
-        form.reset({ email, code: '' });
-        setEmail(null);
+        form.unregister('code', { keepDefaultValue: true });
+        setHasAsked(false);
     };
+
     return (
         <>
-            <AppText variant="strong">{email}</AppText>
             <TextField
-                {...field}
-                key="code"
-                name="code"
-                label="One-time code"
-                hint={provider.hint}
-                rules={{ validate: (code) => Boolean(code.trim()) || 'Enter the code' }}
-                inputMode="numeric"
-                autoComplete="one-time-code"
-                autoFocus
+                control={control}
+                name="email"
+                label="Email"
+                schema={emailSchema}
+                inputMode="email"
+                autoCapitalize="none"
+                autoComplete="email"
+                autoCorrect={false}
+                readOnly={hasAsked}
+                onSubmitEditing={submit}
             />
-            <SubmitButton form={form} label="Sign in" />
-            <Button look="link" label="Get a new code" onPress={startAgain} />
+            {hasAsked && (
+                <TextField
+                    control={control}
+                    name="code"
+                    label="Code"
+                    hint={hint}
+                    rules={{ required: 'Enter the code' }}
+                    autoFocus
+                    inputMode="numeric"
+                    autoComplete="one-time-code"
+                    onSubmitEditing={submit}
+                />
+            )}
+            <Button
+                label={hasAsked ? 'Sign in' : 'Get a code'}
+                busy={formState.isSubmitting}
+                style={buttonStyle}
+                onPress={submit}
+            />
+            {hasAsked && <Button look="link" label="Start again" onPress={startAgain} />}
         </>
     );
 }

@@ -1,11 +1,45 @@
-import { askProvider } from '../../api/openId.js';
-import SubmitButton from './SubmitButton.js';
-import useServerForm from './useServerForm.js';
+import { exchangeCodeAsync, makeRedirectUri, useAuthRequest } from 'expo-auth-session';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+import { useState } from 'react';
+import Refusal from 'storyboard-core/project/Refusal.js';
+import { showingErrors } from '../../utilities/messages.js';
+import Button from '../Button.js';
 
-export default function ProviderSignIn({ provider, onProof }) {
-    const form = useServerForm({}, async () => {
-        const token = await askProvider(provider);
-        if (token) await onProof({ provider: 'oidc', token });
+// On the web the provider sends people back to the app in a pop-up, which hands the answer to its opener.
+maybeCompleteAuthSession();
+
+const SCOPES = ['openid', 'email', 'profile'];
+
+const failed = (reason) => new Refusal(`Signing in did not work: ${reason}`);
+
+/** OpenID Connect, by the authorization code flow with PKCE. */
+export default function ProviderSignIn({ provider, onProof, buttonStyle }) {
+    const client = { clientId: provider.clientId, redirectUri: makeRedirectUri({ path: 'signed-in' }) };
+    const [request, , prompt] = useAuthRequest({ ...client, scopes: SCOPES }, provider);
+    const [isBusy, setIsBusy] = useState(false);
+
+    async function signIn() {
+        const { type, params, error } = await prompt();
+        if (type === 'error') throw failed(error.message);
+        if (type !== 'success') return;
+        const exchange = { ...client, code: params.code, extraParams: { code_verifier: request.codeVerifier } };
+        const { idToken } = await exchangeCodeAsync(exchange, provider).catch(({ message }) =>
+            Promise.reject(failed(message)),
+        );
+        await onProof({ provider: 'oidc', token: idToken });
+    }
+    const press = showingErrors(() => {
+        setIsBusy(true);
+        return signIn().finally(() => setIsBusy(false));
     });
-    return <SubmitButton form={form} label={`Continue with ${provider.name}`} />;
+
+    return (
+        <Button
+            label={`Sign in with ${provider.name}`}
+            busy={isBusy}
+            disabled={!request}
+            style={buttonStyle}
+            onPress={press}
+        />
+    );
 }

@@ -1,11 +1,19 @@
+import { useEffect } from 'react';
 import useSWR from 'swr';
 import { useAccount } from './AccountProvider.js';
 
-const ONLY_WHEN_ASKED = { shouldRetryOnError: false, revalidateOnFocus: false, dedupingInterval: 0 };
-
-/** What `load` fetches, kept apart for each account. A null `key` fetches nothing. */
-export default function useServerData(key, load) {
-    const { user, address } = useAccount();
-    const { data, error, mutate } = useSWR(key && [address, user?.id, ...key], load, ONLY_WHEN_ASKED);
-    return { data, error, reload: () => mutate() };
+/** SWR for the signed-in person, fetched again when the server says that their lists changed. A null `key` waits. */
+export default function useServerData(key, fetcher) {
+    const { user, address, socket } = useAccount();
+    const data = useSWR(key && [address, user?.id, ...key], () => fetcher(), {
+        shouldRetryOnError: false,
+        dedupingInterval: 0,
+    });
+    const { mutate } = data;
+    useEffect(() => {
+        const refresh = () => mutate();
+        socket?.on('projects:changed', refresh);
+        return () => socket?.off('projects:changed', refresh);
+    }, [socket, mutate]);
+    return data;
 }

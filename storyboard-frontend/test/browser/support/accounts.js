@@ -1,27 +1,36 @@
 import { startStandIn } from '../../../../storyboard-backend/test/support/servers.js';
-import { test as base } from '../harness/index.js';
+import { test as base, expect } from '../harness/index.js';
+import { button, field } from './editor.js';
 
-/** The harness's `test`, with a `standIn` on a free loopback port. */
+/** What Chromium logs when a request is refused or the network is off. */
+export const FAILED_REQUESTS = [/Failed to load resource/, /WebSocket connection to .* failed/];
+
 export const test = base.extend({
-    standIn: async ({}, provide) => {
-        const server = await startStandIn();
-        await provide(server);
-        await server.close();
+    // A file host of the test's own, on loopback, may be linked.
+    standIn: async ({ errors }, provide) => {
+        errors.allow(...FAILED_REQUESTS);
+        const standIn = await startStandIn({ FILE_HOST_ALLOW_PRIVATE: '127.0.0.1', FILE_HOST_DELAY_MS: 20 });
+        await provide(standIn);
+        await standIn.close();
     },
 });
 
-function seedOnce(items) {
-    if (!location.protocol.startsWith('http') || localStorage.getItem('server')) return;
-    for (const [name, value] of Object.entries(items)) localStorage.setItem(name, JSON.stringify(value));
+/** From any fresh page to the Sign-in screen of `server`. */
+export async function chooseServer(page, server) {
+    await page.goto('/account');
+    await button(page, 'Sign in').tap();
+    await button(page, 'Change server').tap();
+    await field(page, 'Server address').fill(server.url);
+    await button(page, 'Save').tap();
+    await expect(page.getByText(`Server: ${server.url}`)).toBeVisible();
 }
 
-/** Before a page's first `goto`: points its app at `server`. */
-export const pointAt = (page, server, items) =>
-    page.context().addInitScript(seedOnce, { server: { state: { address: server.url }, version: 0 }, ...items });
-
-/** Before a page's first `goto`: starts its app signed in. Resolves to a client that calls the server as that person. */
-export async function signInPage(page, server, email = 'director@example.com') {
-    const person = await server.signIn(email);
-    await pointAt(page, server, { session: { address: server.url, token: person.token, user: person.user } });
-    return person;
+/** Signs in to a stand-in through the screens, and ends on the project list. */
+export async function signIn(page, standIn, email = 'director@example.com') {
+    await chooseServer(page, standIn);
+    await field(page, 'Email').fill(email);
+    await button(page, 'Get a code').tap();
+    await field(page, 'Code').fill('1');
+    await field(page, 'Code').press('Enter');
+    await expect(page.getByRole('heading', { name: 'Projects' })).toBeVisible();
 }
