@@ -63,7 +63,7 @@ function wildWalls(take, eye) {
     return walls.filter((wall) => blocking.includes(wall) || isWithin(wall, eye, 0.08) || showsItsBack(wall));
 }
 
-function isFixedTo(wall, { assetId, position }) {
+export function isFixedTo(wall, { assetId, position }) {
     const prop = propById(assetId);
     return Boolean(prop?.opening || prop?.mount?.on === 'wall') && isWithin(wall, position, prop.size[2] / 2 + 0.05);
 }

@@ -94,8 +94,11 @@ export function createStage(firstTake, { isSeeThrough = false } = {}) {
     function pickable() {
         const { isPicture, dropped } = currentOutlook();
         const objects = shownObjects(state.take);
-        if (!isPicture) return [...objects, cameraAsObject(state.take)];
-        return objects.filter(({ id, kind }) => kind !== 'light' && (kind === 'floor' || !dropped.has(id)));
+        // Of what is dropped, a floor loses only its ceiling, and outside the camera view a wall leaves a stub.
+        const seen = objects.filter(
+            ({ id, kind }) => !dropped.has(id) || kind === 'floor' || (kind === 'wall' && !isPicture),
+        );
+        return isPicture ? seen.filter(({ kind }) => kind !== 'light') : [...seen, cameraAsObject(state.take)];
     }
 
     const stage = {

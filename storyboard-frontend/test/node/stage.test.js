@@ -3,10 +3,13 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { projectorOf } from 'storyboard-core/camera/view.js';
 import { jointsOf } from 'storyboard-core/catalogue/figures.js';
+import { shotMarks } from 'storyboard-core/set/plan.js';
 import { newLight } from 'storyboard-core/set/lights.js';
 import { Vector3 } from 'three';
 import { createStage } from '../../src/stage/createStage.js';
+import { letterSpots } from '../../src/stage/overlays/shotLetters.js';
 import { sceneTake } from '../../src/stage/picture/catalogueTake.js';
+import { outlookOf } from '../../src/stage/picture/views.js';
 import { ROOM, lookingAt, placedProp } from '../support/stagedRoom.js';
 
 const CAMERA = lookingAt([0.3, 1.5, 2.5], [0, 1.1, 0], { focalMm: 18 });
@@ -89,4 +92,20 @@ test('a held prop follows its hand through a preview, which the next take clears
     assert.ok(stage.boundsOf('sphere').distanceToPoint(new Vector3(...jointsOf(anna, stage.take).leftHand)) < 0.05);
     stage.setTake(sceneTake({ objects: ROOM }));
     assert.ok(stage.boundsOf('anna').containsPoint(new Vector3(0.8, 1, 0)));
+});
+
+test('a fitting goes with its wall in the 3D view, and stays in the plan', () => {
+    const clock = placedProp('wall-clock', [2, 1.8, 2.91], { rotation: [0, Math.PI, 0] });
+    const isDropped = (view) => outlookOf(stageOf([...ROOM, clock], view).take, view, 1).dropped.has(clock.id);
+    const views = [FREE, { ...FREE, yaw: Math.PI }, { ...FREE, mode: 'top' }];
+    assert.deepEqual(views.map(isDropped), [true, false, false]);
+    assert.notEqual(tapOn(stageOf([...ROOM, clock], FREE), [2, 1.9, 2.91]), clock.id);
+});
+
+test('shots from one spot get letters that do not cover each other', () => {
+    const stage = stageOf(ROOM, { ...FREE, mode: 'top' });
+    const shots = ['a', 'b', 'c'].map((id) => ({ ...stage.take.camera, id }));
+    const { a, b, c } = letterSpots(stage, shotMarks(shots));
+    const gap = (one, other) => Math.hypot(one.x - other.x, one.y - other.y);
+    assert.deepEqual([gap(a, b), gap(a, c), gap(b, c)].map(Math.round), [21, 21, 42]);
 });

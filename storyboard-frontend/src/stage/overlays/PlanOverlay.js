@@ -7,6 +7,7 @@ import { useGesture } from '../gestures/gestureStore.js';
 import { onScreen } from '../gestures/handles.js';
 import { createMarkMesh } from './markMesh.js';
 import Pinned from './Pinned.js';
+import { letterSpots } from './shotLetters.js';
 import { stageMarks } from './stageMarks.js';
 import useScreenSpots from './useScreenSpots.js';
 
@@ -50,7 +51,8 @@ export default function PlanOverlay({ stage, mode, take, shownTake, shots, moveE
 
     const locateAll = useCallback(() => {
         const labelled = currentMarks().filter(({ label }) => label);
-        return Object.fromEntries(labelled.map(({ id, label }) => [id, locateLabel(stage, label)]));
+        const places = labelled.map(({ id, label }) => [id, locateLabel(stage, label)]);
+        return { ...Object.fromEntries(places), ...letterSpots(stage, labelled) };
     }, [stage, currentMarks]);
     const spots = useScreenSpots(stage, locateAll);
 

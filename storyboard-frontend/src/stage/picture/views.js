@@ -1,6 +1,6 @@
 import { letterbox } from 'storyboard-core/camera/lens.js';
 import { distance } from 'storyboard-core/camera/vectors.js';
-import { separates, wildIds } from 'storyboard-core/catalogue/wildWalls.js';
+import { isFixedTo, separates, wildIds } from 'storyboard-core/catalogue/wildWalls.js';
 import { freeCamera, planCamera, shotCamera } from './cameras.js';
 import { vector } from './placement.js';
 
@@ -10,7 +10,7 @@ export const NO_SELECTION = new Set();
 const LARGE_PIXELS = { fine: 45, quick: 80 };
 const FIXTURES = { camera: [], top: ['fixture', 'camera'], free: ['fixture', 'camera', 'frustum'] };
 
-/** As in a doll's house: no ceilings, and no wall that stands between the eye and its own room. */
+/** As in a doll's house: no ceilings, and no wall that stands between the eye and its own room, nor its fittings. */
 function droppedForLooking({ objects }, { mode, target }, camera) {
     const eye = camera.position.toArray();
     const floors = objects.filter(({ kind }) => kind === 'floor');
@@ -23,7 +23,9 @@ function droppedForLooking({ objects }, { mode, target }, camera) {
     const walls = objects.filter(
         (object) => object.kind === 'wall' && (mode === 'top' || separates(object, eye, roomOf(object))),
     );
-    return new Set([...floors, ...walls].map(({ id }) => id));
+    // From above nothing seems to float, and the plan needs its doors and cupboards.
+    const fittings = mode === 'top' ? [] : objects.filter((object) => walls.some((wall) => isFixedTo(wall, object)));
+    return new Set([...floors, ...walls, ...fittings].map(({ id }) => id));
 }
 
 /** Where in a space of `size` the view goes: the letterbox of the camera view, or all of it. */
