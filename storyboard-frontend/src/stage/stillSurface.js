@@ -1,7 +1,7 @@
-import { File } from 'expo-file-system';
 import { GLView } from 'expo-gl';
 import { PixelRatio, Platform } from 'react-native';
 import { WebGLRenderTarget, WebGLRenderer } from 'three';
+import { takeTemporaryFile } from '../utilities/temporaryFile.js';
 import { decodeImage } from './decodeImage';
 
 /** A GL context for stills, with no view. It has no framebuffer of its own, so they are drawn into a target. */
@@ -25,10 +25,7 @@ export async function openStillSurface() {
             const framebuffer = renderer.properties.get(target).__webglFramebuffer;
             const rect = { x: 0, y: 0, width, height };
             const { uri } = await GLView.takeSnapshotAsync(gl, { framebuffer, rect, format, compress: 0.9 });
-            const file = new File(uri);
-            const bytes = await file.bytes();
-            file.delete();
-            return bytes;
+            return takeTemporaryFile(uri);
         },
         close() {
             target.dispose();

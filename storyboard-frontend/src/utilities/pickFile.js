@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import Refusal from 'storyboard-core/project/Refusal.js';
+import { fetchFile } from './temporaryFile.js';
 
 const MB = 1024 * 1024;
 const PIECE_BYTES = MB;
@@ -11,8 +12,17 @@ const fromBrowser = (file) => ({
     readRange: async (start, length) => new Uint8Array(await file.slice(start, start + length).arrayBuffer()),
 });
 
-function fromDevice(uri) {
+function fromFetch(uri, size) {
+    let whole;
+    return {
+        size,
+        readRange: async (start, length) => (await (whole ??= fetchFile(uri))).slice(start, start + length),
+    };
+}
+
+function fromDevice(uri, reportedSize) {
     const file = new File(uri);
+    if (!file.exists) return fromFetch(uri, reportedSize);
     const readRange = async (start, length) => {
         const handle = file.open();
         try {
@@ -25,8 +35,8 @@ function fromDevice(uri) {
     return { size: file.size, readRange };
 }
 
-function pickedFile({ name, mimeType, file, uri }) {
-    const { size, readRange } = file ? fromBrowser(file) : fromDevice(uri);
+function pickedFile({ name, mimeType, file, uri, size: reportedSize }) {
+    const { size, readRange } = file ? fromBrowser(file) : fromDevice(uri, reportedSize);
     async function* pieces() {
         for (let start = 0; start < size; start += PIECE_BYTES) {
             yield await readRange(start, Math.min(PIECE_BYTES, size - start));

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { pickFiles } from '../../src/utilities/pickFile.js';
+import { takeTemporaryFile } from '../../src/utilities/temporaryFile.js';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
@@ -28,6 +29,17 @@ test('a picked file is read whole or in pieces', async () => {
 test('a file over the limit is refused', async () => {
     offer('big.glb', new Uint8Array(MB + 1));
     await expect(pickFiles({ maxBytes: MB, what: 'model' })).rejects.toThrow('model is larger than the limit of 1 MB');
+});
+
+test('a copy that the file system is not shown, as in Expo Go on Android, is fetched', async () => {
+    const uri = 'file:///elsewhere/DocumentPicker/copy.fdx';
+    getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ name: 'short.fdx', uri, size: 2 }] });
+    const fetching = jest.spyOn(globalThis, 'fetch');
+    fetching.mockResolvedValue({ arrayBuffer: async () => Uint8Array.of(4, 5).buffer });
+    const [file] = await pickFiles();
+    expect([...(await file.read())]).toEqual([4, 5]);
+    expect([...(await takeTemporaryFile(uri))]).toEqual([4, 5]);
+    expect(fetching).toHaveBeenCalledWith(uri);
 });
 
 test('cancelling picks nothing', async () => {

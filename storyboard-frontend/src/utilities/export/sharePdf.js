@@ -1,7 +1,7 @@
-import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { pagesHtml } from 'storyboard-core/board/pagesHtml.js';
 import { shareFile } from '../shareFile';
+import { takeTemporaryFile } from '../temporaryFile.js';
 import { inGroups } from './boardShots.js';
 import { dataUri } from '../dataUri.js';
 import { joinPdfs } from './joinPdfs.js';
@@ -14,12 +14,8 @@ async function* printInBatches(pages, { name, perPage }) {
     for await (const batch of inGroups(pages, PICTURES_PER_BATCH / perPage)) {
         const { width, height } = batch[0];
         const html = pagesHtml(batch, name);
-        const file = new File(
-            (await printToFileAsync({ html, width, height, margins: NO_MARGINS, textZoom: 100 })).uri,
-        );
-        const bytes = await file.bytes();
-        file.delete();
-        yield bytes;
+        const { uri } = await printToFileAsync({ html, width, height, margins: NO_MARGINS, textZoom: 100 });
+        yield await takeTemporaryFile(uri);
     }
 }
 
