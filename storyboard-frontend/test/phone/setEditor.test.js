@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { objectsOf } from 'storyboard-core/project/selectors.js';
@@ -41,6 +42,19 @@ test('a drag in the plan draws a room as one edit, and one in the camera view ch
     await press('Camera view');
     await dragOnStage([100, 280], [160, 280]);
     expect(screen.getByLabelText('Update 1A')).toBeTruthy();
+});
+
+test('the keyboard takes its room from the bars, not from the open panel', async () => {
+    await openEditor();
+    await press('Add');
+    const keyboard = (move) => {
+        const event = { duration: 0, endCoordinates: { screenY: 500, height: 340 } };
+        return act(async () => ['Will', 'Did'].forEach((at) => DeviceEventEmitter.emit(`keyboard${at}${move}`, event)));
+    };
+    await keyboard('Show');
+    expect(screen.queryByRole('button', { name: 'Add' })).toBeNull();
+    await keyboard('Hide');
+    expect(screen.getByRole('button', { name: 'Add' })).toBeTruthy();
 });
 
 test('a viewer can look at the set, and is offered nothing that changes it', async () => {

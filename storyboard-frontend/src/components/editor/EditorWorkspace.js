@@ -14,13 +14,14 @@ import SceneStepper from './SceneStepper.js';
 import ShotBar from './ShotBar.js';
 import useBackButton from './useBackButton.js';
 import useEditorLayout from './useEditorLayout.js';
+import useIsTyping from './useIsTyping.js';
 import useNeighbourScenes from './useNeighbourScenes.js';
 import useSceneMenu from './useSceneMenu.js';
 import useUndoButtons from './useUndoButtons.js';
 import StageArea from './viewport/StageArea.js';
 
 // Its own component, so that a change of save status leaves the viewport and the panels alone.
-function EditorFrame({ children }) {
+function EditorFrame({ hasFooter, children }) {
     const { parts, sceneId, canEdit } = useEditor();
     const { isShort } = useEditorLayout();
     const { displayNumber, heading } = sceneOf(parts, sceneId);
@@ -36,7 +37,7 @@ function EditorFrame({ children }) {
             title={isShort && heading ? `${title} · ${heading}` : title}
             subtitle={canEdit ? saveStatus : 'View only'}
             actions={[...(isShort ? neighbourButtons : []), ...(canEdit ? undoButtons : []), menuButton]}
-            footer={<EditorFooter />}
+            footer={hasFooter && <EditorFooter />}
         >
             <SaveStatus />
             {children}
@@ -50,16 +51,18 @@ export default function EditorWorkspace() {
     const { parts, sceneId, cursor, panel, closePanel } = useEditor();
     const { isLandscape, isShort, hasOneBar } = useEditorLayout();
     useBackButton(panel && closePanel);
+    // Above a keyboard there is room for the panel and little else.
+    const isTyping = useIsTyping() && Boolean(panel);
     const hasRoom = !panel || (hasOneBar && !isShort);
     const showsStrip = Boolean(cursor.shotId) && hasRoom;
     return (
-        <EditorFrame>
+        <EditorFrame hasFooter={!isTyping}>
             <View style={[shared.fill, isLandscape && styles.sideBySide]}>
-                <View style={styles.main}>
+                <View style={[styles.main, isTyping && styles.sliver]}>
                     {hasRoom && !isShort && <SceneStepper heading={sceneOf(parts, sceneId).heading} />}
                     <StageArea />
                     {showsStrip && !isShort && <ShotStrip />}
-                    {!hasOneBar && !PANELS[panel]?.isTall && <ShotBar style={styles.shotBar} />}
+                    {!hasOneBar && !isTyping && !PANELS[panel]?.isTall && <ShotBar style={styles.shotBar} />}
                 </View>
                 {showsStrip && isShort && <ShotStrip vertical />}
                 {panel && <PanelSheet />}
@@ -71,5 +74,6 @@ export default function EditorWorkspace() {
 const styles = StyleSheet.create({
     sideBySide: { flexDirection: 'row' },
     main: { flex: 1, minHeight: 160 },
+    sliver: { minHeight: 60 },
     shotBar: { padding: 6 },
 });

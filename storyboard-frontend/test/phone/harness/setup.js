@@ -14,6 +14,9 @@ jest.mock('expo-media-library', () => ({
     Asset: { create: jest.fn(async () => ({})) },
 }));
 
+// jest-expo lacks the native module of one sensor, and the library loads them all.
+jest.mock('expo-sensors', () => ({ DeviceMotion: require('expo-sensors/build/DeviceMotion').default }));
+
 // expo-linking reads the app's scheme from here.
 jest.mock('expo-constants', () => {
     const constants = jest.requireActual('expo-constants');
