@@ -33,7 +33,6 @@ import SetEditor from './src/screens/SetEditor.js';
 import Settings from './src/screens/Settings.js';
 import ShareProject from './src/screens/ShareProject.js';
 import SignIn from './src/screens/SignIn.js';
-import Share from './src/screens/Share.js';
 import StillStudio from './src/stage/StillStudio.js';
 import { shared } from './src/styles/theme.js';
 import { refreshPlan } from './src/utilities/entitlement.js';
@@ -82,7 +81,6 @@ export default function App() {
                                     <Stack.Screen name="ShareProject" component={ShareProject} />
                                     <Stack.Screen name="AcceptInvitation" component={AcceptInvitation} />
                                     <Stack.Screen name="Paywall" component={Paywall} />
-                                    <Stack.Screen name="Share" component={Share} />
                                     <Stack.Group screenLayout={inProject}>
                                         <Stack.Screen name="Project" component={Project} />
                                         <Stack.Screen
