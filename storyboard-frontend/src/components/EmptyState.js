@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { palette } from '../styles/theme.js';
 import AppText from './AppText.js';
 import Button from './Button.js';
@@ -6,9 +6,11 @@ import Icon from './Icon.js';
 
 /** What an empty or failed view shows. `buttons` are Button props: the next thing to do. */
 export default function EmptyState({ icon, picture, title, message, buttons = [], onDark }) {
+    // On a phone on its side, a picture would push the buttons off the screen.
+    const hasRoom = useWindowDimensions().height >= 500;
     return (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-            {picture ?? (icon && <Icon name={icon} size={52} color={palette.crimson} />)}
+            {hasRoom && (picture ?? (icon && <Icon name={icon} size={52} color={palette.crimson} />))}
             <AppText variant="heading" color={onDark && palette.white} style={styles.text}>
                 {title}
             </AppText>

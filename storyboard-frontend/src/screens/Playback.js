@@ -20,7 +20,7 @@ export default function Playback({ navigation, route }) {
     const shotCounts = useSessionState((state) => state.shotCounts);
     const scenes = useProject(scenesOf).filter(({ id, omitted }) => id === sceneId || (shotCounts[id] && !omitted));
     const isLoaded = useLoadedScene(sceneId);
-    const [mode, setMode] = useState('stack');
+    const [mode, setMode] = useState(route.params.mode ?? 'stack');
     const [size, setSize] = useState(null);
     const isShort = useWindowDimensions().height < 500;
 

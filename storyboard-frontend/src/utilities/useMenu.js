@@ -1,5 +1,6 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fonts, palette } from '../styles/theme.js';
 import { showingErrors } from './messages.js';
@@ -8,6 +9,7 @@ import { showingErrors } from './messages.js';
 export default function useMenu() {
     const { showActionSheetWithOptions } = useActionSheet();
     const { bottom } = useSafeAreaInsets();
+    const { height } = useWindowDimensions();
     const [menu, setMenu] = useState(null);
 
     const show = useEffectEvent(({ title, items }) => {
@@ -19,7 +21,14 @@ export default function useMenu() {
             destructiveColor: palette.deepCrimson,
             textStyle: { fontFamily: fonts.regular, color: palette.charcoal },
             titleTextStyle: { fontFamily: fonts.bold, color: palette.slate },
-            containerStyle: { paddingBottom: bottom },
+            // A long menu scrolls, and a wide screen does not stretch it.
+            containerStyle: {
+                paddingBottom: bottom,
+                maxHeight: height * 0.88,
+                width: '100%',
+                maxWidth: 520,
+                alignSelf: 'center',
+            },
         };
         showActionSheetWithOptions(
             sheet,

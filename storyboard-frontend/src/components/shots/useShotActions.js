@@ -90,5 +90,5 @@ export default function useShotActions(shots) {
             ...(canEdit ? editingItems(shot) : []),
         ]);
 
-    return { move, showMenuOf, play: open('Playback'), exportActivity };
+    return { move, showMenuOf, play: open('Playback', { mode: 'play' }), exportActivity };
 }
