@@ -4,6 +4,8 @@ import { damaged } from './refusals.js';
 
 const LISTS = ['positions', 'normals', 'uvs', 'colors'];
 
+const usable = (number) => (number > -1e30 && number < 1e30 ? number : 0);
+
 /** Collects the triangles that one draw call will show. Every list holds three numbers for each vertex. */
 export default class MeshBuilder {
     indices = new NumberList(Uint32Array);
@@ -30,8 +32,8 @@ export default class MeshBuilder {
             this.normals.extend(3);
             this.#lacksNormals = true;
         }
-        this.uvs.pushThree(uv.x || 0, uv.y || 0, 0);
-        this.colors.pushThree(color.r || 0, color.g || 0, color.b || 0);
+        this.uvs.pushThree(usable(uv.x), usable(uv.y), 0);
+        this.colors.pushThree(usable(color.r), usable(color.g), usable(color.b));
         return this.positions.length / 3 - 1;
     }
 

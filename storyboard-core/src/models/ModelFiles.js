@@ -3,6 +3,7 @@ import { tooLarge } from './refusals.js';
 
 // Best first, for a download that holds one model in several formats.
 const MODEL_TYPES = ['glb', 'gltf', 'obj'];
+const COMMON_IMAGE_TYPES = ['png', 'jpg', 'jpeg', 'webp'];
 const IMAGE_SIGNS = {
     'image/png': /^\x89PNG/,
     'image/jpeg': /^\xff\xd8/,
@@ -35,11 +36,17 @@ export default class ModelFiles {
     missing = new Set();
     /** Pictures that are present but of a kind that a phone cannot decode. */
     unreadable = new Set();
+    #byName = new Map();
     #contents = new Map();
     #bytesRead = 0;
 
     constructor(files) {
         this.files = files.map((file) => ({ ...file, key: loosely(file.name) }));
+        for (const file of this.files) {
+            const name = fileNameOf(file.key);
+            if (!this.#byName.has(name)) this.#byName.set(name, []);
+            this.#byName.get(name).push(file);
+        }
     }
 
     /** One file for each model, in its best format. */
@@ -57,10 +64,9 @@ export default class ModelFiles {
     /** The file that `owner` calls `path`. A picker loses folders and an artist's paths are their own, so a name will do. */
     find(path, owner) {
         const key = loosely(`${owner.name}/../${path}`);
-        return (
-            this.files.find((file) => file.key === key) ??
-            this.files.find((file) => fileNameOf(file.key) === fileNameOf(key))
-        );
+        const namesakes = this.#byName.get(fileNameOf(key)) ?? [];
+        const isBeside = (file) => file.key.startsWith(owner.key.replace(/[^/]*$/, ''));
+        return namesakes.find((file) => file.key === key) ?? namesakes.find(isBeside) ?? namesakes[0];
     }
 
     noteMissing(path, owner) {
@@ -89,8 +95,9 @@ export default class ModelFiles {
 
     /** The picture that `owner` calls `path`, or null. Libraries often convert textures and keep the old name inside. */
     async readImage(path, owner, work) {
-        const isConverted = ({ key }) => /\.(?:png|jpe?g|webp)$/.test(key) && stemOf(key) === stemOf(loosely(path));
-        const file = this.find(path, owner) ?? this.files.find(isConverted);
+        const conversions = COMMON_IMAGE_TYPES.map((type) => path.replace(/\.[^./\\]*$/, `.${type}`));
+        const paths = COMMON_IMAGE_TYPES.includes(extensionOf(path)) ? [path, ...conversions] : [...conversions, path];
+        const file = paths.map((tried) => this.find(tried, owner)).find(Boolean);
         if (file) return this.imageOf(fileNameOf(file.name), await this.read(file, work));
         this.noteMissing(path, owner);
         return null;

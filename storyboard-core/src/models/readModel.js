@@ -63,6 +63,7 @@ export async function readModel(chosen, { onProgress, choose = () => 0 } = {}) {
     const files = await openFiles(chosen, work.share(0, 0.05));
     const file = await mainFile(files, choose);
     const bytes = await files.read(file, work.share(0.05, 0.15));
+    if (!bytes.length) throw damaged('it is empty');
     const read = readerFor(file, bytes);
     if (!read) throw files.models().length ? damaged('it does not begin as a model does') : noModel();
     const builder = new ModelBuilder();

@@ -17,6 +17,7 @@ export async function eachStatement(bytes, work, take) {
     let unfinished = '';
     let continued = '';
     let lineNumber = 0;
+    let endedInReturn = false;
     const takeLine = (written) => {
         const line = (continued + written).trim();
         lineNumber += 1;
@@ -24,7 +25,9 @@ export async function eachStatement(bytes, work, take) {
         if (line && !continued && line[0] !== '#') take(line.split(/\s+/), line, lineNumber);
     };
     await eachTextPiece(bytes, work, (piece) => {
-        const lines = piece.split(/\r*\n|\r(?!$)/);
+        // A piece may end between the two characters of a Windows line ending.
+        const lines = (endedInReturn ? piece.replace(/^\n/, '') : piece).split(/\r\n|[\r\n]/);
+        endedInReturn = piece.endsWith('\r');
         lines[0] = unfinished + lines[0];
         unfinished = lines.pop();
         lines.forEach(takeLine);

@@ -24,7 +24,7 @@ export async function filesInZip(bytes) {
         .map((path) => ({
             name: path,
             size: zip.sizeOf(path),
-            read: () => refusingDamage(() => zip.unpack([path]).next().value),
+            read: (work) => refusingDamage(() => zip.unpackInSlices(path, (fraction) => work.reach(fraction))),
         }));
 }
 

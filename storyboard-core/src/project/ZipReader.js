@@ -1,12 +1,16 @@
 import CRC32 from 'crc-32';
-import { unzipSync } from 'fflate';
+import { Inflate, unzipSync } from 'fflate';
 
 const BATCH_BYTES = 1024 * 1024;
+// Deflate expands at most a thousandfold, so a slice this small cannot overshoot a declared size by much.
+const SLICE_BYTES = 4096;
+const DEFLATED = 8;
+const KEPT_IN_ZIP64 = 0xffffffff;
 const END_OF_DIRECTORY = 0x06054b50;
 const ZIP64_LOCATOR = 0x07064b50;
 
-/** The checksums in a zip's directory, in its order. fflate neither checks nor reports them. */
-function checksumsIn(zip, count) {
+/** Each entry's checksum and where its bytes start, in the directory's order. fflate reports neither. */
+function directoryOf(zip, count) {
     const view = new DataView(zip.buffer, zip.byteOffset, zip.length);
     const int16 = (at) => view.getUint16(at, true);
     const int32 = (at) => view.getUint32(at, true);
@@ -15,8 +19,10 @@ function checksumsIn(zip, count) {
     let at = int32(end - 20) === ZIP64_LOCATOR ? int32(int32(end - 12) + 48) : int32(end + 16);
     return Array.from({ length: count }, () => {
         const checksum = int32(at + 16);
+        const header = int32(at + 42);
+        const start = header === KEPT_IN_ZIP64 ? null : header + 30 + int16(header + 26) + int16(header + 28);
         at += 46 + int16(at + 28) + int16(at + 30) + int16(at + 32);
-        return checksum;
+        return { checksum, start };
     });
 }
 
@@ -28,9 +34,9 @@ export default class ZipReader {
     constructor(zip) {
         const listed = [];
         unzipSync(zip, { filter: (entry) => listed.push(entry) && false });
-        const checksums = checksumsIn(zip, listed.length);
+        const directory = directoryOf(zip, listed.length);
         this.#zip = zip;
-        this.#entries = new Map(listed.map((entry, place) => [entry.name, { ...entry, checksum: checksums[place] }]));
+        this.#entries = new Map(listed.map((entry, place) => [entry.name, { ...entry, ...directory[place] }]));
         this.paths = [...this.#entries.keys()];
         this.unpackedBytes = listed.reduce((sum, { size, originalSize }) => sum + Math.max(size, originalSize), 0);
     }
@@ -54,5 +60,27 @@ export default class ZipReader {
                 yield files[path];
             }
         }
+    }
+
+    /** One entry's bytes, awaiting `breathe(fraction)` between slices, since a large one takes a phone many seconds. */
+    async unpackInSlices(path, breathe) {
+        const { start, size, originalSize, compression, checksum } = this.#entries.get(path);
+        if (start === null) return this.unpack([path]).next().value;
+        const packed = this.#zip.subarray(start, start + size);
+        const unpacked = new Uint8Array(originalSize);
+        let length = 0;
+        let sum = 0;
+        const take = (piece) => {
+            unpacked.set(piece, length);
+            length += piece.length;
+            sum = CRC32.buf(piece, sum);
+        };
+        const stream = compression === DEFLATED ? new Inflate(take) : { push: take };
+        for (let at = 0; at < packed.length; at += SLICE_BYTES) {
+            stream.push(packed.subarray(at, at + SLICE_BYTES), at + SLICE_BYTES >= packed.length);
+            await breathe(at / packed.length);
+        }
+        if (length !== originalSize || sum >>> 0 !== checksum) throw new Error(`${path} is damaged`);
+        return unpacked;
     }
 }

@@ -1,5 +1,6 @@
+import { LIMITS } from '../../project/limits.js';
 import { firstCharacters } from '../ModelFiles.js';
-import { compressed, damaged, otherFormat, refuseOverTriangles } from '../refusals.js';
+import { compressed, damaged, otherFormat, refuseOverTriangles, tooLarge } from '../refusals.js';
 import { eachTextPiece } from '../text.js';
 
 const COMPRESSIONS = [
@@ -10,7 +11,7 @@ const COMPRESSIONS = [
 const INSTANCING = 'EXT_mesh_gpu_instancing';
 const MODES = { triangles: 4, strip: 5, fan: 6 };
 const MOST_DEPTH = 500;
-const MOST_UNSTORED_VALUES = 2e6;
+const MOST_UNSTORED_VALUES = 1e7;
 
 function chunksOf(glb) {
     const view = new DataView(glb.buffer, glb.byteOffset, glb.length);
@@ -73,16 +74,29 @@ function trianglesUnder(roots, { nodes, meshes, accessors }) {
 const isSurface = ({ mode = MODES.triangles, attributes }) =>
     Object.values(MODES).includes(mode) && attributes.POSITION !== undefined;
 
+/** Morph targets matter only where the resting pose uses one. */
+function drawnPartOf({ primitives, weights }) {
+    const isMorphed = weights?.some(Boolean);
+    const drawn = ({ extensions, targets, ...primitive }) => (isMorphed ? { ...primitive, targets } : primitive);
+    return { weights, primitives: primitives.filter(isSurface).map(drawn) };
+}
+
+/** A small file can ask for any amount of memory, through views that overlap or accessors with nothing stored. */
+function refuseOverMemory({ accessors, bufferViews, meshes }) {
+    const usedBy = ({ attributes, targets = [] }) => [attributes, ...targets].flatMap(Object.values);
+    const used = new Set(meshes.flatMap(({ primitives }) => primitives.flatMap(usedBy)));
+    const unstored = [...used].map((index) => accessors[index]).filter(({ bufferView }) => bufferView === undefined);
+    const sumOf = (list, field) => list.reduce((sum, entry) => sum + Math.abs(entry[field]), 0);
+    if (sumOf(unstored, 'count') > MOST_UNSTORED_VALUES || sumOf(bufferViews, 'byteLength') > 3 * LIMITS.modelBytes) {
+        throw tooLarge();
+    }
+}
+
 /** The document cut down to the surfaces of its main scene, for three's loader. Refuses too many triangles. */
 export function surfacesOf(json) {
-    const { accessors = [], bufferViews, skins, materials } = json;
-    if (accessors.some(({ bufferView, count }) => bufferView === undefined && count > MOST_UNSTORED_VALUES)) {
-        throw damaged();
-    }
-    const meshes = (json.meshes ?? []).map(({ primitives, weights }) => ({
-        weights,
-        primitives: primitives.filter(isSurface).map(({ extensions, ...primitive }) => primitive),
-    }));
+    const { accessors = [], bufferViews = [], skins, materials } = json;
+    const meshes = (json.meshes ?? []).map(drawnPartOf);
+    refuseOverMemory({ accessors, bufferViews, meshes });
     const written = json.nodes ?? meshes.map((_, mesh) => ({ mesh }));
     // Without names: the loader is slow to make many equal ones unique.
     const nodes = written.map(({ name, camera, extensions, ...node }) => ({

@@ -1,6 +1,6 @@
 import { Color, SRGBColorSpace } from 'three';
 import { PLAIN_MATERIAL } from '../ModelBuilder.js';
-import { extensionOf } from '../ModelFiles.js';
+import { stemOf } from '../ModelFiles.js';
 import { eachStatement, numberOf } from '../text.js';
 
 const MAP_OPTION = /^-(?:(?:[ost]|mm)((?:\s+[-+.\d][-+.\de]*(?=\s)){1,3})|[a-z]+\s+\S+)\s+/i;
@@ -36,10 +36,9 @@ function librariesOf(lines, owner, files) {
         const paths = files.find(line, owner) ? [line] : line.split(/(?<=\.mtl)\s+/i);
         return paths.map((path) => ({ path, file: files.find(path, owner) }));
     });
-    if (!found.length) return [];
-    // A renamed library is still the one meant, if it is the only one.
-    const present = files.files.filter(({ name }) => extensionOf(name) === 'mtl');
-    if (found.length === 1 && present.length === 1) return present;
+    // A model and its library are often renamed together, and the old name stays inside.
+    const namesake = found.length === 1 && !found[0].file && files.find(`${stemOf(owner.name)}.mtl`, owner);
+    if (namesake) return [namesake];
     for (const { path, file } of found) if (!file) files.noteMissing(path, owner);
     return found.flatMap(({ file }) => file ?? []);
 }
