@@ -29,9 +29,9 @@ export function refuseSidewaysPhoto({ camRotation }) {
     throw new Refusal('Hold the phone the way that its screen is facing, or turn off its rotation lock.');
 }
 
-/** Stores a new shot from the phone's `camera` fields, in front of the photo that `asset` records. Returns the shot. */
-export function captureShot(tx, cursor, { camera, asset }) {
-    tx.put(asset);
-    changeSetup(tx, cursor, { shot: { ...PHONE_FOCUS, ...camera, backdropAssetId: asset.id, arAnchored: true } });
+/** Stores a new shot from the phone's `camera` fields, in front of the `photo` asset. Returns the shot. */
+export function captureShot(tx, cursor, { camera, photo }) {
+    tx.put(photo);
+    changeSetup(tx, cursor, { shot: { ...PHONE_FOCUS, ...camera, backdropAssetId: photo.id, arAnchored: true } });
     return newShot(tx, cursor);
 }
