@@ -2,7 +2,7 @@ import { clamp, curveThrough, dot, minus, normalized, plus } from './maths.js';
 
 // A field is `(x, y, z) => distance`, negative inside the shape.
 
-export function softMin(a, b, softness) {
+function softMin(a, b, softness) {
     const overlap = Math.max(0, 1 - Math.abs(a - b) / softness);
     return Math.min(a, b) - overlap * overlap * softness * 0.25;
 }

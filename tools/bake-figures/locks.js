@@ -7,7 +7,7 @@ import { CRANIUM } from './skull.js';
 // Hair is a close cap with separate locks laid over it. Places on the scalp are
 // [degrees round from the front towards the left, degrees above level, lift in metres].
 
-export const SCALP_CENTRE = [0, 0.028, -0.008];
+const SCALP_CENTRE = [0, 0.028, -0.008];
 export const HAIR_BOX = [
     [-1, -0.11, -0.17],
     [0.15, 0.19, 0.15],

@@ -6,7 +6,7 @@ import { cutSurface, meshField, reducerOf } from './mesher.js';
 // A part is `{ near, far }`, a mesh for each detail.
 
 export const NOTHING = { vertices: [], triangles: [] };
-export const DETAILS = ['near', 'far'];
+const DETAILS = ['near', 'far'];
 const CENTRE_CUT = 1;
 
 export const byDetail = (make) => Object.fromEntries(DETAILS.map((detail, index) => [detail, make(detail, index)]));

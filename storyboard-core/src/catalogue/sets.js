@@ -3,11 +3,13 @@ import { plain, wordsOf } from '../screenplay/words.js';
 import { HOMES } from './sets/homes.js';
 import { OUTDOORS } from './sets/outdoors.js';
 import { PERIOD_PLACES } from './sets/periodPlaces.js';
+import { VEHICLES } from './sets/vehicles.js';
+import { VENUES } from './sets/venues.js';
 import { WORKPLACES } from './sets/workplaces.js';
 
 export { objectsOfSet } from './sets/build.js';
 
-export const SETS = [...HOMES, ...WORKPLACES, ...PERIOD_PLACES, ...OUTDOORS];
+export const SETS = [...HOMES, ...WORKPLACES, ...VENUES, ...VEHICLES, ...PERIOD_PLACES, ...OUTDOORS];
 
 export const setById = (id) => SETS.find((set) => set.id === id);
 

@@ -12,7 +12,7 @@ const cachedByIndex = (derive) => {
 };
 
 /** A Map from each scene's id to its location. */
-export const sceneLocations = cachedByIndex((parts) => {
+const sceneLocations = cachedByIndex((parts) => {
     const scenes = scenesOf(parts);
     const locations = locationsOf(scenes.map(({ heading }) => heading));
     return new Map(scenes.map(({ id }, place) => [id, locations[place]]));

@@ -3,7 +3,7 @@ import { toLocal, toWorld } from './footprint.js';
 
 // Each returns changes by object id.
 
-export const SCALE_RANGE = { min: 0.01, max: 1000 };
+const SCALE_RANGE = { min: 0.01, max: 1000 };
 
 const changesTo = (objects, change) => Object.fromEntries(objects.map((object) => [object.id, change(object)]));
 

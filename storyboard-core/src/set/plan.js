@@ -33,7 +33,7 @@ export const PLAN_INKS = {
 
 const ACTOR_RADIUS = 0.3;
 const SHOT_REACH = 1.1;
-export const CAMERA_REACH = 3;
+const CAMERA_REACH = 3;
 
 const area = (ink, points) => ({ ink, points, isClosed: true });
 const path = (ink, points) => ({ ink, points, isClosed: false });
@@ -98,7 +98,7 @@ export const objectMark = (object, objects) => ({
 });
 
 /** The compass direction that a camera looks in. */
-export const headingOf = ({ camRotation }) => camRotation[1] + Math.PI;
+const headingOf = ({ camRotation }) => camRotation[1] + Math.PI;
 
 /** The point on the floor, `metres` ahead of a camera. */
 export const aheadOfCamera = (camera, metres) =>

@@ -37,7 +37,7 @@ export const wallBetween = (from, to) => ({
 });
 
 /** How far a point is from a wall's centre line, seen from above. */
-export function distanceToWall(wall, point) {
+function distanceToWall(wall, point) {
     const [x, , z] = toLocal(wall, point);
     return Math.hypot(Math.max(0, Math.abs(x) - wall.scale[0] / 2), z);
 }

@@ -1,31 +1,19 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { palette, shared } from '../styles/theme.js';
-import AppText from './AppText.js';
-import Icon from './Icon.js';
-import Touchable from './Touchable.js';
+import Choice from './Choice.js';
 
-/** One choice among `options`, each `{ value, label, icon, disabled }`. They wrap, or with `scrolls` stay on one line. */
+/** One choice among `options`. They wrap, or with `scrolls` stay on one line. */
 export default function Chips({ label, options, value, onChange, scrolls }) {
-    const chips = options.map((option) => {
-        const isChosen = option.value === value;
-        const color = isChosen ? palette.white : palette.charcoal;
-        return (
-            <Touchable
-                key={String(option.value)}
-                role="radio"
-                aria-checked={isChosen}
-                label={option.label}
-                disabled={option.disabled}
-                style={[styles.chip, isChosen && styles.chosen]}
-                onPress={() => onChange(option.value)}
-            >
-                {option.icon && <Icon name={option.icon} size={18} color={color} />}
-                <AppText variant="label" color={color} style={styles.text}>
-                    {option.label}
-                </AppText>
-            </Touchable>
-        );
-    });
+    const chips = options.map((option) => (
+        <Choice
+            key={String(option.value)}
+            option={option}
+            isChosen={option.value === value}
+            onChoose={onChange}
+            style={styles.chip}
+            textStyle={styles.text}
+        />
+    ));
     return (
         <View role="radiogroup" aria-label={label} style={!scrolls && shared.wrap}>
             {scrolls ? (
@@ -45,15 +33,6 @@ export default function Chips({ label, options, value, onChange, scrolls }) {
 }
 
 const styles = StyleSheet.create({
-    chip: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        justifyContent: 'center',
-        gap: 4,
-        paddingHorizontal: 12,
-        borderRadius: 10,
-        backgroundColor: palette.field,
-    },
-    chosen: { backgroundColor: palette.crimson },
+    chip: { paddingHorizontal: 12, backgroundColor: palette.field },
     text: { fontSize: 14 },
 });

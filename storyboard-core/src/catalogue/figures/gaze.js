@@ -8,7 +8,7 @@ const EYE_LIMITS = [14, 24, 0];
 // The head turns most of the way, and the eyes do the rest.
 const HEAD_SHARE = 0.82;
 
-export const withinLimits = (angles, limits) =>
+const withinLimits = (angles, limits) =>
     angles.map((angle, axis) => MathUtils.clamp(angle, -limits[axis], limits[axis]));
 
 function anglesTowards(target, from, frame, share = 1) {

@@ -1,13 +1,5 @@
 const LINO = '#aab3b0';
 
-const across = (places, make) => places.flatMap(make);
-
-const tableForTwo = ([x, z]) => [
-    ['restaurant-table', x, z],
-    ['chair', x - 0.75, z, 90],
-    ['chair', x + 0.75, z, -90],
-];
-
 export const WORKPLACES = [
     {
         id: 'office',
@@ -57,163 +49,6 @@ export const WORKPLACES = [
         lamps: [
             [0, 2.4, 0.9],
             [-1.2, 1.5, -2.1],
-        ],
-    },
-    {
-        id: 'bar',
-        name: 'Bar',
-        words: 'bar, pub, club, nightclub, saloon, tavern, inn, kneipe, бар',
-        room: {
-            size: [8, 7.4],
-            height: 3,
-            walls: '#5d3f37',
-            floor: '#5c4636',
-            ceiling: '#4a342c',
-            back: [
-                ['bar-shelf', -1.2],
-                ['bar-shelf', 0.9],
-                ['jukebox', 3],
-                ['barrel', -3.2],
-            ],
-            left: [
-                ['wall-lamp', -1.6],
-                ['painting', -0.4],
-                ['wall-lamp', 0.8],
-                ['doorway', 2.2],
-            ],
-            right: [
-                ['window', -1.4],
-                ['booth', 0.4],
-                ['window', 2.2],
-            ],
-        },
-        pieces: [
-            [
-                'bar-counter',
-                -0.15,
-                -2.2,
-                0,
-                {
-                    top: [
-                        ['bottle', 0.9, 0.1],
-                        ['drinking-glass', -0.4, 0.2],
-                        ['tankard', 0.4, 0.2],
-                    ],
-                },
-            ],
-            ['bar-stool', -0.75, -1.45, 60],
-            ['bar-stool', 0.45, -1.45, -60],
-            ['round-table', 2.8, 0.4, 0, { top: [['wine-glass', 0, 0]] }],
-            ['round-table', -3, -0.6],
-            ['stool', -3, 0.2, 180],
-            ...across([-1.2, 0.9], (x) => [['pendant-lamp', x, -2.2]]),
-        ],
-        lamps: [
-            [0, 2.4, 0.8],
-            [-0.15, 2, -2.4],
-        ],
-    },
-    {
-        id: 'restaurant',
-        name: 'Restaurant',
-        words: 'restaurant, diner, cafe, coffee shop, cafeteria, canteen, bistro, restaurante, кафе, ресторан',
-        isSeated: true,
-        room: {
-            size: [9, 8],
-            height: 3.1,
-            walls: '#d9b98f',
-            floor: '#70503c',
-            back: [
-                ['window', -2.9],
-                ['painting', -1],
-                ['wall-lamp', 0],
-                ['painting', 1],
-                ['window', 2.9],
-            ],
-            left: [
-                ['bar-shelf', -0.6],
-                ['mirror', 0.9],
-                ['painting', -2.4],
-                ['potted-plant', -3.2],
-                ['doorway', 2],
-            ],
-            right: [
-                ['window', -1.6],
-                ['window', 0.6],
-                ['wall-lamp', -0.5],
-                ['painting', 2.3],
-                ['potted-plant', -3.2],
-            ],
-        },
-        pieces: [
-            [
-                'round-table',
-                0,
-                0,
-                0,
-                {
-                    color: '#f1ece2',
-                    top: [
-                        ['plate', -0.22, 0],
-                        ['plate', 0.22, 0],
-                        ['wine-glass', -0.1, -0.25],
-                        ['wine-glass', 0.12, 0.25],
-                    ],
-                },
-            ],
-            ['chair', -0.7, 0, 90],
-            ['chair', 0.7, 0, -90],
-            ['chair', 0, -0.95],
-            ...across(
-                [
-                    [-2.6, -2.6],
-                    [0.2, -2.9],
-                    [3, -2.2],
-                ],
-                tableForTwo,
-            ),
-            ...across([-2.6, 0, 3], (x) => [['pendant-lamp', x, -2.5]]),
-        ],
-        lamps: [
-            [0, 2.4, 0.8],
-            [0, 2.1, -2.4],
-        ],
-    },
-    {
-        id: 'shop',
-        name: 'Shop',
-        words: 'shop, store, supermarket, grocery, pharmacy, mall, checkout, market, tienda, loja, laden, магазин',
-        room: {
-            size: [8, 7],
-            height: 3,
-            walls: '#e4e6d9',
-            floor: '#c3bcae',
-            back: [
-                ['shop-shelf', -2.8],
-                ['shop-shelf', -0.95],
-                ['shop-shelf', 0.9],
-                ['fridge', 2.4],
-                ['vending-machine', 3.35],
-            ],
-            left: [
-                ['shop-shelf', -1.4],
-                ['shop-shelf', 0.5],
-            ],
-            right: [
-                ['window', -1.4, { width: 2.2, sill: 0.5, height: 1.9 }],
-                ['doorway', 1.4],
-            ],
-        },
-        pieces: [
-            ['shop-counter', 2.6, -1, -90],
-            ['shopping-cart', -2.5, -1.7, 30],
-            ['cardboard-box', -3, 2],
-            ['strip-light', -1.5, -1],
-            ['strip-light', 1.5, -1],
-        ],
-        lamps: [
-            [0, 2.6, 0.8],
-            [0, 2.6, -2],
         ],
     },
     {
@@ -289,8 +124,8 @@ export const WORKPLACES = [
                 },
             ],
             ['chair', -1.9, -3.15],
-            ...across([-3.6, -2.5, 2.5, 3.6], (x) =>
-                across([-0.8, 0.8], (z) => [
+            ...[-3.6, -2.5, 2.5, 3.6].flatMap((x) =>
+                [-0.8, 0.8].flatMap((z) => [
                     ['school-desk', x, z, 180],
                     ['chair', x, z + 0.45, 180],
                 ]),
@@ -316,19 +151,19 @@ export const WORKPLACES = [
                 ['exit-sign', 0, { y: 2.35 }],
             ],
             left: [
-                ...across([-5.6, -2.2, 4.6], (z) => [['doorway', z]]),
+                ...[-5.6, -2.2, 4.6].flatMap((z) => [['doorway', z]]),
                 ['waiting-seats', -3.9],
                 ['noticeboard', -0.3],
                 ['painting', 2],
             ],
             right: [
-                ...across([-5, -0.9, 3], (z) => [['doorway', z]]),
+                ...[-5, -0.9, 3].flatMap((z) => [['doorway', z]]),
                 ['potted-plant', -6.8],
                 ['water-cooler', -3],
                 ['wall-clock', 0.8],
             ],
         },
-        pieces: across([-5.5, -2, 1.5, 5], (z) => [['strip-light', 0, z]]),
+        pieces: [-5.5, -2, 1.5, 5].flatMap((z) => [['strip-light', 0, z]]),
         lamps: [
             [0, 2.4, 1.2],
             [0, 2.4, -4],
@@ -400,55 +235,5 @@ export const WORKPLACES = [
             ['stool', -0.5, -1.9, -40],
         ],
         lamps: [[0, 2.4, 0.8]],
-    },
-    {
-        id: 'carriage',
-        name: 'Plane or train',
-        words: 'plane, airplane, aeroplane, aircraft, airliner, jet, 747, flight, train, train car, carriage, subway, subway car, bus, coach, поезд, самолет',
-        isSeated: true,
-        room: {
-            size: [4.6, 9],
-            height: 2.3,
-            walls: '#dfe2e6',
-            floor: '#4d5a70',
-            back: [
-                ['doorway', 1.3],
-                ['exit-sign', 0.2, { y: 1.9 }],
-            ],
-            ...Object.fromEntries(
-                ['left', 'right'].map((side) => [
-                    side,
-                    across([-3.2, -1.6, 0, 1.6], (z) => [['window', z, { width: 0.6, height: 0.5, sill: 0.9 }]]),
-                ]),
-            ),
-        },
-        pieces: across([0, -1.6, -3.2], (z) =>
-            [-1.3, -0.35, 1.65].map((x) => ['armchair', x, z, 0, { color: '#35598c' }]),
-        ),
-        lamps: [
-            [0, 2, 1.2],
-            [0, 2, -2],
-        ],
-    },
-    {
-        id: 'car',
-        name: 'Car interior',
-        words: 'car, taxi, cab, truck, van, jeep, suv, limo, limousine, sedan, chevy, chevrolet, cadillac, buick, pickup, cruiser, ambulance, carro, coche, voiture, auto, машина',
-        setting: 'both',
-        isSeated: true,
-        isConfined: true,
-        ground: '#77866a',
-        pieces: [
-            ...across([-24, -12, 0, 12], (z) => [['road', -1.6, z]]),
-            ['car', 0, 0, 0, { y: 0.06, color: '#38688f' }],
-            ...across([-22, -9, 4], (z) => [
-                ['utility-pole', 3.2, z],
-                ['tree', -8.5, z + 3, z * 20],
-                ['bush', 4.5, z + 6],
-            ]),
-            ['hill', 18, -30],
-            ['house', 13, -6, -90],
-        ],
-        lamps: [[0, 1.15, 0.95]],
     },
 ];

@@ -17,7 +17,7 @@ function withoutBoneyards(text) {
 
 const withoutNotes = (text) => text.replace(/\[\[(?:[^[\]\n]|\n(?!\n)|\[(?!\[)|\](?!\])){0,5000}\]\]/g, REMOVED);
 
-export function withoutEmphasis(text) {
+function withoutEmphasis(text) {
     if (!/[*_]/.test(text)) return text;
     const unwrap = (wrapped) => wrapped.replace(/(?<!\\)(\*{1,3})([^*\s](?:[^*]*[^*\s\\])?)\1/g, '$2');
     return unwrap(unwrap(text))

@@ -1,35 +1,22 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { palette } from '../../styles/theme.js';
-import AppText from '../AppText.js';
-import Touchable from '../Touchable.js';
+import Choice from '../Choice.js';
 
-/** One choice among `options` that share a single row. An option shows its short `caption` and speaks its `label`. */
+/** One choice among `options` that share a single row. */
 export default function Segments({ label, options, value, onChange, style }) {
     return (
         <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
             <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.row}>
-                {options.map((option) => {
-                    const isChosen = option.value === value;
-                    return (
-                        <Touchable
-                            key={String(option.value)}
-                            role="radio"
-                            aria-checked={isChosen}
-                            label={option.label}
-                            disabled={option.disabled}
-                            style={[styles.segment, isChosen && styles.chosen]}
-                            onPress={() => onChange(option.value)}
-                        >
-                            <AppText
-                                variant="label"
-                                color={isChosen ? palette.white : palette.charcoal}
-                                style={styles.text}
-                            >
-                                {option.caption ?? option.label}
-                            </AppText>
-                        </Touchable>
-                    );
-                })}
+                {options.map((option) => (
+                    <Choice
+                        key={String(option.value)}
+                        option={option}
+                        isChosen={option.value === value}
+                        onChoose={onChange}
+                        style={styles.segment}
+                        textStyle={styles.text}
+                    />
+                ))}
             </ScrollView>
         </View>
     );
@@ -38,7 +25,6 @@ export default function Segments({ label, options, value, onChange, style }) {
 const styles = StyleSheet.create({
     track: { borderRadius: 10, backgroundColor: palette.field, overflow: 'hidden' },
     row: { flexGrow: 1 },
-    segment: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 4, borderRadius: 10 },
-    chosen: { backgroundColor: palette.crimson },
+    segment: { flexGrow: 1, paddingHorizontal: 4 },
     text: { textAlign: 'center' },
 });

@@ -19,7 +19,7 @@ export const nameOf = (objects) => (objects.length === 1 ? objects[0].name : `${
 
 export const canScale = ({ kind }) => kind !== 'character' && kind !== 'light';
 
-export const pivotOf = (objects) => middleOf(objects.map(({ position }) => position));
+const pivotOf = (objects) => middleOf(objects.map(({ position }) => position));
 
 const withRiders = (objects, take) => [...objects, ...ridersOf(objects, take.objects)];
 

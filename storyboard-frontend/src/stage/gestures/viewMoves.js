@@ -55,7 +55,7 @@ export function zoomView(stage, factor, { x, y }) {
 }
 
 /** The view that holds `points`, whichever way up the screen is. */
-export function viewHolding(stage, points, mode) {
+function viewHolding(stage, points, mode) {
     const { centre, size } = boxAround(points);
     const { width, height } = stage.size;
     const shape = width && height ? width / height : 1;
