@@ -6,8 +6,17 @@ import { extensionOf } from 'storyboard-core/models/ModelFiles.js';
 const SIDE_FILE = /^(bin|mtl|png|jpe?g|webp|gif|bmp|avif|ktx2|tga|dds|tiff?)$/;
 const DEEPEST = 2;
 
+function entriesOf(folder) {
+    try {
+        return readdirSync(folder, { withFileTypes: true });
+    } catch {
+        // A neighbouring folder that may not be read holds nothing of this model's.
+        return [];
+    }
+}
+
 function sideFilesIn(folder, depth = 0) {
-    return readdirSync(folder, { withFileTypes: true }).flatMap((entry) => {
+    return entriesOf(folder).flatMap((entry) => {
         const file = path.join(folder, entry.name);
         if (entry.isFile()) return SIDE_FILE.test(extensionOf(file)) ? file : [];
         return entry.isDirectory() && depth < DEEPEST && !/^\.|^node_modules$/.test(entry.name)

@@ -10,8 +10,6 @@ import { dataUri } from '../../utilities/dataUri.js';
 import { askChoice } from '../../utilities/dialogs.js';
 import { preparePicture } from '../../utilities/pictures.js';
 
-// A heavier texture is likely to be larger than a phone needs.
-const HEAVIEST_TEXTURE = 1024 * 1024;
 const MOST_CHOICES = 30;
 
 export const cancelled = () => new Refusal('The import was cancelled.', { isCancelled: true });
@@ -20,17 +18,19 @@ async function chooseAmong(paths) {
     const choices = paths
         .slice(0, MOST_CHOICES)
         .map((path, value) => ({ label: fileNameOf(path), look: 'plain', value }));
-    const place = await askChoice({ title: 'Which model?', choices });
+    const message =
+        paths.length > MOST_CHOICES &&
+        `These are the first ${MOST_CHOICES} of ${paths.length}. For another, unzip the pack and choose its files.`;
+    const place = await askChoice({ title: 'Which model?', message, choices });
     if (place === null) throw cancelled();
     return place;
 }
 
-/** The stage loads only PNG and JPEG. A texture that this device cannot convert is named, and left off. */
+/** The stage loads only PNG and JPEG of a modest size. A texture that this device cannot convert is named, and left off. */
 async function convertTextures(model) {
     const converted = new Map();
     for (const { material } of model.meshes.filter((mesh) => mesh.material.image)) {
         const { name, bytes, mimeType } = material.image;
-        if (/png|jpeg/.test(mimeType) && bytes.length <= HEAVIEST_TEXTURE) continue;
         if (!converted.has(bytes)) {
             const preparing = preparePicture(dataUri(bytes, mimeType), { keepsAlpha: mimeType !== 'image/jpeg' });
             converted.set(bytes, await preparing.catch(() => void model.unreadable.push(name)));
