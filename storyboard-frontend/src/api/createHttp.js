@@ -1,3 +1,4 @@
+import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import axios from 'axios';
 import Refusal from 'storyboard-core/project/Refusal.js';
 
@@ -18,21 +19,38 @@ function stopWatching({ stall } = {}) {
     if (stall) clearTimeout(Object.assign(stall, { isOver: true }).timer);
 }
 
+function problemIn({ data, config }) {
+    if (config.responseType !== 'arraybuffer') return data;
+    try {
+        return JSON.parse(utf8toStringLoose(new Uint8Array(data)));
+    } catch {
+        return null;
+    }
+}
+
+/** Hotel Wi-Fi answers everything with a page of its own, which must not pass for a saved edit. */
+function bodyOf({ status, headers, data }) {
+    if (status === 204 || /json|octet-stream/.test(headers['content-type'])) return data;
+    throw new Refusal('There is no 3D Storyboard server at that address, or this network is in the way.');
+}
+
 function refusalFor(error) {
     if (axios.isCancel(error)) return new Refusal('The server took too long to answer.');
     if (!error.response) return new Refusal('The server cannot be reached. Check your connection and its address.');
-    const { status, data } = error.response;
-    return new Refusal(data?.message ?? `The server answered with error ${status}.`, { status, code: data?.code });
+    const { status } = error.response;
+    const { message = `The server answered with error ${status}.`, code } = problemIn(error.response) ?? {};
+    return new Refusal(message, { status, code });
 }
 
 /**
  * Calls resolve to the answer's body, or reject with a Refusal that has the server's `status` and `code`.
- * `currentSession()` gives `{ address, token }` or null. A call's own `baseURL` reaches another server, without the token.
+ * `currentSession()` gives `{ address, token }` or null, unless a call names its own `session`.
+ * A call's own `baseURL` reaches another server, without the token.
  */
 export function createHttp({ currentSession, onSessionRefused }) {
     const http = axios.create({ proxy: false });
     const prepare = (config) => {
-        const session = currentSession();
+        const session = config.session ?? currentSession();
         config.baseURL ??= session?.address;
         if (!config.baseURL) throw new Refusal('Sign in to continue.', { status: 401 });
         if (config.baseURL === session?.address) {
@@ -42,11 +60,12 @@ export function createHttp({ currentSession, onSessionRefused }) {
         watchForStall(config);
         return config;
     };
-    http.interceptors.request.use(prepare);
+    // At once, so that a call belongs to whoever was signed in when it was made.
+    http.interceptors.request.use(prepare, null, { synchronous: true });
     http.interceptors.response.use(
-        ({ config, data }) => {
-            stopWatching(config);
-            return data;
+        (response) => {
+            stopWatching(response.config);
+            return bodyOf(response);
         },
         (error) => {
             if (error instanceof Refusal) throw error;
@@ -54,7 +73,8 @@ export function createHttp({ currentSession, onSessionRefused }) {
             const refusal = refusalFor(error);
             const isSessionRefused = refusal.status === 401 && refusal.code !== 'sign_in_refused';
             // A late answer to an earlier session must not end this one.
-            if (isSessionRefused && error.config.session === currentSession()) onSessionRefused?.();
+            const token = error.config?.session?.token;
+            if (isSessionRefused && token && token === currentSession()?.token) onSessionRefused?.();
             throw refusal;
         },
     );

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { Linking, Platform } from 'react-native';
 import { guestNameSchema, webAddressSchema } from 'storyboard-core/project/accountFields.js';
 import { newId } from 'storyboard-core/project/ids.js';
 import { counted } from 'storyboard-core/screenplay/words.js';
@@ -47,6 +48,8 @@ function Offer({ navigation, server, invitation, preview }) {
             await (session ? keepSession({ ...session, address: server }) : sync.refresh());
         }),
     );
+    const openInApp = () =>
+        Linking.openURL(`storyboard://invite/${encodeURIComponent(invitation)}?server=${encodeURIComponent(server)}`);
     return (
         <>
             <AppText variant="title">{preview.title}</AppText>
@@ -68,6 +71,7 @@ function Offer({ navigation, server, invitation, preview }) {
             {!user && (
                 <Button look="link" label="Sign in first" onPress={() => navigation.navigate('SignIn', { server })} />
             )}
+            {Platform.OS === 'web' && <Button look="link" label="Open in the app instead" onPress={openInApp} />}
         </>
     );
 }

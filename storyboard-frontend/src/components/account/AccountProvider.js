@@ -1,3 +1,4 @@
+import { useNetInfo } from '@react-native-community/netinfo';
 import { createContext, use, useEffect, useMemo, useState } from 'react';
 import { filePartOf } from '../../api/filePart';
 import { http } from '../../api/http.js';
@@ -15,16 +16,18 @@ export const useAccount = () => use(AccountContext);
 export default function AccountProvider({ children }) {
     const { session } = useSavedSession();
     const [socket, setSocket] = useState(null);
-    const [isOnline, setIsOnline] = useState(false);
+    const [isConnected, setIsConnected] = useState(false);
+    // A socket takes most of a minute to notice that the network has gone.
+    const isOnline = useNetInfo().isConnected !== false && isConnected;
 
     useEffect(() => {
         if (!session) return;
-        sync.connect({ ...session.user, address: session.address, server: projectCalls(http, filePartOf) });
+        sync.connect({ ...session.user, address: session.address, server: projectCalls(http, filePartOf, session) });
         const opened = openSocket(session);
         const catchUp = () => sync.refresh();
         opened.socket
-            .on('connect', () => setIsOnline(true))
-            .on('disconnect', () => setIsOnline(false))
+            .on('connect', () => setIsConnected(true))
+            .on('disconnect', () => setIsConnected(false))
             .on('connect', catchUp)
             .on('projects:changed', catchUp)
             .on('project:changed', ({ projectId }) => sync.remoteChanged(projectId));
@@ -33,7 +36,7 @@ export default function AccountProvider({ children }) {
             opened.close();
             sync.disconnect();
             setSocket(null);
-            setIsOnline(false);
+            setIsConnected(false);
         };
     }, [session]);
 
