@@ -1,5 +1,15 @@
 import { letterbox } from '../camera/lens.js';
-import { INK, LINE_SPACING, bodyOf, headerItems, linesNeeded, pageSize, textItem, textWidth } from './page.js';
+import {
+    INK,
+    LINE_SPACING,
+    bodyOf,
+    headerItems,
+    linesNeeded,
+    packedLines,
+    pageSize,
+    textItem,
+    textWidth,
+} from './page.js';
 
 const GUTTER = 16;
 const GAP = 4;
@@ -27,8 +37,8 @@ function linesReserved(fields) {
 }
 
 function titleItems({ number, heading }, { x, y, width }, size) {
-    const numberWidth = number ? textWidth(number, size * TITLE_SCALE) + size : 0;
-    const headingBox = { x: x + numberWidth, y: y + size * 0.33, width: Math.max(0, width - numberWidth) };
+    const numberWidth = number ? Math.min(width, textWidth(number, size * TITLE_SCALE) + size) : 0;
+    const headingBox = { x: x + numberWidth, y: y + size * 0.33, width: width - numberWidth };
     return [
         number &&
             textItem(number, { x, y, width: numberWidth, size: size * TITLE_SCALE, bold: true, color: INK.accent }),
@@ -51,24 +61,24 @@ function captionItems(facts, box, size) {
     const data = DATA_FIELDS.filter((field) => facts[field]).map((field) =>
         field === 'height' ? `Height ${facts.height}` : facts[field],
     );
-    write(data.join(' · '), linesLeft(), { color: INK.soft });
+    write(packedLines(data, ' · ', box.width, size).join('\n'), linesLeft(), { color: INK.soft });
     // Notes and lines each get half of the room, and whatever the other does not need.
     write(facts.notes, Math.max(Math.ceil(linesLeft() / 2), linesLeft() - needs(facts.lines)));
     write(facts.lines, linesLeft(), { italic: true });
     return items;
 }
 
-function cellItems(shot, cell, fields, size) {
+function cellItems(shot, cell, fields, { columns, textSize: size }) {
     const reserved = linesReserved(fields) * size * LINE_SPACING;
     const fitted = letterbox({ width: cell.width, height: cell.height - (reserved && reserved + GAP) }, shot.aspect);
-    const frame = { ...fitted, x: cell.x + fitted.x, y: cell.y + (reserved ? 0 : fitted.y) };
+    // Frame and caption share a left edge. In a narrow cell the caption needs all of the width.
+    const inset = reserved && columns > 1 ? 0 : fitted.x;
+    const frame = { ...fitted, x: cell.x + inset, y: cell.y + (reserved ? 0 : fitted.y) };
     const items = [{ kind: 'picture', uri: shot.uri, ...frame }];
     if (!reserved) return items;
     if (shot.arrows) items.push({ kind: 'drawing', svg: shot.arrows, ...frame });
 
     const top = frame.y + frame.height + GAP;
-    // Under a narrow frame the caption still takes most of the cell.
-    const inset = Math.min(fitted.x, cell.width * 0.06);
     const caption = { x: cell.x + inset, y: top, width: cell.width - 2 * inset, height: cell.y + cell.height - top };
     if (shot.plan) {
         const side = Math.min(caption.height, caption.width * 0.36);
@@ -91,7 +101,8 @@ function cellItems(shot, cell, fields, size) {
  * `options` holds `paper`, `perPage` and `fields`, and for the header `title`, `date`, `pageNumber` and `pageCount`.
  */
 export function boardPage(shots, options) {
-    const { columns, rows, textSize } = LAYOUTS[options.perPage];
+    const layout = LAYOUTS[options.perPage];
+    const { columns, rows } = layout;
     const size = boardPageSize(options);
     const hasData = options.fields.length > 0;
     const body = bodyOf(size, hasData);
@@ -100,7 +111,7 @@ export function boardPage(shots, options) {
     const cells = shots.flatMap((shot, index) => {
         const x = body.x + (index % columns) * (width + GUTTER);
         const y = body.y + Math.floor(index / columns) * (height + GUTTER);
-        return cellItems(shot, { x, y, width, height }, options.fields, textSize);
+        return cellItems(shot, { x, y, width, height }, options.fields, layout);
     });
     return { ...size, items: [...(hasData ? headerItems(size, options) : []), ...cells] };
 }

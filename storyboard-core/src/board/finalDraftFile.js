@@ -78,7 +78,9 @@ function withPictureParagraphs(xml, frames) {
  * A frame is `{ scriptIndex, pictureId, aspect, name, png }`, where `await png()` draws it.
  */
 export async function* finalDraftWithFrames(xml, frames) {
-    const script = withPictureParagraphs(xml, frames).replace(/^(<\?xml[^>]*encoding=["'])utf-16[^"']*/i, '$1UTF-8');
+    const script = withPictureParagraphs(xml, frames)
+        .replace(/<Images\s*\/>/, '<Images></Images>')
+        .replace(/^(<\?xml[^>]*encoding=["'])utf-16[^"']*/i, '$1UTF-8');
     const listEnd = script.lastIndexOf('</Images>');
     const at = listEnd < 0 ? script.lastIndexOf('</FinalDraft>') : listEnd;
     yield utf8(script.slice(0, at) + (listEnd < 0 ? '<Images>' : ''));

@@ -21,10 +21,23 @@ function glyphWidth(glyph) {
 
 export const textWidth = (text, size) => [...text].reduce((sum, glyph) => sum + glyphWidth(glyph), 0) * size;
 
+/** Fills lines with `pieces`, such as words. A piece that is wider than a line has one to itself. */
+export function packedLines(pieces, separator, width, size) {
+    const lines = [];
+    for (const piece of pieces) {
+        const joined = lines.length ? lines.at(-1) + separator + piece : null;
+        if (joined !== null && textWidth(joined, size) <= width) lines[lines.length - 1] = joined;
+        else lines.push(piece);
+    }
+    return lines;
+}
+
 export function linesNeeded(text, width, size) {
     if (!text) return 0;
-    const wrapped = (paragraph) => Math.max(1, Math.ceil(textWidth(paragraph, size) / width));
-    return text.split('\n').reduce((sum, paragraph) => sum + wrapped(paragraph), 0);
+    return text
+        .split('\n')
+        .flatMap((paragraph) => packedLines(paragraph.split(' '), ' ', width, size))
+        .reduce((sum, line) => sum + Math.max(1, Math.ceil(textWidth(line, size) / width)), 0);
 }
 
 /** Text that runs past its `lines` ends in an ellipsis, so nothing can overflow. */

@@ -4,19 +4,27 @@ import { PLAN_INKS, planOf } from '../set/plan.js';
 import { INK } from './page.js';
 
 const SIDE = 140;
-const MARGIN_M = 1;
+const MARGIN_M = 0.8;
+const LARGEST_ROOM_M = 10;
+const NAME_SIZE = 9;
+const ACTOR_RADIUS_M = 0.3;
 const SMALLEST_SPAN_M = 4;
 const NAME_LENGTH = 10;
 
-/** The camera, the actors and the room; or with no room, enough ground around them. */
+const spanOf = ({ size }) => Math.max(size[0], size[2]);
+
+/** The camera and the actors, with their moves, and each floor that is small enough to be a room. */
 function extentOf({ camera, objects }) {
-    const rooms = objects.filter(({ kind }) => kind === 'floor').flatMap(footprintOf);
-    const actors = objects.filter(({ kind }) => kind === 'character').map(({ position }) => position);
-    const { centre, size } = boxAround([
-        camera.camPosition,
-        ...(rooms.length + actors.length ? [...rooms, ...actors] : [[0, 0, 0]]),
-    ]);
-    return { centre, span: Math.max(SMALLEST_SPAN_M, size[0] + 2 * MARGIN_M, size[2] + 2 * MARGIN_M) };
+    const rooms = objects
+        .filter(({ kind }) => kind === 'floor')
+        .map(footprintOf)
+        .filter((corners) => spanOf(boxAround(corners)) <= LARGEST_ROOM_M);
+    const actors = objects.filter(({ kind }) => kind === 'character');
+    const marks = actors.flatMap(({ position, endMark }) => [position, endMark?.position ?? position]);
+    const seen = [...rooms.flat(), ...marks];
+    const lenses = [camera.camPosition, (camera.move ?? camera).camPosition];
+    const box = boxAround([...lenses, ...(seen.length ? seen : [[0, 0, 0]])]);
+    return { centre: box.centre, span: Math.max(SMALLEST_SPAN_M, spanOf(box) + 2 * MARGIN_M) };
 }
 
 /** A shot's overhead plan, as a square drawing. */
@@ -29,16 +37,20 @@ export function planSvg(take) {
         const paint = `fill="${isClosed ? fill : 'none'}" fill-opacity="${opacity}" stroke="${stroke}" stroke-width="${width * 0.6}"`;
         return `<path d="M${points.map(onPage).join('L')}${isClosed ? 'Z' : ''}" ${paint}/>`;
     };
-    const nameSvg = ({ text, at }) => {
-        const [x, y] = onPage([at[0], 0, at[2] - 0.45]);
+    // Names go above and below by turns, so that those of two who stand together do not collide.
+    const nameSvg = ({ text, at }, place) => {
+        const isAbove = place % 2 === 0;
+        const [x, y] = onPage([at[0], 0, at[2] + (isAbove ? -ACTOR_RADIUS_M : ACTOR_RADIUS_M)]);
+        const baseline = Number(y) + (isAbove ? -2 : NAME_SIZE);
         const name = escapeHtml([...text].slice(0, NAME_LENGTH).join(''));
-        return `<text x="${x}" y="${y}" font-size="8" text-anchor="middle" fill="${INK.strong}">${name}</text>`;
+        return `<text x="${x}" y="${baseline}" font-size="${NAME_SIZE}" text-anchor="middle" fill="${INK.strong}">${name}</text>`;
     };
     const marks = planOf(take);
+    const names = marks.map(({ label }) => label).filter((label) => label?.kind === 'actor');
     const drawn = [
         `<rect width="${SIDE}" height="${SIDE}" fill="#EEEEEE"/>`,
         ...marks.flatMap(({ shapes }) => shapes).map(shapeSvg),
-        ...marks.filter(({ label }) => label?.kind === 'actor').map(({ label }) => nameSvg(label)),
+        ...names.sort((a, b) => a.at[2] - b.at[2]).map(nameSvg),
     ];
     return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${SIDE} ${SIDE}">${drawn.join('')}</svg>`;
 }

@@ -4,22 +4,25 @@ import { INK, LINE_SPACING, bodyOf, headerItems, linesNeeded, pageSize, ruleItem
 
 const TEXT_SIZE = 8;
 const PADDING = 4;
+const COLUMN_GAP = 7;
 const HEAD_HEIGHT = 28;
+// One long note must not take a page to itself. The CSV holds it whole.
+const MOST_LINES = 12;
 
 // Each column's share of the page.
 const COLUMN_WEIGHTS = {
-    number: 4.5,
-    heading: 12,
+    number: 5.5,
+    heading: 11,
     size: 9,
     sensor: 8,
-    lens: 5,
-    ratio: 4.5,
-    height: 5,
-    fStop: 4,
+    lens: 5.5,
+    ratio: 5,
+    height: 5.5,
+    fStop: 5,
     move: 7,
-    duration: 5.5,
-    notes: 16,
-    lines: 20,
+    duration: 6.5,
+    notes: 18,
+    lines: 18,
 };
 
 const listedFields = (fields) =>
@@ -30,28 +33,26 @@ function columnsAcross(body, fields) {
     const unit = body.width / listed.reduce((sum, { id }) => sum + COLUMN_WEIGHTS[id], 0);
     let x = body.x;
     return listed.map(({ id, label }) => {
-        const column = { id, label, x, width: COLUMN_WEIGHTS[id] * unit - PADDING };
+        const column = { id, label, x, width: COLUMN_WEIGHTS[id] * unit - COLUMN_GAP };
         x += COLUMN_WEIGHTS[id] * unit;
         return column;
     });
 }
 
-// Narrow columns lose more to word breaks than an estimate allows for.
-const cellLines = (text, { width }) => linesNeeded(text, width - 2 * TEXT_SIZE, TEXT_SIZE);
+const cellLines = (text, { width }) => linesNeeded(text, width, TEXT_SIZE);
 
 /** The pages of a table with a row for each shot's facts. */
 export function shotListPages(allFacts, { paper, fields, title, date }) {
     const size = pageSize(paper, true);
     const body = bodyOf(size, true);
     const columns = columnsAcross(body, fields);
-    const mostLines = Math.floor((body.height - HEAD_HEIGHT - 2 * PADDING) / (TEXT_SIZE * LINE_SPACING));
     const head = columns.map(({ label, x, width }) =>
         textItem(label, { x, y: body.y, width, size: TEXT_SIZE, lines: 2, bold: true, color: INK.soft }),
     );
     const pages = [];
     let y = Infinity;
     for (const facts of allFacts) {
-        const lines = Math.min(mostLines, Math.max(...columns.map((column) => cellLines(facts[column.id], column))));
+        const lines = Math.min(MOST_LINES, Math.max(...columns.map((column) => cellLines(facts[column.id], column))));
         const height = lines * TEXT_SIZE * LINE_SPACING + 2 * PADDING;
         if (y + height > body.y + body.height) {
             pages.push([...head]);

@@ -14,11 +14,11 @@ const PATH_STEPS = 40;
 const fromCorners = (outer, inner) =>
     CORNERS.map(([x, y]) => [outer, inner].map(([across, down]) => [0.5 + x * across, 0.5 + y * down]));
 
-// Each is drawn for the positive direction. They keep to the frame's edges, and clear of each other.
+// Each is drawn for the positive direction. They keep to the frame's edges, clear of each other and the watermark.
 const CAMERA_ARROWS = {
     dolly: fromCorners([0.47, 0.45], [0.37, 0.3]),
     zoom: fromCorners([0.35, 0.27], [0.28, 0.17]),
-    truck: [[0.36, 0.64].map((x) => [x, 0.9])],
+    truck: [[0.36, 0.64].map((x) => [x, 0.79])],
     pan: [[0.36, 0.64].map((x) => [x, 0.09])],
     pedestal: [[0.68, 0.32].map((y) => [0.06, y])],
     tilt: [[0.68, 0.32].map((y) => [0.94, y])],

@@ -8,8 +8,11 @@ export async function writeCacheFile({ name, bytes, pieces = [bytes] }) {
     const handle = file.open();
     try {
         for await (const piece of pieces) handle.writeBytes(piece);
-    } finally {
+    } catch (error) {
         handle.close();
+        file.delete();
+        throw error;
     }
+    handle.close();
     return file;
 }

@@ -49,7 +49,9 @@ function PageItem({ item, scale, onLoad, onError }) {
 /** Lays a board's page out off screen, and captures it once its pictures have loaded. */
 export default function PagePicture({ page, format, onCaptured, onError }) {
     const sheet = useRef(null);
-    const [waiting, setWaiting] = useState(page.items.filter(({ kind }) => kind === 'picture').length);
+    // By place, since an Image may report its load more than once.
+    const [loaded, setLoaded] = useState([]);
+    const waiting = page.items.filter(({ kind }) => kind === 'picture').length - loaded.length;
     useEffect(() => {
         if (waiting) return;
         const options = {
@@ -64,7 +66,7 @@ export default function PagePicture({ page, format, onCaptured, onError }) {
     }, [waiting, format, onCaptured, onError]);
 
     const scale = PIXELS_PER_POINT / PixelRatio.get();
-    const loaded = () => setWaiting((count) => count - 1);
+    const markLoaded = (index) => setLoaded((places) => (places.includes(index) ? places : [...places, index]));
     const failed = () => onError(new Error('A frame could not be laid on the page.'));
     return (
         <View aria-hidden style={styles.offScreen}>
@@ -74,7 +76,7 @@ export default function PagePicture({ page, format, onCaptured, onError }) {
                 style={[styles.sheet, { width: page.width * scale, height: page.height * scale }]}
             >
                 {page.items.map((item, index) => (
-                    <PageItem key={index} item={item} scale={scale} onLoad={loaded} onError={failed} />
+                    <PageItem key={index} item={item} scale={scale} onLoad={() => markLoaded(index)} onError={failed} />
                 ))}
             </View>
         </View>

@@ -31,9 +31,10 @@ export async function* shotsOfJob(job) {
 }
 
 /** Resolves to `{ bytes, width, height }`. Every target's pictures come from here, so none can miss the watermark. */
-export function drawFrame({ session, watermark, signal }, take, format) {
+export async function drawFrame({ session, watermark, signal }, take, format) {
+    const picture = await renderStill(take, { width: FRAME_WIDTH, format, session, watermark });
     if (signal.aborted) throw new ExportCancelled();
-    return renderStill(take, { width: FRAME_WIDTH, format, session, watermark });
+    return picture;
 }
 
 export async function* picturedShots(job, format) {

@@ -1,0 +1,85 @@
+import { strFromU8, unzipSync } from 'fflate';
+import { PNG } from 'pngjs';
+import { readScreenplay } from 'storyboard-core/screenplay/readScreenplay.js';
+import { picturesIn } from '../../../storyboard-core/test/support/finalDraftPictures.js';
+import { catchDownload, expect, expectAccessibleControls, saveScreenshot, test } from './harness/index.js';
+import { catchPdf, readPdf } from './harness/printing.js';
+import { openBoardedProject } from './support/board.js';
+import { button, choice } from './support/editor.js';
+import { openMenu } from './support/saving.js';
+
+const ASPECTS = [2.39, 1.33, 1.77, 1.5, 1.85, 2.35];
+
+/** The number of pixels that differ between two pictures, in their upper and lower halves. */
+function differences(first, second) {
+    const [a, b] = [first, second].map((bytes) => PNG.sync.read(Buffer.from(bytes)).data);
+    const counts = [0, 0];
+    for (let at = 0; at < a.length; at += 4) if (a[at] !== b[at]) counts[at < a.length / 2 ? 0 : 1]++;
+    return counts;
+}
+
+test('acceptance 11: six shots, four to a page, camera view only, make two pages with no data', async ({ page }) => {
+    await openBoardedProject(page, (place) => ({ aspect: ASPECTS[place], notes: 'Hold on her hands.' }));
+    await button(page, 'Export').tap();
+    await expectAccessibleControls(page);
+    await choice(page, '4').tap();
+    await page.getByRole('checkbox', { name: 'Camera view only' }).tap();
+    await saveScreenshot(page, 'export-choices');
+    const start = button(page, 'Export 6 shots');
+
+    await start.tap();
+    await button(page, 'Cancel').tap();
+    await expect(page.getByText('Exporting')).toBeHidden();
+    await expect(page.locator('#print-sheet')).toHaveCount(0);
+
+    const { pages, pictures } = readPdf(await catchPdf(page, start));
+    expect(pages.map((text) => text.trim())).toEqual(['', '']);
+    expect(pictures).toEqual([803, 1440, 1080, 1280, 1038, 817].map((height) => [1920, height]));
+
+    await page.getByRole('checkbox', { name: 'Camera view only' }).tap();
+    await choice(page, 'Shot list PDF').tap();
+    const list = readPdf(await catchPdf(page, start));
+    expect(list.pages).toHaveLength(1);
+    for (const text of ['1A', '2C', 'Hold on her hands.', 'TOMAS: Gone at noon.'])
+        expect(list.pages[0]).toContain(text);
+});
+
+test('acceptance 4: a 2.39 shot shows its ratio in its data, and goes to every target', async ({ page }) => {
+    const notes = `=Café <b>镜头推近</b>\nالقارب\n${'Hold on her hands. '.repeat(400)}`.trim();
+    await openBoardedProject(page, () => ({ aspect: 2.39, notes }));
+    await button(page, /^Scene 1:/).tap();
+    await openMenu(page, 'Shot menu');
+    const shared = await catchDownload(page, button(page, 'Share this shot'));
+    expect(shared.name).toBe('The Boat - 1A.jpg');
+    expect([...shared.bytes.subarray(0, 2)]).toEqual([0xff, 0xd8]);
+
+    await openMenu(page, 'Shot menu');
+    await button(page, 'Export').tap();
+    await choice(page, 'This shot').tap();
+    await choice(page, 'Letter').tap();
+    const start = button(page, 'Export 1 shot');
+    const { pages, pictures } = readPdf(await catchPdf(page, start));
+    expect(pictures).toEqual([[1920, 803]]);
+    expect(pages).toHaveLength(1);
+    for (const text of ['The Boat', 'Page 1 of 1', '1A', '2.39:1', '=Café <b>', '镜头推近']) {
+        expect(pages[0]).toContain(text);
+    }
+    expect(pages[0].normalize('NFKC')).toMatch(/\p{Script=Arabic}{6}/u);
+
+    await choice(page, 'Final Draft file').tap();
+    const script = (await catchDownload(page, start)).bytes;
+    const { scenes } = await readScreenplay(script);
+    expect(scenes.map(({ heading }) => heading)).toEqual(['INT. KITCHEN - DAY', 'EXT. BEACH - DUSK']);
+    const [marked] = picturesIn(script.toString());
+
+    await button(page, 'Remove').tap();
+    await button(page, 'Choose lifetime').tap();
+    await choice(page, 'Production service').tap();
+    await choice(page, 'PNG').tap();
+    const files = unzipSync((await catchDownload(page, start)).bytes);
+    expect(Object.keys(files)).toEqual(['1 1A.png', 'shot-list.csv']);
+    expect(strFromU8(files['shot-list.csv'])).toContain(`"'${notes}"`);
+    const [above, below] = differences(marked, files['1 1A.png']);
+    expect(above).toBe(0);
+    expect(below, 'the watermark has gone').toBeGreaterThan(10000);
+});
