@@ -11,17 +11,28 @@ async function render(context) {
     }
 }
 
+async function renderSmall(context) {
+    const whole = await render(context);
+    const longSide = whole.width > whole.height ? 'width' : 'height';
+    if (whole[longSide] <= LIMITS.photoPixels) return whole;
+    whole.release();
+    return render(context.resize({ [longSide]: LIMITS.photoPixels }));
+}
+
 /** A picture as the stage can load it: upright, at most 2,048 px, and drawn afresh, so with no location data. */
 export async function preparePicture(uri, { keepsAlpha = false } = {}) {
-    const context = ImageManipulator.manipulate(uri);
-    let image = await render(context);
-    if (Math.max(image.width, image.height) > LIMITS.photoPixels) {
-        const longSide = image.width > image.height ? 'width' : 'height';
-        image = await render(context.resize({ [longSide]: LIMITS.photoPixels }));
-    }
     const format = keepsAlpha ? SaveFormat.PNG : SaveFormat.JPEG;
-    const { base64, width, height } = await image.saveAsync({ format, compress: 0.88, base64: true });
-    return { bytes: fromBase64(base64), width, height, mimeType: `image/${format}` };
+    const context = ImageManipulator.manipulate(uri);
+    let image;
+    try {
+        image = await renderSmall(context);
+        const { base64, width, height } = await image.saveAsync({ format, compress: 0.88, base64: true });
+        return { bytes: fromBase64(base64), width, height, mimeType: `image/${format}` };
+    } finally {
+        // A photo's bitmap is tens of megabytes that the garbage collector is slow to notice.
+        image?.release();
+        context.release();
+    }
 }
 
 /** Prepares and stores a picture, and resolves to its asset record, for an edit to put. */
