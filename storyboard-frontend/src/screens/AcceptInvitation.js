@@ -15,8 +15,9 @@ import Notice from '../components/Notice.js';
 import ScreenFrame from '../components/ScreenFrame.js';
 import TextField from '../components/TextField.js';
 import { library, sync } from '../storage/library.js';
+import { foundServer } from '../utilities/foundServer';
 import { showingErrors } from '../utilities/messages.js';
-import { foundServer, keepSession } from '../utilities/session.js';
+import { keepSession } from '../utilities/session.js';
 
 const RIGHTS = { view: 'play and export', edit: 'edit' };
 

@@ -1,6 +1,5 @@
-import Constants from 'expo-constants';
-import { Platform } from 'react-native';
 import { sync } from '../storage/library.js';
+import { foundServer } from './foundServer';
 import { rememberedStore } from './rememberedStore.js';
 import { vault } from './vault';
 
@@ -10,14 +9,6 @@ export const useSavedSession = rememberedStore('session', { session: null }, vau
 const useLastServer = rememberedStore('server', { address: null });
 
 export const currentSession = () => useSavedSession.getState().session;
-
-/** Under `npm start` the backend runs beside the development server. A served web app has it at its own origin. */
-export function foundServer() {
-    const port = process.env.EXPO_PUBLIC_BACKEND_PORT;
-    if (Platform.OS === 'web') return port ? `http://${window.location.hostname}:${port}` : window.location.origin;
-    const host = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '');
-    return host && port ? `http://${host}:${port}` : (process.env.EXPO_PUBLIC_SERVER_URL ?? '');
-}
 
 export const suggestedServer = () => currentSession()?.address ?? useLastServer.getState().address ?? foundServer();
 
