@@ -1,6 +1,6 @@
 import { WebGLRenderer } from 'three';
 import { decodeImage } from './decodeImage';
-import { isGlAsleep, watchSurface } from './watchSurface.js';
+import { isGlAsleep, watchSurface } from './watchSurface';
 
 /**
  * What React Three Fiber's canvas is given as its renderer. A frame here is several passes, and on a phone

@@ -13,7 +13,6 @@ export function watchSurface(requestFrame) {
     let timers = [];
     const cancel = () => timers.forEach(clearTimeout);
     function redraw() {
-        if (Platform.OS === 'web') return;
         cancel();
         timers = REDRAWS_AFTER_MS.map((delay) => setTimeout(requestFrame, delay));
     }
