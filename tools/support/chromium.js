@@ -1,7 +1,8 @@
 import { findProgram } from './programs.js';
 
 export const findChromium = () =>
-    process.env.CHROMIUM_PATH ?? findProgram('chromium', 'chromium-browser', 'google-chrome');
+    process.env.CHROMIUM_PATH ??
+    findProgram('chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome');
 
 /** Playwright launch options: the installed Chromium, drawing in software and making no calls of its own. */
 export const chromiumOptions = () => ({

@@ -27,7 +27,7 @@ const hasFontFor = (language) => spawnSync('fc-list', [`:lang=${language}`]).std
 
 /** Debian's packages that tests need, each with a way to tell that it, or its like, is present. */
 const TEST_PROGRAMS = {
-    chromium: findChromium,
+    'chromium-headless-shell': findChromium,
     'mariadb-server': () => findProgram('mariadbd', 'mysqld'),
     'redis-server': () => findProgram('redis-server'),
     rclone: () => findProgram('rclone'),
