@@ -51,7 +51,7 @@ export function installTestPrograms() {
     const missing = missingPrograms();
     if (!missing.length) return;
     console.error(`Some tests need programs that are missing. On Debian: sudo apt-get install ${missing.join(' ')}`);
-    if (!missing.includes('chromium')) return;
+    if (findChromium()) return;
     console.error('Put Chromium on PATH, or set CHROMIUM_PATH to it.');
     process.exit(1);
 }
