@@ -56,7 +56,7 @@ beforeEach(() => {
 test('a PDF is printed in batches with its pictures inlined, and shared as one file', async () => {
     expect(await exportProject()).toBe(true);
     const batches = printToFileAsync.mock.calls.map(([options]) => options);
-    expect(batches.map(({ html }) => html.match(/src="data:image\/jpeg;base64,AQID"/g).length)).toEqual([12, 2]);
+    expect(batches.map(({ html }) => html.match(/src="data:image\/jpeg;base64,AQID"/g).length)).toEqual([4, 4, 4, 2]);
     expect(batches[0]).toMatchObject({ width: 842, height: 595, margins: { top: 0, left: 0 } });
     expect(renderStill.mock.calls.map(([, { watermark }]) => watermark)).toEqual(Array(SHOT_COUNT).fill(true));
 

@@ -7,11 +7,11 @@ import { dataUri } from '../dataUri.js';
 import { joinPdfs } from './joinPdfs.js';
 
 // The print engine holds every picture of its document, decoded, at 8 MB each.
-const PICTURES_PER_BATCH = 12;
+const PICTURES_PER_BATCH = 6;
 const NO_MARGINS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 async function* printInBatches(pages, { name, perPage }) {
-    for await (const batch of inGroups(pages, PICTURES_PER_BATCH / perPage)) {
+    for await (const batch of inGroups(pages, Math.floor(PICTURES_PER_BATCH / perPage))) {
         const { width, height } = batch[0];
         const html = pagesHtml(batch, name);
         const { uri } = await printToFileAsync({ html, width, height, margins: NO_MARGINS, textZoom: 100 });
