@@ -1,12 +1,14 @@
 import { findProgram } from './programs.js';
 
 export const findChromium = () =>
-    process.env.CHROMIUM_PATH ??
-    findProgram('chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome');
+    process.env.CHROMIUM_PATH ?? findProgram('chromium', 'chromium-browser', 'google-chrome');
+
+// The headless shell is lighter, but has no camera or sensors.
+const findLightChromium = () => process.env.CHROMIUM_PATH ?? findProgram('chromium-headless-shell') ?? findChromium();
 
 /** Playwright launch options: the installed Chromium, drawing in software and making no calls of its own. */
 export const chromiumOptions = () => ({
-    executablePath: findChromium(),
+    executablePath: findLightChromium(),
     args: [
         '--use-angle=swiftshader',
         '--enable-unsafe-swiftshader',
