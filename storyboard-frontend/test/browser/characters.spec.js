@@ -1,5 +1,5 @@
-import { expect, expectAccessibleControls, pointOf, saveScreenshot, test } from './harness/index.js';
-import { button, carry, choice, field, nextFrames, openEmptyScene, placeCharacter } from './support/editor.js';
+import { drag, expect, expectAccessibleControls, pointOf, saveScreenshot, test } from './harness/index.js';
+import { button, choice, field, nextFrames, openEmptyScene, placeCharacter } from './support/editor.js';
 
 test.use({ plan: 'lifetime' });
 
@@ -90,7 +90,7 @@ test('a pose is picked, adjusted by dragging, mirrored and saved; the face, gaze
     await expectAccessibleControls(page);
 
     const hanging = await jointAt(page, 'leftHand');
-    await carry(page, hanging, { dx: 45, dy: -95 });
+    await drag(page, hanging, { dx: 45, dy: -95 });
     await expect(button(page, 'Reset')).toBeVisible();
     expect((await jointAt(page, 'leftHand')).y).toBeLessThan(hanging.y - 70);
     await saveScreenshot(page, 'character-pose');

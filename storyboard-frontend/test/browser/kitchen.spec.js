@@ -1,7 +1,6 @@
-import { expect, pointOf, saveScreenshot, tap, test } from './harness/index.js';
+import { drag, expect, pointOf, saveScreenshot, tap, test } from './harness/index.js';
 import {
     button,
-    carry,
     choice,
     field,
     handle,
@@ -49,7 +48,7 @@ async function placeOfSelected(page) {
 
 async function slideSelected(page, at, toX, toZ) {
     const { x, z } = await placeOfSelected(page);
-    await carry(page, await handle(page, 'Move'), { dx: at(toX, toZ).x - at(x, z).x, dy: at(toX, toZ).y - at(x, z).y });
+    await drag(page, await handle(page, 'Move'), { dx: at(toX, toZ).x - at(x, z).x, dy: at(toX, toZ).y - at(x, z).y });
 }
 
 async function castAs(page, figure, name) {
@@ -71,9 +70,9 @@ test('a kitchen is built, blocked, lit and covered in six shots, by touch', asyn
 
     await test.step('a room with a door and a window', async () => {
         await button(page, 'Room').tap();
-        await carry(page, at(-2.2, -1.2), at(2.6, 3.4), () =>
-            expect(page.getByRole('status')).toHaveText('4.8 m × 4.6 m'),
-        );
+        await drag(page, at(-2.2, -1.2), at(2.6, 3.4), {
+            beforeLift: () => expect(page.getByRole('status')).toHaveText('4.8 m × 4.6 m'),
+        });
         await button(page, 'Window').tap();
         await tap(page, at(-0.6, -1.2));
         await button(page, 'Door').tap();
@@ -101,10 +100,10 @@ test('a kitchen is built, blocked, lit and covered in six shots, by touch', asyn
         await button(page, 'Close').tap();
         await castAs(page, 'Man', 'Ben');
         await slideSelected(page, at, 2.3, 0.3);
-        await carry(page, await handle(page, 'Rotate'), at(-1.3, 1.2));
+        await drag(page, await handle(page, 'Rotate'), at(-1.3, 1.2));
         await button(page, 'More').tap();
         await button(page, 'Add end mark').tap();
-        await carry(page, await handle(page, 'End mark'), at(0.9, 1.1));
+        await drag(page, await handle(page, 'End mark'), at(0.9, 1.1));
     });
 
     await test.step('dusk, with a key light on Ben', async () => {
@@ -113,9 +112,9 @@ test('a kitchen is built, blocked, lit and covered in six shots, by touch', asyn
         await button(page, 'Add spotlight').tap();
         await button(page, 'Close').tap();
         await slideSelected(page, at, -1.2, 3);
-        await carry(page, await handle(page, 'Aim light'), at(2.3, 0.3), () =>
-            expect(page.getByRole('status')).toHaveText('Follows Ben'),
-        );
+        await drag(page, await handle(page, 'Aim light'), at(2.3, 0.3), {
+            beforeLift: () => expect(page.getByRole('status')).toHaveText('Follows Ben'),
+        });
         await button(page, 'Light').tap();
         await button(page, 'Add lantern').tap();
         await button(page, 'Close').tap();
@@ -123,12 +122,12 @@ test('a kitchen is built, blocked, lit and covered in six shots, by touch', asyn
     });
 
     await test.step('six shots, the last a dolly', async () => {
-        await carry(page, await handle(page, 'Move camera'), at(-0.2, 5.6));
-        await carry(page, await handle(page, 'Aim camera'), at(0.2, 1));
+        await drag(page, await handle(page, 'Move camera'), at(-0.2, 5.6));
+        await drag(page, await handle(page, 'Aim camera'), at(0.2, 1));
         await button(page, 'New shot').tap();
         await nextFrames(page);
         const ben = await pointOf(page.getByText('Ben', { exact: true }));
-        await carry(
+        await drag(
             page,
             { x: ben.x, y: ben.y + 28 },
             { dx: at(0.9, 1.1).x - at(2.3, 0.3).x, dy: at(0.9, 1.1).y - at(2.3, 0.3).y },

@@ -13,7 +13,7 @@ test('acceptance 12: at 2× a shot of 2 s is shown for 1 s', async ({ page }) =>
     await saveScreenshot(page, 'playback-stack');
     await button(page, 'Shot 1B').tap();
     await expect(page.getByText('2 of 3')).toBeVisible();
-    await drag(page, { x: 30, y: 200 }, { dx: 320, dy: 0 }, { beforeLift: () => page.waitForTimeout(150) });
+    await drag(page, { x: 30, y: 200 }, { dx: 320, dy: 0 });
     await expect(page.getByText('1 of 3')).toBeVisible();
     await saveScreenshot(page, 'playback-single');
 

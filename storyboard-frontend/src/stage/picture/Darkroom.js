@@ -4,8 +4,8 @@ import { catalogueOutlook, outlookOf, viewOf } from './views.js';
 import { watermarkMask, watermarkRect } from './watermark.js';
 
 const SUPERSAMPLING = 2;
-// The least that a phone with OpenGL ES 3 is found to allow.
-const LARGEST_TARGET = 4096;
+// An export is drawn at one and a half times its size. Twice would cost nearly double the time and memory.
+const LARGEST_TARGET = 2880;
 
 /**
  * Makes stills, one at a time, on a `surface` of its own: `{ renderer, decodeImage, fit(pixels),

@@ -24,6 +24,8 @@ export async function gesture(page, pointsAt, { steps = 8, holdMs = 0, beforeLif
     if (holdMs) await page.waitForTimeout(holdMs);
     for (let step = 1; step <= steps; step++) await send(page, 'touchMove', pointsAt(step / steps));
     await beforeLift?.();
+    // Chromium takes a finger that lifts while moving for a fling, and swallows the next tap.
+    await page.waitForTimeout(150);
     await send(page, 'touchEnd', []);
 }
 

@@ -1,4 +1,4 @@
-import { drag, expect, pointOf } from '../harness/index.js';
+import { expect, pointOf } from '../harness/index.js';
 
 export const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 export const choice = (page, name) => page.getByRole('radio', { name, exact: true });
@@ -45,12 +45,6 @@ export async function placeCharacter(page, name) {
 export async function handle(page, name) {
     await nextFrames(page);
     return pointOf(page.getByRole('img', { name: `${name} handle`, exact: true }));
-}
-
-/** A drag that comes to rest before it lifts. Chromium takes a faster one for a fling, and swallows the next tap. */
-export function carry(page, from, to, whileDown) {
-    const beforeLift = () => Promise.all([whileDown?.(), page.waitForTimeout(120)]);
-    return drag(page, from, to, { beforeLift });
 }
 
 export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
