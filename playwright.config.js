@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { chromiumOptions } from './tools/support/chromium.js';
+import { testChromiumOptions } from './tools/support/chromium.js';
 
 // Workers load this file again and inherit these variables, so each run keeps one port and one folder.
 process.env.BROWSER_TEST_PORT ??= String(20000 + (process.pid % 10000));
@@ -34,6 +34,6 @@ export default defineConfig({
         actionTimeout: 30_000,
         navigationTimeout: 60_000,
         screenshot: 'only-on-failure',
-        launchOptions: chromiumOptions(),
+        launchOptions: testChromiumOptions(),
     },
 });

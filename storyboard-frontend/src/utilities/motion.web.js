@@ -3,16 +3,16 @@ import { toRadians } from 'storyboard-core/camera/lens.js';
 
 // expo-sensors leaves the attitude out of its web events, so the browser's own are used.
 
-const FIRST_EVENT_MS = 1000;
 const mustAsk = () => Boolean(window.DeviceOrientationEvent?.requestPermission);
 
 export async function canFollowCamera() {
     if (!(await CameraView.isAvailableAsync())) return false;
+    // Safari knows no such permission, and sends no event until it has been asked.
+    const isSilentUntilAsked = await navigator.permissions.query({ name: 'gyroscope' }).then(() => false, mustAsk);
+    if (isSilentUntilAsked) return true;
+    // A browser without sensors sends one empty event, or none.
     return new Promise((resolve) => {
-        // A browser without sensors sends one empty event. Safari sends none until it has been asked.
-        const signal = AbortSignal.timeout(FIRST_EVENT_MS);
-        window.addEventListener('deviceorientation', ({ alpha }) => resolve(alpha !== null), { signal });
-        signal.addEventListener('abort', () => resolve(mustAsk()));
+        window.addEventListener('deviceorientation', ({ alpha }) => resolve(alpha !== null), { once: true });
     });
 }
 

@@ -1,12 +1,13 @@
 import { toDegrees } from 'storyboard-core/camera/lens.js';
 import { readProjectFile } from 'storyboard-core/project/projectFile.js';
-import { chromiumOptions, findChromium } from '../../../tools/support/chromium.js';
+import { findChromium, testChromiumOptions } from '../../../tools/support/chromium.js';
 import { catchDownload, expect, expectAccessibleControls, saveScreenshot, tap, test } from './harness/index.js';
 import { button, choice, nextFrames, openEmptyScene, placeCharacter, placeProp, shotTile } from './support/editor.js';
 import { openMenu } from './support/saving.js';
 
-const args = [...chromiumOptions().args, '--use-fake-device-for-media-stream'];
-test.use({ launchOptions: { executablePath: findChromium(), args } });
+const options = testChromiumOptions();
+const args = [...options.args, '--use-fake-device-for-media-stream'];
+test.use({ launchOptions: { ...options, executablePath: findChromium(), args } });
 
 /** Returns `hold(angles)`, which sets Chromium's own orientation sensor, in degrees. */
 async function fakeSensors(page) {
