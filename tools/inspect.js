@@ -1,11 +1,11 @@
 // Prints what the app's own importer reads from a file, as one line of JSON. A refusal exits with 1.
 import { readFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
-import { readModel, seemsModel } from 'storyboard-core/models/readModel.js';
+import { seemsModel } from 'storyboard-core/models/readModel.js';
 import Refusal from 'storyboard-core/project/Refusal.js';
 import { previewNumbers, readScreenplay } from 'storyboard-core/screenplay/readScreenplay.js';
 import { LOST_LETTERS } from 'storyboard-core/screenplay/refusals.js';
-import { modelFilesAt } from './support/modelFiles.js';
+import { readModelAt } from './support/modelFiles.js';
 
 async function inspectScreenplay(bytes) {
     const { scenes, characters, hasLostLetters } = await readScreenplay(bytes);
@@ -18,9 +18,10 @@ async function inspectScreenplay(bytes) {
 }
 
 async function inspectModel(file) {
-    const { triangles, size, textured, missing, unreadable } = await readModel(modelFilesAt(file));
-    if (missing.length + unreadable.length) console.error(`Left off: ${[...missing, ...unreadable].join(', ')}`);
-    return { triangles, size, textured };
+    const { triangles, wholeSize, hasLines, textured, missing, unreadable } = await readModelAt(file);
+    const leftOff = [...missing, ...unreadable, ...(hasLines ? ['points and lines'] : [])];
+    if (leftOff.length) console.error(`Left off: ${leftOff.join(', ')}`);
+    return { triangles, size: wholeSize, textured };
 }
 
 async function inspect(path) {

@@ -52,6 +52,63 @@ test('a mirrored node under a scaled one still faces outwards', async () => {
     assert.deepEqual([facingOf(facesOf(model)[0]), model.meshes[0].normals[2]], [1, 1]);
 });
 
+test('points and lines count towards the file’s size, and are left off', async () => {
+    const primitives = (mode) => [{ attributes: { POSITION: 0 }, mode }];
+    const fromGltf = await readGltf(
+        gltfWith({
+            nodes: [
+                { mesh: 0, children: [1] },
+                { mesh: 1, translation: [4, 0, 0] },
+            ],
+            meshes: [{ primitives: primitives(4) }, { primitives: primitives(3) }],
+        }),
+    );
+    const fromObj = await readFiles({ 'wire.obj': `${TRIANGLE}v 5 0 0\nl 1 -1` });
+    for (const { triangles, size, wholeSize, hasLines } of [fromGltf, fromObj]) {
+        assert.deepEqual([triangles, size, wholeSize, hasLines], [1, [1, 1, 0], [5, 1, 0], true]);
+    }
+});
+
+test('a node’s own morph weights shape it', async () => {
+    const meshes = [{ primitives: [{ attributes: { POSITION: 0 }, targets: [{ POSITION: 0 }] }] }];
+    assert.deepEqual((await readGltf(gltfWith({ meshes, nodes: [{ mesh: 0, weights: [0.5] }] }))).size, [1.5, 1.5, 0]);
+});
+
+test('compression is refused by name unless a plain copy is stored', async () => {
+    const packed = { EXT_meshopt_compression: { buffer: 0, byteLength: 4 } };
+    const bufferViews = [{ buffer: 0, byteLength: 36, extensions: packed }];
+    assert.equal((await readGltf(gltfWith({ bufferViews }))).triangles, 1);
+    const accessors = [{ componentType: 5126, count: 3, type: 'VEC3' }];
+    await assert.rejects(readGltf(gltfWith({ accessors, extensionsUsed: ['KHR_draco_mesh_compression'] })), /Draco/);
+});
+
+test('a shadeless scan shows its glow, from a long inline picture however it is escaped', async () => {
+    const picture = new Uint8Array(200003).map((_, at) => (at < 150000 ? at % 3 : at * 7));
+    picture.set(pngMarked(1));
+    const black = { baseColorFactor: [0, 0, 0, 1] };
+    const text = JSON.stringify(
+        gltfWith({
+            meshes: [{ primitives: [{ attributes: { POSITION: 0, TEXCOORD_0: 0 }, material: 0 }] }],
+            materials: [{ pbrMetallicRoughness: black, emissiveFactor: [1, 1, 1], emissiveTexture: { index: 0 } }],
+            textures: [{ source: 0 }],
+            images: [{ uri: `data:image/png;base64,${Buffer.from(picture).toString('base64')}` }],
+        }),
+    );
+    for (const written of [text, text.replaceAll('/', '\\/').replaceAll('=', '\\u003d')]) {
+        const { color, image } = (await readFiles({ 'scan.gltf': written })).meshes[0].material;
+        assert.deepEqual([color, image.bytes], [[1, 1, 1], picture]);
+    }
+});
+
+test('a comment after a name is dropped, and a 3ds Max number is kept', async () => {
+    const { meshes, missing } = await readFiles({
+        'a.obj': `mtllib old\\ oak.mtl # paints\nusemtl Material #2\n${TRIANGLE}`,
+        'old oak.mtl': 'newmtl Material #2 # wood\nmap_Kd a.png # grain\nd 0.5 # thin\nnewmtl Material #3\nKd 1 0 0',
+        'a.png': pngMarked(1),
+    });
+    assert.deepEqual([meshes[0].material.image.name, meshes[0].material.opacity, missing], ['a.png', 0.5, []]);
+});
+
 test('a concave face is filled exactly, from whichever corner it starts', async () => {
     const points = 'v 0 0 0\nv 2 0 0\nv 2 1 0\nv 1 1 0\nv 1 2 0\nv 0 2 0\n';
     for (let first = 0; first < 6; first += 1) {

@@ -1,13 +1,16 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
-import { modelFilesAt } from '../../tools/support/modelFiles.js';
+import { readModelAt } from '../../tools/support/modelFiles.js';
 import { fitModel, likelyFit } from '../src/models/fit.js';
+import { openModel } from '../src/models/importSteps.js';
 import { fileOfBytes, readModel } from '../src/models/readModel.js';
 import { writeGlb } from '../src/models/writeGlb.js';
+import { contentHash, contentHashInSlices } from '../src/project/contentHash.js';
 
 const PANEL = 'mtllib panel.mtl\nusemtl paint\nv 0 0 0\nv 200 0 0\nv 200 50 0\nv 0 50 0\nvt 0 0\nf 1/1 2/1 3/1 4/1\n';
 const PAINT = 'newmtl paint\nmap_Kd textures\\paint.png\n';
@@ -24,7 +27,7 @@ test(
     async () => {
         const folder = path.join(process.env.SAMPLES_DIR, 'models');
         for (const [name, expected] of Object.entries(JSON.parse(readFileSync(path.join(folder, 'expected.json'))))) {
-            const model = await readModel(modelFilesAt(path.join(folder, name))).catch((error) => error);
+            const model = await readModelAt(path.join(folder, name)).catch((error) => error);
             if (model instanceof Error) {
                 assert.equal(model.name, 'Refusal', name);
                 assert.ok(
@@ -35,6 +38,7 @@ test(
                 );
             } else {
                 assert.deepEqual([model.triangles, model.textured], [expected.triangles, expected.textured], name);
+                assert.ok(isClose(model.wholeSize, expected.size), `${name}: ${model.wholeSize}`);
                 assert.ok(isClose(model.size, expected.sizeTrianglesOnly ?? expected.size), `${name}: ${model.size}`);
             }
         }
@@ -47,6 +51,47 @@ test('a library’s zip brings its texture, and a missing one is named', async (
     assert.deepEqual([whole.triangles, whole.textured, whole.missing], [2, true, []]);
     const bare = await read('kit.zip', zipSync(files));
     assert.deepEqual([bare.triangles, bare.textured, bare.missing], [2, false, ['kit/textures/paint.png']]);
+});
+
+test('a model on disk finds side files above its own folder', async (context) => {
+    const root = mkdtempSync(path.join(tmpdir(), 'model-'));
+    context.after(() => rmSync(root, { recursive: true }));
+    const files = {
+        'source/panel.obj': PANEL.replace('panel.mtl', '../materials/panel.mtl'),
+        'materials/panel.mtl': PAINT.replace('textures', '..\\textures'),
+        'textures/Paint.png': PNG_START,
+    };
+    for (const [name, content] of Object.entries(files)) {
+        mkdirSync(path.dirname(path.join(root, name)));
+        writeFileSync(path.join(root, name), content);
+    }
+    const { textured, missing } = await readModelAt(path.join(root, 'source/panel.obj'));
+    assert.deepEqual([textured, missing], [true, []]);
+});
+
+test('many textures are redrawn smaller, a large solid one as JPEG, and a broken one is named', async () => {
+    const lengths = { flat: 10, broken: 11, photo: 2e6, leaves: 3e6, trim: 12 };
+    const names = Object.keys(lengths);
+    const pictureOf = (name) => new Uint8Array(lengths[name]).map((_, at) => PNG_START[at]);
+    const library = names.map((name) => `newmtl ${name}\nmap_Kd ${name}.png\n${name === 'leaves' ? 'map_d x' : ''}`);
+    const files = [
+        fileOfBytes('panel.obj', strToU8(PANEL + names.map((name) => `usemtl ${name}\nf 1/1 2/1 3/1\n`).join(''))),
+        fileOfBytes('panel.mtl', strToU8(library.join('\n'))),
+        ...names.map((name) => fileOfBytes(`${name}.png`, pictureOf(name))),
+    ];
+    const asked = [];
+    async function redraw({ bytes }, { keepsAlpha, longestSide }) {
+        if (bytes.length === lengths.broken) throw new Error('Not a picture');
+        asked.push(`${keepsAlpha ? 'png' : 'jpeg'} ${longestSide}`);
+        return { bytes: PNG_START, mimeType: 'image/png' };
+    }
+    const { unreadable } = await openModel(files, { onProgress() {}, redraw });
+    assert.deepEqual([asked, unreadable], [['png 1024', 'jpeg 1024', 'png 1024', 'png 1024'], ['broken.png']]);
+});
+
+test('a large model’s hash is the same by the platform’s code as by the app’s own', async () => {
+    const bytes = new Uint8Array(200000).map((_, at) => at * 7).subarray(3);
+    assert.equal(await contentHashInSlices(bytes, () => {}), contentHash(bytes));
 });
 
 test('a model in centimetres is fitted to metres, turned up, and reads back from its GLB', async () => {

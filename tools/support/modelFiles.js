@@ -1,7 +1,8 @@
 import { readdirSync, statSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { extensionOf } from 'storyboard-core/models/ModelFiles.js';
+import { MODEL_TYPES, extensionOf, stemOf } from 'storyboard-core/models/ModelFiles.js';
+import { readModel } from 'storyboard-core/models/readModel.js';
 
 const SIDE_FILE = /^(bin|mtl|png|jpe?g|webp|gif|bmp|avif|ktx2|tga|dds|tiff?)$/;
 const DEEPEST = 2;
@@ -25,13 +26,35 @@ function sideFilesIn(folder, depth = 0) {
     });
 }
 
-/** A model on disk with the side files around it, as if they had all been picked together. */
-export function modelFilesAt(model) {
+/** The files beside `file` that differ from it only in letter case or extension. */
+function namesakesOf(file) {
+    const stem = (name) => stemOf(name).toLowerCase();
+    const isModel = (name) => MODEL_TYPES.includes(extensionOf(name));
+    return entriesOf(path.dirname(file))
+        .filter((entry) => entry.isFile() && stem(entry.name) === stem(file) && !isModel(entry.name))
+        .map(({ name }) => path.join(path.dirname(file), name));
+}
+
+/**
+ * Reads a model on disk as if the side files around it had been picked with it. Those that it names elsewhere, as in
+ * `../textures`, are added as it asks for them.
+ */
+export async function readModelAt(model) {
     const folder = path.dirname(model);
-    const files = ['glb', 'gltf', 'obj'].includes(extensionOf(model)) ? [model, ...sideFilesIn(folder)] : [model];
-    return files.map((file) => ({
+    const paths = new Set([model, ...(MODEL_TYPES.includes(extensionOf(model)) ? sideFilesIn(folder) : [])]);
+    const picked = (file) => ({
         name: path.relative(folder, file),
         size: statSync(file).size,
         read: () => readFile(file),
-    }));
+    });
+    for (;;) {
+        const outcome = await readModel([...paths].map(picked)).catch((error) => error);
+        const known = paths.size;
+        for (const name of outcome.missing ?? []) {
+            for (const file of namesakesOf(path.join(folder, name))) paths.add(file);
+        }
+        if (paths.size > known) continue;
+        if (outcome instanceof Error) throw outcome;
+        return outcome;
+    }
 }

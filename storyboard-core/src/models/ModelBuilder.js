@@ -20,6 +20,7 @@ export const newVertex = () => ({
 export default class ModelBuilder {
     #meshes = new Map();
     #extent = { box: new Box3(), origin: null };
+    #looseBox = new Box3();
 
     meshFor({ image, opacity, alphaMode }) {
         const shown = alphaMode === 'BLEND' ? Math.min(1, Math.max(0, Math.round(opacity * 20) / 20 || 0)) : 1;
@@ -29,7 +30,12 @@ export default class ModelBuilder {
         return (kinds[material.alphaMode + shown] ??= new MeshBuilder(material, this.#extent));
     }
 
-    /** `{ meshes, triangles, size }`, centred on the origin and standing on y = 0. */
+    /** A lone point, or the end of a line. It counts towards the file's size, and is not drawn. */
+    addLoosePoint(position) {
+        if (position.lengthSq() < Infinity) this.#looseBox.expandByPoint(position);
+    }
+
+    /** `{ meshes, triangles, size, wholeSize, hasLines }`, centred on the origin and standing on y = 0. */
     async finish(work) {
         const builders = [...this.#meshes.values()].flatMap(Object.values).filter(({ indices }) => indices.length);
         const surfaces = builders.filter(({ hasArea }) => hasArea);
@@ -44,6 +50,9 @@ export default class ModelBuilder {
         const foot = box.getCenter(new Vector3()).setY(box.min.y);
         const options = { offset: origin.clone().sub(foot), isFaceted: triangles <= MOST_FACETED_TRIANGLES };
         const meshes = await work.divide(builders, trianglesIn, (builder, share) => builder.finish(options, share));
-        return { meshes, triangles, size: box.getSize(new Vector3()).toArray() };
+        const [size, wholeSize] = [box, box.clone().union(this.#looseBox)].map((measured) =>
+            measured.getSize(new Vector3()).toArray(),
+        );
+        return { meshes, triangles, size, wholeSize, hasLines: !this.#looseBox.isEmpty() };
     }
 }

@@ -2,7 +2,7 @@ import { LIMITS } from '../project/limits.js';
 import { tooLarge } from './refusals.js';
 
 // Best first, for a download that holds one model in several formats.
-const MODEL_TYPES = ['glb', 'gltf', 'obj'];
+export const MODEL_TYPES = ['glb', 'gltf', 'obj'];
 const COMMON_IMAGE_TYPES = ['png', 'jpg', 'jpeg', 'webp'];
 const IMAGE_SIGNS = {
     'image/png': /^\x89PNG/,

@@ -55,6 +55,7 @@ async function mainFile(files, choose) {
  * Reads one model from files of `{ name, size, read() }`, zips included, or throws a Refusal that says what to do.
  * Resolves to `{ name, meshes, triangles, size, textured, missing, unreadable }` in the file's units, centred on the
  * origin and standing on y = 0. `missing` and `unreadable` name side files that the model came in without.
+ * Points and lines are left off: `hasLines` says that there were some, and `wholeSize` is the size with them.
  * `onProgress(fraction)` is called at each pause, and may throw a Refusal to stop the reading.
  * Among several models, `choose(paths)` gives the place of the one to read.
  */

@@ -12,7 +12,9 @@ export async function eachTextPiece(bytes, work, take) {
     }
 }
 
-/** Calls `take(words, line, lineNumber)` for each statement of an OBJ or MTL file. */
+const wordsOf = (line) => (line.includes('#') ? line.split(/\s#/)[0].trim() : line).split(/\s+/);
+
+/** Calls `take(words, line, lineNumber)` for each statement of an OBJ or MTL file. The words stop at a comment. */
 export async function eachStatement(bytes, work, take) {
     let unfinished = '';
     let continued = '';
@@ -22,7 +24,7 @@ export async function eachStatement(bytes, work, take) {
         const line = (continued + written).trim();
         lineNumber += 1;
         continued = line.endsWith('\\') && line[0] !== '#' ? `${line.slice(0, -1)} ` : '';
-        if (line && !continued && line[0] !== '#') take(line.split(/\s+/), line, lineNumber);
+        if (line && !continued && line[0] !== '#') take(wordsOf(line), line, lineNumber);
     };
     await eachTextPiece(bytes, work, (piece) => {
         // A piece may end between the two characters of a Windows line ending.

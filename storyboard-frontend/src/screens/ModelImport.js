@@ -1,12 +1,14 @@
 import { useRef, useState } from 'react';
+import { openModel, storeModel } from 'storyboard-core/models/importSteps.js';
 import { LIMITS } from 'storyboard-core/project/limits.js';
 import EmptyState from '../components/EmptyState.js';
+import { cancelled, chooseModel } from '../components/models/chooseModel.js';
 import ModelFitting from '../components/models/ModelFitting.js';
-import { cancelled, openModel, storeModel } from '../components/models/modelSteps.js';
 import ProgressDialog from '../components/ProgressDialog.js';
 import ScreenFrame from '../components/ScreenFrame.js';
 import { showError, showMessage } from '../utilities/messages.js';
 import { pickFiles } from '../utilities/pickFile.js';
+import { preparePicture } from '../utilities/pictures.js';
 import { useEdit, useSession } from '../utilities/projectHooks.js';
 
 const WHAT_FITS =
@@ -38,10 +40,10 @@ export default function ModelImport({ navigation }) {
     };
     const choose = stoppable(async (onProgress) => {
         const files = await pickFiles({ multiple: true, maxBytes: LIMITS.modelBytes, what: 'model' });
-        if (files.length) setModel(await openModel(files, onProgress));
+        if (files.length) setModel(await openModel(files, { onProgress, choose: chooseModel, redraw: preparePicture }));
     });
     const keep = stoppable(async (onProgress, choices) => {
-        const asset = await storeModel(session, model, choices, onProgress);
+        const asset = await storeModel(model, choices, { onProgress, putAsset: session.putAsset });
         if (!edit(`Add ${asset.name} to the library`, (tx) => tx.put(asset))) return;
         showMessage(`${asset.name} is in the library`);
         navigation.goBack();

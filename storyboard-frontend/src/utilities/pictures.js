@@ -1,43 +1,27 @@
-import { fromBase64 } from '@exodus/bytes/base64.js';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { LIMITS } from 'storyboard-core/project/limits.js';
 import Refusal from 'storyboard-core/project/Refusal.js';
+import { redrawPicture } from './redrawPicture';
 
-async function render(context) {
-    try {
-        return await context.renderAsync();
-    } catch {
-        throw new Refusal('This picture cannot be read here. Save it as JPEG or PNG, and choose that.');
-    }
-}
+const JPEG_QUALITY = 0.88;
 
-async function renderSmall(context) {
-    const whole = await render(context);
-    const longSide = whole.width > whole.height ? 'width' : 'height';
-    if (whole[longSide] <= LIMITS.photoPixels) return whole;
-    whole.release();
-    return render(context.resize({ [longSide]: LIMITS.photoPixels }));
-}
-
-/** A picture as the stage can load it: upright, at most 2,048 px, and drawn afresh, so with no location data. */
-export async function preparePicture(uri, { keepsAlpha = false } = {}) {
-    const format = keepsAlpha ? SaveFormat.PNG : SaveFormat.JPEG;
-    const context = ImageManipulator.manipulate(uri);
-    let image;
-    try {
-        image = await renderSmall(context);
-        const { base64, width, height } = await image.saveAsync({ format, compress: 0.88, base64: true });
-        return { bytes: fromBase64(base64), width, height, mimeType: `image/${format}` };
-    } finally {
-        // A photo's bitmap is tens of megabytes that the garbage collector is slow to notice.
-        image?.release();
-        context.release();
-    }
+/**
+ * A `{ uri }` or `{ bytes }` as the stage can load it: upright, at most `longestSide` pixels, and drawn afresh, so with
+ * no location data.
+ */
+export async function preparePicture(source, { keepsAlpha = false, longestSide = LIMITS.photoPixels } = {}) {
+    const sizeFor = ({ width, height }) => {
+        const scale = Math.min(1, longestSide / Math.max(width, height));
+        return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
+    };
+    const picture = await redrawPicture(source, { keepsAlpha, quality: JPEG_QUALITY, sizeFor }).catch((cause) => {
+        throw new Refusal('This picture cannot be read here. Save it as JPEG or PNG, and choose that.', { cause });
+    });
+    return { ...picture, mimeType: keepsAlpha ? 'image/png' : 'image/jpeg' };
 }
 
 /** Prepares and stores a picture, and resolves to its asset record, for an edit to put. */
 export async function storePicture(session, uri, { name, keepsAlpha }) {
-    const { bytes, ...picture } = await preparePicture(uri, { keepsAlpha });
+    const { bytes, ...picture } = await preparePicture({ uri }, { keepsAlpha });
     const id = await session.putAsset(bytes);
     return {
         id,

@@ -1,11 +1,9 @@
-import { fromBase64 } from '@exodus/bytes/base64.js';
 import { Matrix3 } from 'three';
-import { joinBytes } from '../../project/joinBytes.js';
 import { PLAIN_MATERIAL } from '../ModelBuilder.js';
 import { damaged, needsFile } from '../refusals.js';
 
-const BASE64_SLICE = 64 * 1024;
 const GLASS_OPACITY = 0.35;
+const DARKEST_PAINT = 0.02;
 
 const isInline = (uri) => uri.startsWith('data:');
 
@@ -17,15 +15,6 @@ function pathOf(uri) {
     }
 }
 
-async function inlineBytes(uri, work) {
-    const slices = [];
-    for (let at = uri.indexOf(',') + 1; at < uri.length; at += BASE64_SLICE) {
-        slices.push(fromBase64(uri.slice(at, at + BASE64_SLICE)));
-        await work.reach(0);
-    }
-    return joinBytes(slices);
-}
-
 function uvMatrixOf({ offset = [0, 0], rotation = 0, scale = [1, 1] }) {
     return new Matrix3()
         .makeTranslation(...offset)
@@ -33,12 +22,22 @@ function uvMatrixOf({ offset = [0, 0], rotation = 0, scale = [1, 1] }) {
         .multiply(new Matrix3().makeScale(...scale));
 }
 
+/** A material's `color` and `opacity`, and the `use` that it makes of a texture. */
+function paintOf({ pbrMetallicRoughness: base = {}, extensions = {}, emissiveFactor, emissiveTexture }) {
+    const older = extensions.KHR_materials_pbrSpecularGlossiness;
+    const [red, green, blue, opacity = 1] = older?.diffuseFactor ?? base.baseColorFactor ?? [1, 1, 1];
+    // Scans and other shadeless models are often painted black, with their whole picture as a glow.
+    const isShadeless = Math.max(red, green, blue) < DARKEST_PAINT && emissiveFactor?.some(Boolean);
+    if (isShadeless) return { color: emissiveFactor, opacity, use: emissiveTexture };
+    return { color: [red, green, blue], opacity, use: older?.diffuseTexture ?? base.baseColorTexture };
+}
+
 /** A glTF document's buffers, pictures and materials, each read once and only if needed. */
 export default class Resources {
     #known = new Map();
 
-    constructor({ json, body }, file, files, work) {
-        Object.assign(this, { json, body, file, files, work: work.share(0, 0) });
+    constructor({ json, body, inline }, file, files, work) {
+        Object.assign(this, { json, body, inline, file, files, work: work.share(0, 0) });
     }
 
     #once(key, read) {
@@ -49,7 +48,7 @@ export default class Resources {
     async #buffer(index) {
         const { uri } = this.json.buffers[index];
         if (!uri) return this.body;
-        if (isInline(uri)) return inlineBytes(uri, this.work);
+        if (isInline(uri)) return this.inline.bytesOf(uri, this.work);
         const file = this.files.find(pathOf(uri), this.file);
         if (!file) throw needsFile(this.files.noteMissing(pathOf(uri), this.file));
         return this.files.read(file, this.work);
@@ -67,23 +66,21 @@ export default class Resources {
         if (uri && !isInline(uri)) return this.files.readImage(pathOf(uri), this.file, this.work);
         return this.files.imageOf(
             String(name),
-            await (uri ? inlineBytes(uri, this.work) : this.bufferView(bufferView)),
+            await (uri ? this.inline.bytesOf(uri, this.work) : this.bufferView(bufferView)),
         );
     }
 
     /** Adds `uvSet` and `uvMatrix`, which say how the picture is laid on. */
     async material(index) {
         if (index === undefined) return { ...PLAIN_MATERIAL, isDefault: true };
-        const { pbrMetallicRoughness: base = {}, extensions = {}, alphaMode } = this.json.materials[index];
-        const older = extensions.KHR_materials_pbrSpecularGlossiness;
-        const [red, green, blue, opacity = 1] = older?.diffuseFactor ?? base.baseColorFactor ?? [1, 1, 1];
-        const use = older?.diffuseTexture ?? base.baseColorTexture;
+        const { extensions = {}, alphaMode } = this.json.materials[index];
+        const { color, opacity, use } = paintOf(this.json.materials[index]);
         const texture = this.json.textures?.[use?.index];
         const source = texture?.source ?? Object.values(texture?.extensions ?? {})[0]?.source;
         const transform = use?.extensions?.KHR_texture_transform;
         const isGlass = extensions.KHR_materials_transmission?.transmissionFactor > 0.5;
         return {
-            color: [red, green, blue],
+            color,
             opacity,
             alphaMode: ['MASK', 'BLEND'].includes(alphaMode) ? alphaMode : 'OPAQUE',
             ...(isGlass && { opacity: GLASS_OPACITY, alphaMode: 'BLEND' }),

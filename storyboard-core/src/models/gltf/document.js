@@ -1,7 +1,8 @@
 import { LIMITS } from '../../project/limits.js';
 import { firstCharacters } from '../ModelFiles.js';
-import { compressed, damaged, otherFormat, refuseOverTriangles, tooLarge } from '../refusals.js';
+import { compressed, damaged, nothingToSee, otherFormat, refuseOverTriangles, tooLarge } from '../refusals.js';
 import { eachTextPiece } from '../text.js';
+import InlineData from './InlineData.js';
 
 const COMPRESSIONS = [
     [/draco/i, 'Draco compression'],
@@ -26,17 +27,21 @@ function chunksOf(glb) {
     return { text: chunks.JSON, body: chunks['BIN\0'] };
 }
 
-/** A GLB or glTF file's `json`, and a GLB's binary `body`. Refuses what cannot be read, before any side file is. */
+/** A file's `json` and `inline` data, and a GLB's binary `body`. Refuses what cannot be read, before any side file is. */
 export async function openDocument(bytes, work) {
     const { text, body } = firstCharacters(bytes, 4) === 'glTF' ? chunksOf(bytes) : { text: bytes };
     const pieces = [];
-    await eachTextPiece(text, work, (piece) => pieces.push(piece.replaceAll('\0', '')));
+    const inline = new InlineData();
+    await eachTextPiece(text, work, (piece) => pieces.push(inline.shorten(piece.replaceAll('\0', ''))));
     const json = JSON.parse(pieces.join(''));
     if (parseFloat(json.asset.version ?? 1) < 2) throw otherFormat('glTF 1');
-    const required = String(json.extensionsRequired);
+    // Some exporters forget to require Draco, though they store no plain copy.
+    const isUnstored = json.accessors?.some(({ bufferView, sparse }) => bufferView === undefined && !sparse);
+    const isDraco = isUnstored && /draco/i.test(json.extensionsUsed);
+    const required = isDraco ? 'draco' : String(json.extensionsRequired);
     const [, method] = COMPRESSIONS.find(([sign]) => sign.test(required)) ?? [];
     if (method) throw compressed(method);
-    return { json, body };
+    return { json, body, inline };
 }
 
 /** Keeps each node under one parent. The loader would wait for ever on a loop. */
@@ -56,13 +61,17 @@ function parentsOf(nodes) {
     return parents;
 }
 
+const isSurface = ({ mode = MODES.triangles }) => Object.values(MODES).includes(mode);
+
 function trianglesUnder(roots, { nodes, meshes, accessors }) {
     const inPrimitive = ({ mode = MODES.triangles, indices, attributes }) => {
         const { count } = accessors[indices ?? attributes.POSITION];
         if (!Number.isInteger(count) || count < 0) throw damaged();
         return mode === MODES.triangles ? Math.floor(count / 3) : Math.max(0, count - 2);
     };
-    const inMesh = meshes.map(({ primitives }) => primitives.reduce((sum, next) => sum + inPrimitive(next), 0));
+    const inMesh = meshes.map(({ primitives }) =>
+        primitives.filter(isSurface).reduce((sum, next) => sum + inPrimitive(next), 0),
+    );
     const under = (sum, index) => {
         const { mesh, children, extensions } = nodes[index];
         const [placements] = Object.values(extensions[INSTANCING]?.attributes ?? {});
@@ -71,14 +80,18 @@ function trianglesUnder(roots, { nodes, meshes, accessors }) {
     return roots.reduce(under, 0);
 }
 
-const isSurface = ({ mode = MODES.triangles, attributes }) =>
-    Object.values(MODES).includes(mode) && attributes.POSITION !== undefined;
-
-/** Morph targets matter only where the resting pose uses one. */
-function drawnPartOf({ primitives, weights }) {
-    const isMorphed = weights?.some(Boolean);
-    const drawn = ({ extensions, targets, ...primitive }) => (isMorphed ? { ...primitive, targets } : primitive);
-    return { weights, primitives: primitives.filter(isSurface).map(drawn) };
+/** Morph targets matter only where the resting pose uses one, and the loader cannot instance points or lines. */
+function neededMeshes({ meshes = [] }, nodes) {
+    const meshesOf = (isWanted) => new Set(nodes.filter(isWanted).map(({ mesh }) => mesh));
+    const weighted = meshesOf(({ weights }) => weights);
+    const instanced = meshesOf(({ extensions }) => extensions[INSTANCING]);
+    return meshes.map(({ primitives, weights }, index) => {
+        const isMorphed = weighted.has(index) || weights?.some(Boolean);
+        const isKept = (primitive) =>
+            primitive.attributes.POSITION !== undefined && (isSurface(primitive) || !instanced.has(index));
+        const needed = ({ extensions, targets, ...primitive }) => (isMorphed ? { ...primitive, targets } : primitive);
+        return { weights, primitives: primitives.filter(isKept).map(needed) };
+    });
 }
 
 /** A small file can ask for any amount of memory, through views that overlap or accessors with nothing stored. */
@@ -92,21 +105,25 @@ function refuseOverMemory({ accessors, bufferViews, meshes }) {
     }
 }
 
-/** The document cut down to the surfaces of its main scene, for three's loader. Refuses too many triangles. */
-export function surfacesOf(json) {
-    const { accessors = [], bufferViews = [], skins, materials } = json;
-    const meshes = (json.meshes ?? []).map(drawnPartOf);
-    refuseOverMemory({ accessors, bufferViews, meshes });
-    const written = json.nodes ?? meshes.map((_, mesh) => ({ mesh }));
+/** The document cut down to the shapes of its main scene, for three's loader. Refuses too many triangles, or none. */
+export function shapesOf(json) {
+    const { accessors = [], skins, materials } = json;
+    // Compression that is not required has a plain copy, which is the one to read.
+    const bufferViews = (json.bufferViews ?? []).map(({ extensions, ...view }) => view);
+    const written = json.nodes ?? (json.meshes ?? []).map((_, mesh) => ({ mesh }));
     // Without names: the loader is slow to make many equal ones unique.
     const nodes = written.map(({ name, camera, extensions, ...node }) => ({
         ...node,
         extensions: extensions?.[INSTANCING] ? { [INSTANCING]: extensions[INSTANCING] } : {},
     }));
+    const meshes = neededMeshes(json, nodes);
+    refuseOverMemory({ accessors, bufferViews, meshes });
     const parents = parentsOf(nodes);
     const listed = json.scenes?.[json.scene ?? 0]?.nodes;
     const roots = [...new Set(listed?.length ? listed : nodes.keys())].filter((index) => !parents.has(index));
     const document = { asset: { version: '2.0' }, accessors, bufferViews, skins, materials, meshes, nodes };
-    refuseOverTriangles(trianglesUnder(roots, document));
+    const triangles = trianglesUnder(roots, document);
+    if (!triangles) throw nothingToSee();
+    refuseOverTriangles(triangles);
     return { ...document, scenes: [{ nodes: roots }] };
 }

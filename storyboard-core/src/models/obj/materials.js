@@ -5,7 +5,13 @@ import { eachStatement, numberOf } from '../text.js';
 
 const MAP_OPTION = /^-(?:(?:[ost]|mm)((?:\s+[-+.\d][-+.\de]*(?=\s)){1,3})|[a-z]+\s+\S+)\s+/i;
 
-export const restOf = (line) => line.replace(/^\S+\s*/, '').replace(/^"([^"]*)"$/, '$1');
+/** The name after a keyword. A comment's `#` stands alone, since 3ds Max writes names such as `Material #25`. */
+export const restOf = (line) =>
+    line
+        .replace(/^\S+\s*|\s#(?:\s.*)?$/g, '')
+        .trim()
+        .replaceAll('\\ ', ' ')
+        .replace(/^"([^"]*)"$/, '$1');
 
 /** A map's `path`, which may hold spaces, and the offset `o` and scale `s` among the options before it. */
 function mapOf(line) {
@@ -25,7 +31,7 @@ async function readLibrary(file, files, written, work) {
         else if (keyword === 'kd') current.color = [1, 2, 3].map((at) => numberOf(words[at] ?? words[1]));
         else if (keyword === 'd') current.opacity = numberOf(words.at(-1));
         else if (keyword === 'tr') current.opacity ??= 1 - numberOf(words[1]) || 1;
-        else if (keyword === 'map_kd' && words[1]) current.map = mapOf(line);
+        else if (keyword === 'map_kd' && restOf(line)) current.map = mapOf(line);
         else if (keyword === 'map_d') current.hasHoles = true;
     });
 }

@@ -13,11 +13,11 @@ function indexOf(written, list) {
 
 /**
  * An OBJ file's lists, three numbers to an entry. A corner is a position, uv and normal index; a face is its first
- * corner, its corner count and its place in `materialNames`.
+ * corner, its corner count and its place in `materialNames`. `loosePoints` indexes the positions of points and lines.
  */
 export async function parseObj(bytes, work) {
     const [colors, uvs, normals] = [0, 1, 2].map(() => new NumberList(Float32Array));
-    const [corners, faces] = [0, 1].map(() => new NumberList(Int32Array));
+    const [corners, faces, loosePoints] = [0, 1, 2].map(() => new NumberList(Int32Array));
     const positions = new NumberList(Float64Array);
     const materialPlaces = new Map([[null, 0]]);
     const libraryLines = new Set();
@@ -27,6 +27,12 @@ export async function parseObj(bytes, work) {
 
     const push = (list, words, at) =>
         list.pushThree(numberOf(words[at]), numberOf(words[at + 1]), numberOf(words[at + 2]));
+    const pushLoose = (words) => {
+        for (const word of words.slice(1)) {
+            const at = loosePoints.extend(1);
+            loosePoints.array[at] = indexOf(word.split('/')[0], positions);
+        }
+    };
     const readers = new Map(
         Object.entries({
             v(words, line, lineNumber) {
@@ -52,17 +58,16 @@ export async function parseObj(bytes, work) {
                     corners.pushThree(position, indexOf(parts[1], uvs), indexOf(parts[2], normals));
                 }
             },
+            l: pushLoose,
+            p: pushLoose,
             usemtl(words, line) {
                 if (!materialPlaces.has(restOf(line))) materialPlaces.set(restOf(line), materialPlaces.size);
                 material = materialPlaces.get(restOf(line));
             },
-            mtllib: (words, line) => words[1] && libraryLines.add(restOf(line)),
+            mtllib: (words, line) => restOf(line) && libraryLines.add(restOf(line)),
         }),
     );
-    await eachStatement(bytes, work, (words, line, lineNumber) => {
-        const comment = line.includes('#') ? words.findIndex((word) => word[0] === '#') : -1;
-        readers.get(words[0])?.(comment < 0 ? words : words.slice(0, comment), line, lineNumber);
-    });
+    await eachStatement(bytes, work, (words, line, lineNumber) => readers.get(words[0])?.(words, line, lineNumber));
     const names = { materialNames: [...materialPlaces.keys()], libraryLines: [...libraryLines] };
-    return { positions, colors, brightest, uvs, normals, corners, faces, ...names };
+    return { positions, colors, brightest, uvs, normals, corners, faces, loosePoints, ...names };
 }

@@ -59,4 +59,9 @@ export async function readObj({ file, bytes }, files, model, work) {
     await work.share(0.55, 1).repeat(obj.faces.length / 3, (face) => {
         adders[faces[face * 3 + 2]](faces[face * 3], faces[face * 3 + 1]);
     });
+    const point = new Vector3();
+    await work.share(1, 1).repeat(obj.loosePoints.length, (at) => {
+        const index = obj.loosePoints.array[at];
+        if (holds(obj.positions, index)) model.addLoosePoint(point.fromArray(obj.positions.array, index * 3));
+    });
 }
