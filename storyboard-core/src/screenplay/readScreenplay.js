@@ -2,6 +2,7 @@ import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { LIMITS } from '../project/limits.js';
 import { sceneNumbers } from '../project/numbering.js';
 import { unpackScript } from './formats/archive.js';
+import { fileOfBytes, withoutFrames } from './formats/boardFrames.js';
 import { finalDraftParagraphs, finalDraftTitle } from './formats/finalDraft.js';
 import { fountainParagraphs } from './formats/fountain.js';
 import { openScreenplayParagraphs } from './formats/openScreenplay.js';
@@ -43,13 +44,8 @@ function openText(text) {
     return { format, title: titleOf?.(text) ?? '', paragraphs: read(text) };
 }
 
-/**
- * Reads a script in any supported format, pausing now and then, or throws a Refusal that names the cause.
- * `onProgress(fraction)` is called at each pause, and may throw to stop the reading.
- */
-export async function readScreenplay(bytes, { onProgress } = {}) {
+async function parseScript(bytes, pace) {
     if (bytes.length > LIMITS.screenplayBytes) throw tooLarge();
-    const pace = createPace(onProgress);
     const packed = isZip(bytes) ? await unpackScript(bytes, pace) : null;
     const text = decodeText(packed?.bytes ?? bytes);
     const { format, title, paragraphs } = openText(text);
@@ -68,6 +64,20 @@ export async function readScreenplay(bytes, { onProgress } = {}) {
         hasLostLetters: text.includes('\ufffd'),
     };
 }
+
+/**
+ * Reads a file, `{ size, pieces() }`, in any supported format, pausing now and then, or throws a Refusal that names the
+ * cause. Resolves to its `screenplay` and the `bytes` to keep, which lack the frames of an exported board.
+ * `onProgress(fraction)` is called at each pause, and may throw to stop the reading.
+ */
+export async function readScreenplayFile(file, { onProgress } = {}) {
+    const gathering = createPace(onProgress);
+    const bytes = await withoutFrames(file, (fraction) => gathering.isDue() && gathering.pause(fraction));
+    return { bytes, screenplay: await parseScript(bytes, createPace(onProgress)) };
+}
+
+export const readScreenplay = async (bytes, options) =>
+    (await readScreenplayFile(fileOfBytes(bytes), options)).screenplay;
 
 /** The numbers that a screenplay's scenes will show once imported. */
 export const previewNumbers = (scenes) =>

@@ -24,4 +24,7 @@ const overLimit = (limit) => refusal('This script is too long', `The limit is ${
 
 export const tooLarge = () => overLimit(`${LIMITS.screenplayBytes / 1024 / 1024} MB, unpacked too`);
 
+export const tooLargeWithFrames = () =>
+    overLimit(`${LIMITS.framedScreenplayBytes / 1024 ** 3} GB for a script with its storyboard frames`);
+
 export const tooManyScenes = () => overLimit(`${LIMITS.scenes.toLocaleString('en-US')} scenes`);

@@ -1,14 +1,12 @@
 import { strToU8 } from 'fflate';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { fileOfBytes } from 'storyboard-core/screenplay/formats/boardFrames.js';
 import { palette, shared } from '../../styles/theme.js';
 import Button from '../Button.js';
 
 /** Pasted text is read like a file, and kept like one. */
 export default function PasteScript({ text, onChange, onRead }) {
-    const read = () => {
-        const bytes = strToU8(text);
-        onRead({ name: 'Pasted script.txt', size: bytes.length, read: async () => bytes });
-    };
+    const read = () => onRead({ name: 'Pasted script.txt', ...fileOfBytes(strToU8(text)) });
     return (
         <View style={[shared.page, shared.fill]}>
             <TextInput

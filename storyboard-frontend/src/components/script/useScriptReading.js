@@ -1,11 +1,9 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { contentHashInSlices } from 'storyboard-core/project/contentHash.js';
-import { LIMITS } from 'storyboard-core/project/limits.js';
 import Refusal from 'storyboard-core/project/Refusal.js';
 import { projectOf, scenesOf } from 'storyboard-core/project/selectors.js';
 import { createPace } from 'storyboard-core/screenplay/pace.js';
-import { readScreenplay } from 'storyboard-core/screenplay/readScreenplay.js';
-import { tooLarge } from 'storyboard-core/screenplay/refusals.js';
+import { readScreenplayFile } from 'storyboard-core/screenplay/readScreenplay.js';
 import { planRevision } from 'storyboard-core/screenplay/revisionPlan.js';
 import { showError } from '../../utilities/messages.js';
 import { usePickedScript } from './startScriptImport.js';
@@ -15,15 +13,13 @@ export function withEveryScene(session, work) {
     return session.withScenes(sceneIds, work);
 }
 
-async function readScript({ name, size, read }, session, onProgress) {
-    if (size > LIMITS.screenplayBytes) throw tooLarge();
-    const bytes = await read();
-    const screenplay = await readScreenplay(bytes, { onProgress });
+async function readScript(file, session, onProgress) {
+    const { bytes, screenplay } = await readScreenplayFile(file, { onProgress });
     const hasScript = session && projectOf(session.store.getState().parts).scriptAssetId;
     const plan = hasScript ? await withEveryScene(session, async (parts) => planRevision(parts, screenplay)) : null;
     const pace = createPace(onProgress);
     const hash = await contentHashInSlices(bytes, () => pace.isDue() && pace.pause(1));
-    return { file: { name, bytes, hash }, screenplay, plan };
+    return { file: { name: file.name, bytes, hash }, screenplay, plan };
 }
 
 /**
