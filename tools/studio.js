@@ -8,6 +8,7 @@ export const STUDIO_PAGE = `
     export { catalogueTake } from './src/stage/picture/catalogueTake.js';
     export { default as Darkroom } from './src/stage/picture/Darkroom.js';
     export { openStillSurface } from './src/stage/stillSurface.web.js';
+    export { toBase64 } from '@exodus/bytes/base64.js';
 `;
 
 /** Bundles `source`, whose imports start from the frontend, as a script that defines `globalThis.bundle`. */
@@ -34,12 +35,12 @@ export async function openPage(source, { args = [] } = {}) {
 }
 
 async function developInPage({ take, objects, framing, assets = {}, ...options }) {
-    const { Darkroom, catalogueTake, openStillSurface } = globalThis.bundle;
+    const { Darkroom, catalogueTake, openStillSurface, toBase64 } = globalThis.bundle;
     globalThis.darkroom ??= new Darkroom(await openStillSurface());
     const readAsset = async (hash) => Uint8Array.from(atob(assets[hash]), (character) => character.charCodeAt(0));
     const shown = take ?? catalogueTake(objects, framing, options.ratio);
     const { bytes } = await globalThis.darkroom.develop(shown, { ...options, readAsset });
-    return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
+    return toBase64(bytes);
 }
 
 /** On a page that runs STUDIO_PAGE. Pictures are Buffers; options are `{ width, ratio, format, watermark, assets }`. */

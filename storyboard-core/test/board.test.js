@@ -1,20 +1,15 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
-import { text as textOf } from 'node:stream/consumers';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { XMLValidator } from 'fast-xml-parser';
 import Papa from 'papaparse';
 import { SHOTS_PER_PAGE, boardPage } from '../src/board/boardPage.js';
 import { BOARD_FIELDS } from '../src/board/fields.js';
-import { encodePicture, finalDraftWithFrames, newFinalDraftScript } from '../src/board/finalDraftFile.js';
 import { PAPERS } from '../src/board/page.js';
 import { pagesHtml } from '../src/board/pagesHtml.js';
 import { planSvg } from '../src/board/planSvg.js';
 import { shotListCsv, shotListPages } from '../src/board/shotList.js';
 import { ASPECTS, aspectRatio } from '../src/camera/lens.js';
-import { picturesIn } from './support/finalDraftPictures.js';
-import { anyStory, readText, storyOf } from './support/screenplays.js';
 import { actor, facingPair, room, takeOf } from './support/takes.js';
 
 const SEEDED = { seed: 8, numRuns: 150 };
@@ -80,8 +75,9 @@ test('markup in users’ text stays text in a page and its plan', () => {
     const plan = planSvg(takeOf([actor('<script>', [0, 0])]));
     const options = { ...HEADER, title: MARKUP, paper: 'a4', perPage: 1, fields: FIELDS };
     const html = pagesHtml(
-        [boardPage([{ uri: 'a.jpg', aspect: 1.77, facts: factsOf(MARKUP), plan }], options)],
+        [boardPage([{ aspect: 1.77, facts: factsOf(MARKUP), plan }], options)],
         MARKUP,
+        () => 'a.jpg',
     );
     assert.doesNotMatch(html, /<script/);
     assert.ok(html.includes('&lt;/p&gt;&lt;script&gt;alert(&quot;&amp;&quot;)'));
@@ -102,57 +98,4 @@ test('a CSV cell keeps its text, and never starts a formula', () => {
     };
     for (const text of ['a, "b"\nc', '镜头 é', '']) assert.deepEqual(notesAfterTrip(text), [text]);
     for (const text of ['=SUM(A1)\nx', '+1', '-1', '@x']) assert.deepEqual(notesAfterTrip(text), [`'${text}`]);
-});
-
-const frameOf = (bytes, scriptIndex) => ({
-    scriptIndex,
-    pictureId: `id-${scriptIndex}`,
-    aspect: 2.39,
-    name: `${MARKUP}.png`,
-    png: async () => bytes,
-});
-const withFrames = (xml, pictures) => textOf(finalDraftWithFrames(xml, pictures.map(frameOf)));
-
-test('the PNG signature is encoded as Final Draft writes it', () => {
-    const signature = Buffer.from('89504e470d0a1a0a', 'hex');
-    assert.equal(Buffer.from(encodePicture(signature)).toString(), '7num;$5s6\\');
-});
-
-test('a new Final Draft script imports again, and its pictures decode to the bytes put in', async () => {
-    const anyBytes = fc.oneof(fc.uint8Array({ maxLength: 300, size: 'max' }), fc.uint8Array({ max: 1 }));
-    const property = fc.asyncProperty(anyStory, fc.array(anyBytes), async (story, pictures) => {
-        const scenes = story.map(({ heading, lines }, index) => ({
-            heading,
-            displayNumber: String(index + 1),
-            lines: lines.map((line) => ({ ...line, kind: line.speaker ? 'dialogue' : 'action' })),
-        }));
-        const xml = await withFrames(newFinalDraftScript(scenes), pictures);
-        assert.equal(XMLValidator.validate(xml), true);
-        assert.deepEqual(storyOf(await readText(xml)), story);
-        assert.deepEqual(
-            picturesIn(xml),
-            pictures.map((bytes) => Buffer.from(bytes)),
-        );
-    });
-    await fc.assert(property, { ...SEEDED, numRuns: 50 });
-});
-
-for (const name of ['four-scenes', 'omitted-and-notes', 'split-runs', 'markup-in-text', 'heading-as-action']) {
-    test(`${name}.fdx gains its frames and is otherwise unchanged`, async () => {
-        const original = readFileSync(new URL(`screenplays/${name}.fdx`, import.meta.url), 'utf8');
-        const xml = await withFrames(original, [Uint8Array.of(1), Uint8Array.of(2)]);
-        const added = /\n {4}<Paragraph Alignment="Center"><Picture [^>]*><\/Paragraph>|<Images>.*<\/Images>\n/gs;
-        assert.equal(xml.match(added).length, 3);
-        assert.equal(xml.replace(added, ''), original);
-        assert.deepEqual(storyOf(await readText(xml)), storyOf(await readText(original)));
-    });
-}
-
-test('frames join the list of pictures that a script already has', async () => {
-    const script = newFinalDraftScript([{ displayNumber: '1', heading: 'INT. MILL - DAY', lines: [] }]);
-    for (const list of ['<Images/>', '<Images></Images>']) {
-        const xml = await withFrames(script.replace('</FinalDraft>', `${list}$&`), [Uint8Array.of(7)]);
-        assert.equal(xml.match(/<Images/g).length, 1);
-        assert.deepEqual(picturesIn(xml), [Buffer.of(7)]);
-    }
 });

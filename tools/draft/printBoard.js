@@ -16,7 +16,7 @@ export async function printBoard(parts, takes) {
     const shots = [];
     for (const take of takes) {
         const picture = await studio.still(take, { width: 960, format: 'jpeg' });
-        shots.push({ ...boardShot(parts, take, BOARD), uri: `data:image/jpeg;base64,${picture.toString('base64')}` });
+        shots.push({ ...boardShot(parts, take, BOARD), bytes: picture });
     }
     await studio.close();
 
@@ -32,6 +32,6 @@ export async function printBoard(parts, takes) {
     );
     const browser = await chromium.launch(chromiumOptions());
     const page = await browser.newPage();
-    await page.setContent(pagesHtml(pages, title));
+    await page.setContent(pagesHtml(pages, title, ({ bytes }) => `data:image/jpeg;base64,${bytes.toString('base64')}`));
     return page.pdf({ preferCSSPageSize: true }).finally(() => browser.close());
 }

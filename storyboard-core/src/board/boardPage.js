@@ -74,7 +74,7 @@ function cellItems(shot, cell, fields, { columns, textSize: size }) {
     // Frame and caption share a left edge. In a narrow cell the caption needs all of the width.
     const inset = reserved && columns > 1 ? 0 : fitted.x;
     const frame = { ...fitted, x: cell.x + inset, y: cell.y + (reserved ? 0 : fitted.y) };
-    const items = [{ kind: 'picture', uri: shot.uri, ...frame }];
+    const items = [{ kind: 'picture', bytes: shot.bytes, ...frame }];
     if (!reserved) return items;
     if (shot.arrows) items.push({ kind: 'drawing', svg: shot.arrows, ...frame });
 
@@ -97,7 +97,7 @@ function cellItems(shot, cell, fields, { columns, textSize: size }) {
 }
 
 /**
- * Lays out one page of `shots`, each `{ uri, aspect, facts, arrows, plan }`.
+ * Lays out one page of `shots`, each `{ bytes, aspect, facts, arrows, plan }`, where `bytes` is its frame's JPEG.
  * `options` holds `paper`, `perPage` and `fields`, and for the header `title`, `date`, `pageNumber` and `pageCount`.
  */
 export function boardPage(shots, options) {

@@ -18,7 +18,7 @@ function arrowsSvg(take) {
     return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${size.width} ${size.height}">${paths.join('')}</svg>`;
 }
 
-/** All that a board page needs of a stored shot, but for its picture's `uri`. */
+/** All that a board page needs of a stored shot, but for its picture's `bytes`. */
 export function boardShot(parts, take, { units, fields }) {
     return {
         aspect: take.camera.aspect,

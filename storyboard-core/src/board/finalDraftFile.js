@@ -1,5 +1,6 @@
 import escapeHtml from 'escape-html';
 import { aspectRatio } from '../camera/lens.js';
+import { FRAME_MARK } from '../screenplay/formats/boardFrames.js';
 import { finalDraftSceneStarts } from '../screenplay/formats/finalDraft.js';
 
 // In points: the width of a script's action.
@@ -7,6 +8,7 @@ const PICTURE_WIDTH = 432;
 // XML has no way to write these.
 const CONTROL_CHARACTERS = /[^\t\n\r\u0020-\uFFFD]/g;
 const IN_PLACE_OF = { 38: 118, 60: 119, 62: 120 };
+const DIGITS = Uint8Array.from({ length: 85 }, (_, digit) => IN_PLACE_OF[digit + 33] ?? digit + 33);
 const ZERO_WORD = 126;
 
 const xmlText = (text) => escapeHtml(text.replace(CONTROL_CHARACTERS, ''));
@@ -26,9 +28,9 @@ export function encodePicture(bytes) {
             continue;
         }
         for (let place = 4; place >= 0; place--) {
-            const code = (word % 85) + 33;
-            digits[length + place] = IN_PLACE_OF[code] ?? code;
-            word = Math.floor(word / 85);
+            const higher = (word / 85) >>> 0;
+            digits[length + place] = DIGITS[word - higher * 85];
+            word = higher;
         }
         length += 5;
     }
@@ -75,18 +77,19 @@ function withPictureParagraphs(xml, frames) {
 
 /**
  * Yields the bytes of `xml` with each frame's picture under its scene's heading, and nothing else changed.
- * A frame is `{ scriptIndex, pictureId, aspect, name, png }`, where `await png()` draws it.
+ * A frame is `{ scriptIndex, pictureId, aspect, name }`, and `pngs` yields their pictures in the same order.
  */
-export async function* finalDraftWithFrames(xml, frames) {
+export async function* finalDraftWithFrames(xml, frames, pngs) {
     const script = withPictureParagraphs(xml, frames)
         .replace(/<Images\s*\/>/, '<Images></Images>')
         .replace(/^(<\?xml[^>]*encoding=["'])utf-16[^"']*/i, '$1UTF-8');
     const listEnd = script.lastIndexOf('</Images>');
     const at = listEnd < 0 ? script.lastIndexOf('</FinalDraft>') : listEnd;
     yield utf8(script.slice(0, at) + (listEnd < 0 ? '<Images>' : ''));
-    for (const { pictureId, name, png } of frames) {
-        const bytes = await png();
-        yield utf8(`\n<Image Id="${pictureId}" Length="${bytes.length}" Path="${xmlText(name)}">`);
+    let place = 0;
+    for await (const bytes of pngs) {
+        const { pictureId, name } = frames[place++];
+        yield utf8(`\n<Image Id="${pictureId}" Length="${bytes.length}" Path="${FRAME_MARK}${xmlText(name)}">`);
         yield encodePicture(bytes);
         yield utf8('</Image>');
     }

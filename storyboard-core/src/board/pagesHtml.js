@@ -17,18 +17,18 @@ function textHtml(item) {
 const ITEM_HTML = {
     text: textHtml,
     rule: (item) => `<div style="${place(item)};border-top:${pt(item.height)} solid ${item.color}"></div>`,
-    picture: (item) => `<img alt="" style="${place(item)}" src="${escapeHtml(item.uri)}">`,
+    picture: (item, uriOf) => `<img alt="" style="${place(item)}" src="${escapeHtml(uriOf(item))}">`,
     drawing: (item) => `<div style="${place(item)}">${item.svg}</div>`,
 };
 
 // A sheet a little shorter than its paper, since print engines round differently and would add blank pages.
 const SLACK = 4;
 
-/** A printable document of pages that are all one size. */
-export function pagesHtml(pages, title) {
+/** A printable document of pages that are all one size. `uriOf(item)` gives each picture's address. */
+export function pagesHtml(pages, title, uriOf) {
     const { width, height } = pages[0];
     const sheets = pages.map(
-        ({ items }) => `<section>${items.map((item) => ITEM_HTML[item.kind](item)).join('')}</section>`,
+        ({ items }) => `<section>${items.map((item) => ITEM_HTML[item.kind](item, uriOf)).join('')}</section>`,
     );
     return `<!DOCTYPE html><html><head><meta charset="utf-8"><title>${escapeHtml(title)}</title><style>
 @page { size: ${width}pt ${height}pt; margin: 0; }

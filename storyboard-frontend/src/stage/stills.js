@@ -20,6 +20,9 @@ function closeDarkroom() {
     darkroom = null;
 }
 
+/** Gives back the memory that stills are drawn in. The next still takes it again. */
+export const releaseStills = () => inTurn(closeDarkroom);
+
 async function develop(take, options) {
     darkroom ??= new Darkroom(await openStillSurface());
     try {
@@ -43,7 +46,7 @@ export function renderStill(take, { session, ...options }) {
         try {
             return await develop(take, { ...options, readAsset: (hash) => session.readAsset(hash) });
         } finally {
-            closing = setTimeout(() => inTurn(closeDarkroom), IDLE_MS);
+            closing = setTimeout(releaseStills, IDLE_MS);
         }
     });
 }

@@ -1,7 +1,11 @@
+import { buffer } from 'node:stream/consumers';
 import { strFromU8, unzipSync } from 'fflate';
 import { PNG } from 'pngjs';
+import { boardPage } from 'storyboard-core/board/boardPage.js';
 import { readScreenplay } from 'storyboard-core/screenplay/readScreenplay.js';
 import { picturesIn } from '../../../storyboard-core/test/support/finalDraftPictures.js';
+import { joinPdfs } from '../../src/utilities/export/joinPdfs.js';
+import { printPages } from '../../src/utilities/export/printPages.js';
 import { catchDownload, expect, expectAccessibleControls, saveScreenshot, test } from './harness/index.js';
 import { catchPdf, readPdf } from './harness/printing.js';
 import { openBoardedProject } from './support/board.js';
@@ -17,6 +21,26 @@ function differences(first, second) {
     for (let at = 0; at < a.length; at += 4) if (a[at] !== b[at]) counts[at < a.length / 2 ? 0 : 1]++;
     return counts;
 }
+
+test('on a phone, frames go into the PDF as they are, and never through the print engine', async ({ page }) => {
+    const shots = [];
+    for (const width of [40, 50, 60]) {
+        const bytes = new Uint8Array(await page.screenshot({ type: 'jpeg', clip: { x: 0, y: 0, width, height: 30 } }));
+        shots.push({ bytes, aspect: 1.77, facts: { notes: `Café ${width}` } });
+    }
+    const options = { paper: 'a4', perPage: 2, fields: ['notes'], title: '', date: '', pageNumber: 1, pageCount: 2 };
+    const sheets = [shots.slice(0, 2), shots.slice(2)].map((some) => boardPage(some, options));
+    async function print(html) {
+        expect(html).not.toContain('image/jpeg');
+        await page.setContent(html);
+        return page.pdf({ preferCSSPageSize: true });
+    }
+    const pdf = await buffer(joinPdfs(printPages(sheets, 'The Boat', print)));
+    const { pages, pictures } = readPdf(pdf);
+    expect(pictures).toEqual([40, 50, 60].map((width) => [width, 30]));
+    expect(pages.map((text) => text.match(/Café \d+/g))).toEqual([['Café 40', 'Café 50'], ['Café 60']]);
+    expect(shots.every(({ bytes }) => pdf.includes(bytes))).toBe(true);
+});
 
 test('acceptance 11: six shots, four to a page, camera view only, make two pages with no data', async ({ page }) => {
     await openBoardedProject(page, (place) => ({ aspect: ASPECTS[place], notes: 'Hold on her hands.' }));

@@ -19,7 +19,7 @@ async function pdfOf(numbers, useObjectStreams) {
         page.drawText(`Café ${number}`, { x: 50, y: 50 });
         page.drawImage(await pdf.embedPng(new Uint8Array(PNG.sync.write(png))));
     }
-    return pdf.save({ useObjectStreams });
+    return PDFDocument.load(await pdf.save({ useObjectStreams }));
 }
 
 test('joined PDFs keep their pages, text and pictures in order, and need no repair', async () => {

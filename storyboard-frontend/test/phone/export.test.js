@@ -53,10 +53,12 @@ beforeEach(() => {
     printToFileAsync.mockImplementation(printBlankPages);
 });
 
-test('a PDF is printed in batches with its pictures inlined, and shared as one file', async () => {
+test('a PDF is shared as one file, and a print engine that loses the blanks gets the frames a page at a time', async () => {
     expect(await exportProject()).toBe(true);
     const batches = printToFileAsync.mock.calls.map(([options]) => options);
-    expect(batches.map(({ html }) => html.match(/src="data:image\/jpeg;base64,AQID"/g).length)).toEqual([4, 4, 4, 2]);
+    const countsOf = (source) => batches.map(({ html }) => html.split(`src="data:image/${source}`).length - 1);
+    expect(countsOf('bmp')).toEqual([SHOT_COUNT, 0, 0, 0, 0]);
+    expect(countsOf('jpeg;base64,AQID"')).toEqual([0, 4, 4, 4, 2]);
     expect(batches[0]).toMatchObject({ width: 842, height: 595, margins: { top: 0, left: 0 } });
     expect(renderStill.mock.calls.map(([, { watermark }]) => watermark)).toEqual(Array(SHOT_COUNT).fill(true));
 
@@ -98,7 +100,7 @@ test('frames go to the photo library in order, with leave only to add', async ()
 });
 
 test('a page is captured once, when every frame on it has loaded', async () => {
-    const shot = { uri: 'data:image/jpeg;base64,AQID', aspect: 1.77, facts: {} };
+    const shot = { bytes: Uint8Array.of(1, 2, 3), aspect: 1.77, facts: {} };
     const page = boardPage([shot, shot], { paper: 'a4', perPage: 2, fields: [] });
     const onCaptured = jest.fn();
     render(<PagePicture page={page} format="jpeg" onCaptured={onCaptured} onError={jest.fn()} />);

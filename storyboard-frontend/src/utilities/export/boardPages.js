@@ -2,13 +2,12 @@ import { boardPage } from 'storyboard-core/board/boardPage.js';
 import { shotListPages } from 'storyboard-core/board/shotList.js';
 import { countShots, inGroups, picturedShots, shotsOfJob } from './boardShots.js';
 
-/** The board's pages, one at a time. `uriOf(bytes, mimeType)` makes a picture showable. */
-export async function* boardPages(job, uriOf) {
+/** The board's pages, one at a time. */
+export async function* boardPages(job) {
     const pageCount = Math.ceil(countShots(job.session.store.getState(), job.scope) / job.perPage);
     let pageNumber = 0;
     for await (const shots of inGroups(picturedShots(job, 'jpeg'), job.perPage)) {
-        const shown = shots.map((shot) => ({ ...shot, uri: uriOf(shot.picture.bytes, 'image/jpeg') }));
-        yield boardPage(shown, { ...job, pageCount, pageNumber: ++pageNumber });
+        yield boardPage(shots, { ...job, pageCount, pageNumber: ++pageNumber });
     }
 }
 

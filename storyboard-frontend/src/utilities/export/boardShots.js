@@ -2,8 +2,13 @@ import { FRAME_WIDTH, boardShot } from 'storyboard-core/board/boardShot.js';
 import { scenesOf, shotsOf } from 'storyboard-core/project/selectors.js';
 import { shotTake } from 'storyboard-core/project/take.js';
 import { renderStill } from '../../stage/stills.js';
+import { breathe } from '../../storage/breathe.js';
 
 export class ExportCancelled extends Error {}
+
+export function stopIfCancelled({ signal }) {
+    if (signal.aborted) throw new ExportCancelled();
+}
 
 /** `scope` is `{ sceneId, shotId }`; with neither, it is the project less its omitted scenes. */
 export function scenesInScope({ parts, shotCounts }, { sceneId }) {
@@ -22,23 +27,23 @@ export async function* shotsOfJob(job) {
     for (const scene of scenesInScope(session.store.getState(), scope)) {
         const parts = await session.withScenes([scene.id], async (loaded) => loaded);
         for (const { id } of shotsOf(parts, scene.id).filter((shot) => !scope.shotId || shot.id === scope.shotId)) {
-            if (job.signal.aborted) throw new ExportCancelled();
             job.onProgress(done++, total);
+            await breathe();
+            stopIfCancelled(job);
             const take = shotTake(parts, scene.id, id);
             yield { ...boardShot(parts, take, job), take };
         }
     }
 }
 
-/** Resolves to `{ bytes, width, height }`. Every target's pictures come from here, so none can miss the watermark. */
-export async function drawFrame({ session, watermark, signal }, take, format) {
-    const picture = await renderStill(take, { width: FRAME_WIDTH, format, session, watermark });
-    if (signal.aborted) throw new ExportCancelled();
-    return picture;
-}
-
+/** The shots, each with its frame's `bytes`. Every target's frames come from here, so none can miss the watermark. */
 export async function* picturedShots(job, format) {
-    for await (const shot of shotsOfJob(job)) yield { ...shot, picture: await drawFrame(job, shot.take, format) };
+    const { session, watermark } = job;
+    for await (const { take, ...shot } of shotsOfJob(job)) {
+        const { bytes } = await renderStill(take, { width: FRAME_WIDTH, format, session, watermark });
+        stopIfCancelled(job);
+        yield { ...shot, bytes };
+    }
 }
 
 export async function* inGroups(items, size) {

@@ -1,7 +1,6 @@
 import {
     PDFContext,
     PDFCrossRefSection,
-    PDFDocument,
     PDFHeader,
     PDFName,
     PDFObjectCopier,
@@ -22,7 +21,7 @@ function bytesOf(element) {
 }
 
 /**
- * Yields, piece by piece, one PDF with the pages of all the `documents`.
+ * Yields, piece by piece, one PDF with the pages of all the `documents`, which are pdf-lib's.
  * pdf-lib's own merge holds the whole result twice, which a long board would not leave room for.
  */
 export async function* joinPdfs(documents) {
@@ -42,8 +41,7 @@ export async function* joinPdfs(documents) {
 
     yield* [bytesOf(PDFHeader.forVersion(1, 7)), ascii('\n')].map(counted);
     let lastNumber = PAGE_TREE.objectNumber;
-    for await (const bytes of documents) {
-        const source = await PDFDocument.load(bytes, { updateMetadata: false });
+    for await (const source of documents) {
         const context = PDFContext.create();
         context.largestObjectNumber = lastNumber;
         const copier = PDFObjectCopier.for(source.context, context);

@@ -7,7 +7,6 @@ import { safeFileName } from '../safeFileName.js';
 import { shareFile } from '../shareFile';
 import { boardPages } from './boardPages.js';
 import { ExportCancelled, countShots, picturedShots } from './boardShots.js';
-import { dataUri } from '../dataUri.js';
 import { photoLibrary } from './photoLibrary';
 
 const EXTENSIONS = { jpeg: 'jpg', png: 'png' };
@@ -22,14 +21,14 @@ function numbered(job, place, label) {
 
 async function* frameFiles(job) {
     let place = 0;
-    for await (const { facts, picture } of picturedShots(job, job.format)) {
-        yield { name: numbered(job, ++place, facts.number), bytes: picture.bytes, facts };
+    for await (const { facts, bytes } of picturedShots(job, job.format)) {
+        yield { name: numbered(job, ++place, facts.number), bytes, facts };
     }
 }
 
 async function* pageFiles(job) {
     let place = 0;
-    for await (const page of boardPages(job, dataUri)) {
+    for await (const page of boardPages(job)) {
         yield { name: numbered(job, ++place, job.title), bytes: await job.capturePage(page, job.format) };
     }
 }

@@ -11,8 +11,8 @@ import { savePictures, sharePictures, shareProductionZip } from './pictureFiles.
 import { sharePdf } from './sharePdf';
 
 const SHARED_AS = {
-    pdf: (job) => sharePdf(job, boardPages),
-    shotList: (job) => sharePdf({ ...job, name: `${job.name} - shot list`, perPage: 1 }, listPages),
+    pdf: (job) => sharePdf(job, boardPages(job)),
+    shotList: (job) => sharePdf({ ...job, name: `${job.name} - shot list`, perPage: 1 }, listPages(job)),
     png: sharePictures,
     jpeg: sharePictures,
 };
@@ -54,11 +54,15 @@ export async function runExport(request) {
         units: useSettings.getState().units,
         watermark: !isEntitled(useEntitlement.getState()),
     };
+    // Shots are counted and numbered before they are drawn, so they must not change meanwhile.
+    const release = session.holdRemoteChanges();
     try {
         await SENDERS[request.target](job);
     } catch (error) {
         if (error instanceof ExportCancelled) return false;
         throw error;
+    } finally {
+        release();
     }
     markExported(session, scope);
     return true;
