@@ -71,6 +71,20 @@ test('a shot list has each shot once, in order, within its pages', () => {
     fc.assert(property, { ...SEEDED, numRuns: 40 });
 });
 
+test('a shot list names a scene once on each page that it reaches', () => {
+    const rows = Array.from({ length: 30 }, (_, at) => ({ ...factsOf('x'), scene: at < 3 ? '1' : '2' }));
+    const pages = shotListPages(rows, { ...HEADER, paper: 'a4', fields: ['heading'] });
+    const scenesOn = ({ items }) => items.flatMap(({ text }) => text?.match(/^Scene \d/) ?? []);
+    assert.deepEqual(pages.map(scenesOn), [['Scene 1', 'Scene 2'], ['Scene 2']]);
+});
+
+test('a heading that is too long for its cell keeps its time of day', () => {
+    const heading = 'INT. FISHERMAN’S COTTAGE - KITCHEN AND BACK PORCH - NIGHT (1962)';
+    const options = { ...HEADER, paper: 'a4', perPage: 6, fields: ['heading'] };
+    const { items } = boardPage([{ aspect: 1.77, facts: { heading } }], options);
+    assert.match(items.at(-1).text, /^INT\. FISHERMAN’S COTTAGE.*… - NIGHT$/);
+});
+
 test('markup in users’ text stays text in a page and its plan', () => {
     const plan = planSvg(takeOf([actor('<script>', [0, 0])]));
     const options = { ...HEADER, title: MARKUP, paper: 'a4', perPage: 1, fields: FIELDS };

@@ -15,10 +15,10 @@ const GUTTER = 16;
 const GAP = 4;
 
 const LAYOUTS = {
-    1: { columns: 1, rows: 1, isLandscape: true, textSize: 11 },
-    2: { columns: 1, rows: 2, isLandscape: false, textSize: 10 },
-    4: { columns: 2, rows: 2, isLandscape: true, textSize: 8 },
-    6: { columns: 2, rows: 3, isLandscape: false, textSize: 9 },
+    1: { columns: 1, rows: 1, isLandscape: true, textSize: 11, planSide: 136 },
+    2: { columns: 1, rows: 2, isLandscape: false, textSize: 10, planSide: 112 },
+    4: { columns: 2, rows: 2, isLandscape: true, textSize: 8, planSide: 90 },
+    6: { columns: 2, rows: 3, isLandscape: false, textSize: 9, planSide: 90 },
 };
 
 export const SHOTS_PER_PAGE = Object.keys(LAYOUTS).map(Number);
@@ -27,13 +27,26 @@ export const boardPageSize = ({ paper, perPage }) => pageSize(paper, LAYOUTS[per
 
 const DATA_FIELDS = ['size', 'lens', 'fStop', 'sensor', 'ratio', 'height', 'move', 'duration'];
 const TITLE_SCALE = 1.3;
+const SHORTEST_PLACE = 14;
 
 /** The same for every shot of a board, so that its frames line up. */
 function linesReserved(fields) {
     const dataCount = DATA_FIELDS.filter((field) => fields.includes(field)).length;
     const title = fields.includes('number') || fields.includes('heading') ? TITLE_SCALE : 0;
     const prose = ['notes', 'lines'].filter((field) => fields.includes(field)).length * 2;
-    return Math.max(title + Math.ceil(dataCount / 6) + prose, fields.includes('plan') ? 7 : 0);
+    return title + Math.ceil(dataCount / 6) + prose;
+}
+
+/** A heading that is too long loses the end of its place, since the crew needs its DAY or NIGHT. */
+function fittedHeading(heading, width, size) {
+    const time = / [-–—] (?!.* [-–—] )[^,(]{1,20}/.exec(heading);
+    if (!time || textWidth(heading, size) <= width) return heading;
+    const ending = time[0].trimEnd();
+    const place = heading.slice(0, time.index);
+    if (textWidth(place + ending, size) <= width) return place + ending;
+    let room = width - textWidth(`……${ending}`, size);
+    const kept = [...place].filter((glyph) => (room -= textWidth(glyph, size)) >= 0).join('');
+    return kept.length < SHORTEST_PLACE ? heading : `${kept.replace(/[-–— ]+$/, '')}…${ending}`;
 }
 
 function titleItems({ number, heading }, { x, y, width }, size) {
@@ -42,7 +55,7 @@ function titleItems({ number, heading }, { x, y, width }, size) {
     return [
         number &&
             textItem(number, { x, y, width: numberWidth, size: size * TITLE_SCALE, bold: true, color: INK.accent }),
-        heading && textItem(heading, { ...headingBox, size, bold: true }),
+        heading && textItem(fittedHeading(heading, headingBox.width, size), { ...headingBox, size, bold: true }),
     ].filter(Boolean);
 }
 
@@ -68,8 +81,8 @@ function captionItems(facts, box, size) {
     return items;
 }
 
-function cellItems(shot, cell, fields, { columns, textSize: size }) {
-    const reserved = linesReserved(fields) * size * LINE_SPACING;
+function cellItems(shot, cell, fields, { columns, textSize: size, planSide }) {
+    const reserved = Math.max(linesReserved(fields) * size * LINE_SPACING, fields.includes('plan') ? planSide : 0);
     const fitted = letterbox({ width: cell.width, height: cell.height - (reserved && reserved + GAP) }, shot.aspect);
     // Frame and caption share a left edge. In a narrow cell the caption needs all of the width.
     const inset = reserved && columns > 1 ? 0 : fitted.x;
@@ -81,16 +94,9 @@ function cellItems(shot, cell, fields, { columns, textSize: size }) {
     const top = frame.y + frame.height + GAP;
     const caption = { x: cell.x + inset, y: top, width: cell.width - 2 * inset, height: cell.y + cell.height - top };
     if (shot.plan) {
-        const side = Math.min(caption.height, caption.width * 0.36);
-        caption.width -= side + GAP;
-        items.push({
-            kind: 'drawing',
-            svg: shot.plan,
-            x: caption.x + caption.width + GAP,
-            y: top,
-            width: side,
-            height: side,
-        });
+        const x = caption.x + caption.width - planSide;
+        items.push({ kind: 'drawing', svg: shot.plan, x, y: top, width: planSide, height: planSide });
+        caption.width -= planSide + GAP;
     }
     const facts = Object.fromEntries(fields.map((field) => [field, shot.facts[field]]));
     return [...items, ...captionItems(facts, caption, size)];

@@ -15,7 +15,8 @@ const HEADER_HEIGHT = 26;
 // Generous widths in ems, so that an estimate errs towards spare room.
 function glyphWidth(glyph) {
     if (glyph.codePointAt(0) >= 0x2e80) return 1;
-    if (/[ .,:;'!il·]/.test(glyph)) return 0.3;
+    if (/[ .,:;'!ijlI·]/.test(glyph)) return 0.3;
+    if (/[-frt()/\u0600-\u06ff]/.test(glyph)) return 0.45;
     return /[A-Z@%mw]/.test(glyph) ? 0.74 : 0.57;
 }
 
@@ -34,10 +35,13 @@ export function packedLines(pieces, separator, width, size) {
 
 export function linesNeeded(text, width, size) {
     if (!text) return 0;
+    // Chinese breaks between any two glyphs, but never before a stop, which carries the glyph before it over.
+    const filled = Math.max(size, width - 1.5 * size);
+    const linesOf = (line) => (textWidth(line, size) <= width ? 1 : Math.ceil(textWidth(line, size) / filled));
     return text
         .split('\n')
         .flatMap((paragraph) => packedLines(paragraph.split(' '), ' ', width, size))
-        .reduce((sum, line) => sum + Math.max(1, Math.ceil(textWidth(line, size) / width)), 0);
+        .reduce((sum, line) => sum + linesOf(line), 0);
 }
 
 /** Text that runs past its `lines` ends in an ellipsis, so nothing can overflow. */

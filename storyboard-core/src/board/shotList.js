@@ -6,30 +6,31 @@ const TEXT_SIZE = 8;
 const PADDING = 4;
 const COLUMN_GAP = 7;
 const HEAD_HEIGHT = 28;
+const SCENE_SIZE = 9;
+const SCENE_HEIGHT = 24;
 // One long note must not take a page to itself. The CSV holds it whole.
 const MOST_LINES = 12;
 
 // Each column's share of the page.
 const COLUMN_WEIGHTS = {
-    number: 5.5,
-    heading: 11,
-    size: 9,
-    sensor: 8,
+    number: 6.5,
+    size: 13,
+    sensor: 9,
     lens: 5.5,
     ratio: 5,
     height: 5.5,
     fStop: 5,
     move: 7,
-    duration: 6.5,
-    notes: 18,
-    lines: 18,
+    duration: 7,
+    notes: 22,
+    lines: 22,
 };
 
 const listedFields = (fields) =>
-    BOARD_FIELDS.filter(({ id }) => id in COLUMN_WEIGHTS && (id === 'number' || fields.includes(id)));
+    BOARD_FIELDS.filter(({ id }) => id !== 'plan' && (id === 'number' || fields.includes(id)));
 
 function columnsAcross(body, fields) {
-    const listed = listedFields(fields);
+    const listed = listedFields(fields).filter(({ id }) => id in COLUMN_WEIGHTS);
     const unit = body.width / listed.reduce((sum, { id }) => sum + COLUMN_WEIGHTS[id], 0);
     let x = body.x;
     return listed.map(({ id, label }) => {
@@ -41,7 +42,12 @@ function columnsAcross(body, fields) {
 
 const cellLines = (text, { width }) => linesNeeded(text, width, TEXT_SIZE);
 
-/** The pages of a table with a row for each shot's facts. */
+function sceneItems({ scene, heading }, { x, y, width }) {
+    const style = { size: SCENE_SIZE, bold: true, color: INK.accent };
+    return [ruleItem(x, y, width), textItem(`Scene ${scene}   ${heading}`, { x, y: y + 2 * PADDING, width, ...style })];
+}
+
+/** The pages of a table with a row for each shot's facts, under its scene's heading. */
 export function shotListPages(allFacts, { paper, fields, title, date }) {
     const size = pageSize(paper, true);
     const body = bodyOf(size, true);
@@ -51,12 +57,21 @@ export function shotListPages(allFacts, { paper, fields, title, date }) {
     );
     const pages = [];
     let y = Infinity;
+    let headed = null;
     for (const facts of allFacts) {
         const lines = Math.min(MOST_LINES, Math.max(...columns.map((column) => cellLines(facts[column.id], column))));
         const height = lines * TEXT_SIZE * LINE_SPACING + 2 * PADDING;
-        if (y + height > body.y + body.height) {
+        const needsHeading = () =>
+            fields.includes('heading') && (!headed || facts.scene !== headed.scene || facts.heading !== headed.heading);
+        if (y + height + (needsHeading() ? SCENE_HEIGHT : 0) > body.y + body.height) {
             pages.push([...head]);
             y = body.y + HEAD_HEIGHT;
+            headed = null;
+        }
+        if (needsHeading()) {
+            pages.at(-1).push(...sceneItems(facts, { ...body, y }));
+            y += SCENE_HEIGHT;
+            headed = facts;
         }
         const cells = columns.map(({ id, x, width }) =>
             textItem(facts[id], { x, y: y + PADDING, width, size: TEXT_SIZE, lines, bold: id === 'number' }),
