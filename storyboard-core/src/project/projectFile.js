@@ -8,8 +8,8 @@ import { FORMAT_VERSION, recordSchema, recordsOfType } from './records.js';
 import Refusal from './Refusal.js';
 import { belongsIn } from './syncProtocol.js';
 import { refuseOverCount } from './transaction.js';
+import ZipArchive from './ZipArchive.js';
 import { zipPieces } from './zipPieces.js';
-import ZipReader from './ZipReader.js';
 
 export const PROJECT_FILE = { extension: 'storyboard', mimeType: 'application/zip' };
 
@@ -35,9 +35,13 @@ function refuseOverSize(bytes) {
     if (bytes > LIMITS.projectFileBytes) throw new Refusal('A project file holds at most 1 GB. Nothing was changed.');
 }
 
+const assetBytesIn = (index) => recordsOfType(index, 'asset').reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
+
 async function* filesFor(contents) {
     let size = 0;
     for await (const content of contents) {
+        // The index comes first and knows the assets' sizes, so a project that is too large is refused at once.
+        if (content.partId === INDEX) refuseOverSize(assetBytesIn(content.records));
         const file = fileFor(content);
         refuseOverSize((size += file.bytes.length));
         yield file;
@@ -50,19 +54,16 @@ export const writeProjectFile = (contents, breathe) => zipPieces(filesFor(conten
 const notAProject = () => new Refusal('This file is not a 3D Storyboard project.');
 const damaged = () => new Refusal('This project file is damaged. Nothing was changed.');
 
-function attempt(work, refusal) {
+async function attempt(work, refusal) {
     try {
-        return work();
+        return await work();
     } catch {
         throw refusal();
     }
 }
 
-const nextBytes = (files) => attempt(() => files.next().value, damaged);
-const nextJson = (files) => attempt(() => JSON.parse(utf8toString(nextBytes(files))), damaged);
-
-function checkedPart(partId, json, seenIds) {
-    const { records } = attempt(() => recordsSchema.parse(json), damaged);
+async function checkedPart(partId, json, seenIds) {
+    const { records } = await attempt(() => recordsSchema.parse(json), damaged);
     for (const record of records) {
         if (!belongsIn(partId, record) || seenIds.has(record.id)) throw damaged();
         seenIds.add(record.id);
@@ -70,28 +71,32 @@ function checkedPart(partId, json, seenIds) {
     return Object.fromEntries(records.map((record) => [record.id, record]));
 }
 
-/** Yields what `writeProjectFile` took, checking each piece. It may throw a Refusal at any point. */
-export async function* readProjectFile(zipBytes, breathe = () => {}) {
-    const zip = attempt(() => new ZipReader(zipBytes), notAProject);
+/**
+ * Yields what `writeProjectFile` took, checking each piece. It may throw a Refusal at any point. `file` is bytes, or
+ * a picked file, of which only one entry is in memory at a time.
+ */
+export async function* readProjectFile(file, breathe = () => {}) {
+    const zip = await attempt(() => ZipArchive.open(file), notAProject);
     refuseOverSize(zip.unpackedBytes);
     // A file host's folder, once zipped, has the folder's name in front.
     const indexPath = zip.paths.find((path) => /^([^/]+\/)?project\.json$/.test(path));
     if (!indexPath) throw notAProject();
     const root = indexPath.slice(0, -INDEX_PATH.length);
+    const bytesAt = (path) => attempt(() => zip.unpackInSlices(root + path, breathe), damaged);
+    const jsonAt = (path) => attempt(async () => JSON.parse(utf8toString(await bytesAt(path))), damaged);
 
-    const json = nextJson(zip.unpack([indexPath]));
-    refuseNewerFormat(attempt(() => headSchema.parse(json), notAProject).format);
+    const json = await jsonAt(INDEX_PATH);
+    refuseNewerFormat((await attempt(() => headSchema.parse(json), notAProject)).format);
     const seenIds = new Set();
-    const index = checkedPart(INDEX, json, seenIds);
+    const index = await checkedPart(INDEX, json, seenIds);
     if (!index[PROJECT_RECORD_ID]) throw damaged();
     const sceneIds = recordsOfType(index, 'scene').map(({ id }) => id);
     refuseOverCount('scenes', sceneIds.length);
     yield { partId: INDEX, records: index };
 
-    const sceneFiles = zip.unpack(sceneIds.map((id) => root + scenePath(id)));
     let shotCount = 0;
     for (const partId of sceneIds) {
-        const records = checkedPart(partId, nextJson(sceneFiles), seenIds);
+        const records = await checkedPart(partId, await jsonAt(scenePath(partId)), seenIds);
         shotCount += recordsOfType(records, 'shot').length;
         refuseOverCount('objectsPerScene', recordsOfType(records, 'object').length);
         refuseOverCount('shotsPerProject', shotCount);
@@ -102,9 +107,8 @@ export async function* readProjectFile(zipBytes, breathe = () => {}) {
     const hashes = recordsOfType(index, 'asset')
         .map(({ id }) => id)
         .filter((id) => zip.has(root + assetPath(id)));
-    const assetFiles = zip.unpack(hashes.map((hash) => root + assetPath(hash)));
     for (const hash of hashes) {
-        const bytes = nextBytes(assetFiles);
+        const bytes = await bytesAt(assetPath(hash));
         if ((await contentHashInSlices(bytes, breathe)) !== hash) throw damaged();
         yield { hash, bytes };
     }

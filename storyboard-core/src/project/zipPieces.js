@@ -1,6 +1,8 @@
-import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
+import { Deflate, Zip } from 'fflate';
+import { crc32 } from './crc32.js';
 
-const SLICE_BYTES = 256 * 1024;
+const SLICE_BYTES = 128 * 1024;
+const [STORED, DEFLATED] = [0, 8];
 
 /**
  * Zips `entries`, an async iterable of `{ path, bytes, isPacked }`, and yields the zip piece by piece.
@@ -13,10 +15,15 @@ export async function* zipPieces(entries, breathe = () => {}) {
         chunks.push(chunk);
     });
     for await (const { path, bytes, isPacked } of entries) {
-        const entry = isPacked ? new ZipPassThrough(path) : new ZipDeflate(path, { level: 1 });
+        // fflate's ready-made entries would work out the checksum at a fifth of the speed.
+        const entry = { filename: path, size: bytes.length, crc: 0, compression: isPacked ? STORED : DEFLATED };
         zip.add(entry);
+        const write = (chunk, isLast) => entry.ondata(null, chunk, isLast);
+        const stream = isPacked ? { push: write } : new Deflate({ level: 1 }, write);
         for (let start = 0; start === 0 || start < bytes.length; start += SLICE_BYTES) {
-            entry.push(bytes.subarray(start, start + SLICE_BYTES), start + SLICE_BYTES >= bytes.length);
+            const slice = bytes.subarray(start, start + SLICE_BYTES);
+            entry.crc = crc32(slice, entry.crc);
+            stream.push(slice, start + SLICE_BYTES >= bytes.length);
             yield* chunks.splice(0);
             await breathe();
         }

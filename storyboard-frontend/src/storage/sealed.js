@@ -1,10 +1,10 @@
 import { utf8fromStringLoose, utf8toStringLoose } from '@exodus/bytes/utf8.js';
-import CRC32 from 'crc-32';
+import { crc32 } from 'storyboard-core/project/crc32.js';
 
 export const NEWLINE = 10;
 const HEAD_BYTES = 10;
 
-const headFor = (json) => `\n${(CRC32.buf(json) >>> 0).toString(16).padStart(8, '0')} `;
+const headFor = (json) => `\n${crc32(json).toString(16).padStart(8, '0')} `;
 
 /** One line: a checksum, a space and JSON. It also starts with a newline, which ends any torn line before it. */
 export function seal(value) {

@@ -42,12 +42,12 @@ function pickedFile({ name, mimeType, file, uri, size: reportedSize }) {
             yield await readRange(start, Math.min(PIECE_BYTES, size - start));
         }
     }
-    return { name, mimeType, size, read: () => readRange(0, size), pieces };
+    return { name, mimeType, size, read: () => readRange(0, size), readRange, pieces };
 }
 
 /**
- * Resolves to the chosen files, none if cancelled. Each is `{ name, mimeType, size, read(), pieces() }`, and nothing
- * is read until asked. Call it straight from a tap: a browser opens no picker later.
+ * Resolves to the chosen files, none if cancelled. Each is `{ name, mimeType, size, read(), pieces(),
+ * readRange(start, length) }`, and nothing is read until asked. Call it straight from a tap: a browser opens no picker later.
  * Any type may be chosen, since phones know no type for most screenplay and model files.
  */
 export async function pickFiles({ multiple = false, maxBytes = Infinity, what = 'file' } = {}) {
