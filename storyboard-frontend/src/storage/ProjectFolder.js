@@ -2,6 +2,7 @@ import { refuseNewerFormat } from 'storyboard-core/project/formatVersion.js';
 import { newId } from 'storyboard-core/project/ids.js';
 import { FORMAT_VERSION } from 'storyboard-core/project/records.js';
 import Refusal from 'storyboard-core/project/Refusal.js';
+import { overlapping } from './overlapping.js';
 import { seal, unseal } from './sealed.js';
 
 /** Assets are written here and then moved, so that one in its place is always whole. */
@@ -125,8 +126,10 @@ export default class ProjectFolder {
     }
 
     async #removeAllBut(folder, stems) {
-        for (const name of await this.#files.list(`${this.path}/${folder}`)) {
-            if (!stems.has(stemOf(name))) await this.#files.remove(`${this.path}/${folder}/${name}`);
-        }
+        const names = await this.#files.list(`${this.path}/${folder}`);
+        await overlapping(
+            names.filter((name) => !stems.has(stemOf(name))),
+            (name) => this.#files.remove(`${this.path}/${folder}/${name}`),
+        );
     }
 }

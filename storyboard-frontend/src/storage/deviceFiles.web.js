@@ -47,15 +47,38 @@ tabs.onmessage = async () => {
 const chunksOf = (path) => IDBKeyRange.bound([path, 0], [path, Infinity]);
 const chunksUnder = (path) => IDBKeyRange.bound([`${path}/`], [`${path}/\uffff`]);
 
-async function change(work) {
+async function transact(works) {
     const transaction = (await opening).transaction(['owner', 'chunks'], 'readwrite');
     const checkedWork = async () => {
         if ((await transaction.objectStore('owner').get('tab')) === tabId)
-            return work(transaction.objectStore('chunks'));
+            return Promise.all(works.map((work) => work(transaction.objectStore('chunks'))));
         yieldToOtherTab();
         throw new Refusal('Your projects are open in another tab.');
     };
-    await Promise.all([checkedWork(), transaction.done]);
+    const abort = (error) => {
+        if (!transaction.error) transaction.abort();
+        throw error;
+    };
+    await Promise.all([checkedWork().catch(abort), transaction.done]);
+}
+
+let lastBatch = Promise.resolve();
+let nextBatch = null;
+
+/** A transaction costs far more than a small file does, so the changes that wait for one share the next. */
+function change(work) {
+    if (!nextBatch) {
+        const works = [];
+        const done = lastBatch.then(() => {
+            nextBatch = null;
+            return transact(works);
+        });
+        nextBatch = { works, done };
+        lastBatch = done.catch(() => {});
+    }
+    nextBatch.works.push(work);
+    // One change that does not fit must not fail the others, such as those that make room.
+    return nextBatch.done.catch(() => transact([work]));
 }
 
 // IndexedDB would store the whole buffer behind a view.

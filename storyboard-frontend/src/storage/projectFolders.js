@@ -1,6 +1,6 @@
 import { INDEX } from 'storyboard-core/project/ids.js';
 import { recordsOfType } from 'storyboard-core/project/records.js';
-import { breathe } from './breathe.js';
+import { overlapping } from './overlapping.js';
 import { freshPart, headlineOf, summaryOf } from './partState.js';
 import ProjectFolder, { DRAFTS } from './ProjectFolder.js';
 
@@ -24,6 +24,14 @@ export async function listProjectFolders(files) {
     return files.list('projects');
 }
 
+/** Writes the assets among `contents`, one at a time since they are large, and yields the rest. */
+async function* partsOf(contents, folder) {
+    for await (const content of contents) {
+        if (content.hash) await folder.writeAsset(content.hash, content.bytes);
+        else yield content;
+    }
+}
+
 /** All or nothing. `contents` yields `{ partId, records }` and `{ hash, bytes }`, and may be asynchronous. */
 export async function writeProjectFolder(files, id, meta, contents) {
     const folder = new ProjectFolder(files, id);
@@ -31,16 +39,12 @@ export async function writeProjectFolder(files, id, meta, contents) {
     const index = { seq: 0, meta: { ...NEW_PROJECT, updatedAt, ...meta }, marks: {}, summaries: {}, snapshots: {} };
     try {
         await markUnfinished(files, id);
-        for await (const { partId, records, hash, bytes } of contents) {
-            await breathe();
-            if (hash) await folder.writeAsset(hash, bytes);
-            else {
-                const state = freshPart(records, updatedAt);
-                if (partId === INDEX) Object.assign(index.meta, headlineOf(records));
-                index.summaries[partId] = summaryOf(state);
-                index.snapshots[partId] = await folder.writeSnapshot(partId, state);
-            }
-        }
+        await overlapping(partsOf(contents, folder), async ({ partId, records }) => {
+            const state = freshPart(records, updatedAt);
+            if (partId === INDEX) Object.assign(index.meta, headlineOf(records));
+            index.summaries[partId] = summaryOf(state);
+            index.snapshots[partId] = await folder.writeSnapshot(partId, state);
+        });
         await folder.writeIndex(index);
         await files.remove(`${UNFINISHED}/${id}`);
     } catch (error) {
