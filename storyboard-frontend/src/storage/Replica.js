@@ -1,6 +1,7 @@
 import { INDEX } from 'storyboard-core/project/ids.js';
 import { breathe } from './breathe.js';
 import Journal from './Journal.js';
+import { overlapping } from './overlapping.js';
 import PartCache from './PartCache.js';
 import { EMPTY_PART, applyChanges, groupByPart, headlineOf, summaryOf } from './partState.js';
 import ProjectFolder from './ProjectFolder.js';
@@ -8,6 +9,7 @@ import ProjectFolder from './ProjectFolder.js';
 // A checkpoint rewrites the index, so the journal may grow with the project before one is worth it.
 const CHECKPOINT_BYTES = 512 * 1024;
 const CHECKPOINT_BYTES_PER_SCENE = 4096;
+const BULK_ANNOUNCEMENT_MS = 1000;
 const REPAIRED = 'A damaged file was found and repaired from its second copy. Nothing was lost.';
 const FELL_BACK = 'A damaged file was found, so part of this project went back to its last good state.';
 
@@ -42,6 +44,8 @@ export default class Replica {
     #listeners = new Set();
     #checkpoints = Promise.resolve();
     #isCheckpointDue = false;
+    #bulkJobs = 0;
+    #bulkAnnouncement = null;
     #cache = new PartCache({ load: (partId) => this.#load(partId), onChange: () => this.announce() });
 
     constructor(files, id) {
@@ -100,7 +104,19 @@ export default class Replica {
     }
 
     announce() {
-        [...this.#listeners].forEach((listener) => listener());
+        if (this.#bulkJobs) this.#bulkAnnouncement ??= setTimeout(() => this.#announceNow(), BULK_ANNOUNCEMENT_MS);
+        else this.#announceNow();
+    }
+
+    /** While `work` runs, listeners hear of changes once a second, since redrawing costs more than an edit does. */
+    async inBulk(work) {
+        this.#bulkJobs += 1;
+        try {
+            return await work();
+        } finally {
+            this.#bulkJobs -= 1;
+            this.announce();
+        }
     }
 
     /** `changes` are those of partState.js, each with its `part`, which must be loaded or new. */
@@ -155,6 +171,12 @@ export default class Replica {
         await this.#journal.stop();
         await this.#checkpoints;
         this.announce();
+    }
+
+    #announceNow() {
+        clearTimeout(this.#bulkAnnouncement);
+        this.#bulkAnnouncement = null;
+        [...this.#listeners].forEach((listener) => listener());
     }
 
     async #read() {
@@ -241,14 +263,13 @@ export default class Replica {
         const index = { seq, meta, marks, summaries: { ...this.#summaries }, snapshots: { ...previous.snapshots } };
         const loaded = new Map(this.#cache.loaded());
         this.#journal.startFileAfter(seq);
-        for (const partId of [...this.#tail.keys()]) {
-            await breathe();
+        await overlapping([...this.#tail.keys()], async (partId) => {
             const { state, damage } = loaded.has(partId)
                 ? { state: loaded.get(partId) }
                 : await this.#rebuild(partId, previous, seq);
             if (damage) this.#reportDamage(damage);
             index.snapshots[partId] = await this.folder.writeSnapshot(partId, state);
-        }
+        });
         await this.flush();
         await this.folder.writeIndex(index);
         this.#index = index;

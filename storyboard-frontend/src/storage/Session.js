@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { contentHashInSlices } from 'storyboard-core/project/contentHash.js';
 import Refusal from 'storyboard-core/project/Refusal.js';
-import { revertPatches, scenesTouchedBy } from 'storyboard-core/project/revert.js';
+import { revertPatches } from 'storyboard-core/project/revert.js';
 import { patchesBetween, runEdit } from 'storyboard-core/project/transaction.js';
 import { createStore } from 'zustand/vanilla';
 import { breathe } from './breathe.js';
@@ -52,6 +52,9 @@ export default class Session {
     holdScenes = (sceneIds) => this.#replica.hold(sceneIds);
 
     withScenes = (sceneIds, work) => this.#replica.withParts(sceneIds, () => work(this.#replica.loadedRecords()));
+
+    /** For work on many scenes in turn, during which the screens catch up only now and then. */
+    inBulk = (work) => this.#replica.inBulk(work);
 
     /** Changes from other devices wait until the returned function is called. */
     holdRemoteChanges = () => this.#library.remoteHolds.hold(this.projectId);
@@ -144,20 +147,24 @@ export default class Session {
     async #revertLast(from, to) {
         const step = this.#history[from].at(-1);
         if (!step) return null;
-        const patches = [...step.patches.values()];
-        const sceneIds = scenesTouchedBy(patches);
-        return this.withScenes(sceneIds, () => {
-            // An edit may have come while the scenes were loading.
-            const isStale =
-                this.#history[from].at(-1) !== step || patches.some((patch) => step.patches.get(patch.id) !== patch);
-            if (isStale || patches.length !== step.patches.size) return this.#revertLast(from, to);
-            this.#refuseViewer();
-            const reverted = this.#run((tx) => revertPatches(tx, patches)).patches;
-            this.#history.pop(from);
-            if (reverted.length) this.#history.push(to, step.label, reverted);
-            this.#commit(reverted);
-            this.refresh();
-            return { label: step.label, sceneIds };
-        });
+        this.#history.closeGroup();
+        const opposite = { label: step.label, batches: [] };
+        const sceneIds = [];
+        const revertBatches = async () => {
+            while (step.batches.length) {
+                const batch = step.batches.at(-1);
+                await this.withScenes([...batch.sceneIds], () => {
+                    this.#refuseViewer();
+                    const reverted = this.#run((tx) => revertPatches(tx, [...batch.patches.values()])).patches;
+                    this.#history.dropBatch(from, step);
+                    if (reverted.length) this.#history.add(to, opposite, reverted);
+                    this.#commit(reverted);
+                });
+                sceneIds.unshift(...batch.sceneIds);
+                if (step.batches.length) await breathe();
+            }
+        };
+        await this.inBulk(revertBatches);
+        return { label: step.label, sceneIds };
     }
 }

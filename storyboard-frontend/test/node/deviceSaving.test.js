@@ -6,7 +6,7 @@ import { addScenes, deleteScene } from 'storyboard-core/project/sceneEdits.js';
 import { chanceFrom } from '../../../tools/soak/chance.js';
 import Device from '../../../tools/soak/Device.js';
 import { runKillTrials } from '../../../tools/soak/killTrials.js';
-import { assetRecord } from '../../../tools/soak/randomEdit.js';
+import { assetRecord, watchEdits } from '../../../tools/soak/randomEdit.js';
 import { thinPoints } from '../../src/storage/restorePoints.js';
 import { seal, unseal } from '../../src/storage/sealed.js';
 
@@ -74,6 +74,26 @@ test('grouped edits undo as one step, and undo reloads the scenes that it needs'
     await Promise.all([session.redo(), session.redo()]);
     await session.flush();
     assert.deepEqual(await (await device.restart()).records(id), after);
+});
+
+test('a step over many scenes is undone one scene at a time, and screens seldom redraw', async () => {
+    const { device, id, session, replica, sceneIds, add } = await openProject(20);
+    for (const sceneId of sceneIds) {
+        await session.withScenes([sceneId], () => session.edit('Draft', addProp(sceneId, 'B'), { group: 'draft' }));
+    }
+    let mostLoaded = 0;
+    let commits = 0;
+    watchEdits(replica, () => {
+        mostLoaded = Math.max(mostLoaded, Object.keys(replica.loadedRecords()).length);
+        if (++commits === 5) queueMicrotask(() => add('C'));
+    });
+    await session.flush();
+    let heard = 0;
+    session.store.subscribe(() => (heard += 1));
+    assert.deepEqual((await session.undo()).sceneIds, sceneIds);
+    assert.ok(mostLoaded < 10 && heard < 10, `${mostLoaded} scenes in memory, ${heard} redraws`);
+    assert.deepEqual(await propNames(device, id), [...Array(20).fill('A'), 'C'], 'an edit made meanwhile stays');
+    assert.equal(session.store.getState().undoLabel, 'Add C');
 });
 
 test('a full disk says so, keeps the work in memory, and writes it when there is room', async () => {

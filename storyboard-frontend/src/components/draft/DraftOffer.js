@@ -39,12 +39,13 @@ export default function DraftOffer() {
         if (!sceneIds.length) return passPaywall({ action: 'editScenes', sceneIds: wanted }, session, draftAll);
         running.current = new AbortController();
         setFraction(0);
-        const made = await draftScenes(sceneIds, {
+        const job = {
             withScenes: (ids, work) => session.withScenes(ids, work),
             edit: (recipe, options) => edit(EDIT_LABEL, recipe, options),
-            onProgress: setFraction,
+            onProgress: (done) => setFraction(Math.floor(done * 100) / 100),
             signal: running.current.signal,
-        }).finally(() => setFraction(null));
+        };
+        const made = await session.inBulk(() => draftScenes(sceneIds, job)).finally(() => setFraction(null));
         if (!made.scenes && running.current.signal.aborted) return;
         if (!made.scenes) return showMessage('Nothing was drafted. Scenes that are being set up are left alone.');
         // The message can outlast the next edit, which it must not undo.
