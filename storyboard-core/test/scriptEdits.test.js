@@ -59,7 +59,7 @@ const boarded = (parts) =>
 
 async function revised(parts, story) {
     const { file, screenplay } = await scriptOf(story);
-    const plan = planRevision(parts, screenplay);
+    const plan = await planRevision(parts, screenplay);
     return {
         ...runEdit(parts, (tx) => applyRevision(tx, screenplay, plan, { file })),
         rows: revisionRows(screenplay, plan),

@@ -1,13 +1,12 @@
-import { INDEX, newId, scriptId } from '../project/ids.js';
+import { INDEX, newId } from '../project/ids.js';
 import { claimOrderKeys, sortedByOrder } from '../project/order.js';
 import { changeScene } from '../project/sceneEdits.js';
 import { parseHeading } from './heading.js';
 import { addScriptCast, addScriptScenes, keepScriptFile, writeLines } from './importEdits.js';
-import { reviseLines, shotsCovering } from './revisionPlan.js';
+import { shotsCovering } from './revisionPlan.js';
 import { groupedBy } from './words.js';
 
-function reviseText(tx, sceneId, revisedLines) {
-    const revised = reviseLines(tx.get(sceneId, scriptId(sceneId))?.lines ?? [], revisedLines);
+function reviseText(tx, sceneId, revised) {
     const lines = revised.lines.map((line) => ({ ...line, id: line.id ?? newId() }));
     const remaining = new Set(lines.map(({ id }) => id));
     writeLines(tx, sceneId, lines);
@@ -16,7 +15,7 @@ function reviseText(tx, sceneId, revisedLines) {
     }
 }
 
-function reviseScene(tx, { sceneId, isRestored, earlierHeading }, { heading, number, speakers, scriptIndex, lines }) {
+function reviseScene(tx, { sceneId, isRestored, earlierHeading, newText }, { heading, number, speakers, scriptIndex }) {
     const scene = tx.get(INDEX, sceneId);
     const isRenamed = earlierHeading !== null;
     // The light follows a new time in the heading, unless the person had chosen their own.
@@ -29,7 +28,7 @@ function reviseScene(tx, { sceneId, isRestored, earlierHeading }, { heading, num
         ...(followsHeading && { timeOfDay: parseHeading(heading).timeOfDay ?? scene.timeOfDay }),
         ...((number !== '' || scene.numberFromScript) && { number, numberFromScript: number !== '' }),
     });
-    reviseText(tx, sceneId, lines);
+    if (newText) reviseText(tx, sceneId, newText);
 }
 
 /** Puts each scene that is new or moved straight after the last one before it in the script that stays in place. */
@@ -60,8 +59,11 @@ function freeNumbers(tx, screenplay) {
     }
 }
 
+/** The scenes that must be loaded for applyRevision. */
+export const scenesToRewrite = (plan) => plan.scenes.filter(({ newText }) => newText).map(({ sceneId }) => sceneId);
+
 /**
- * Applies planRevision's `plan`; every scene must be loaded. No set or shot is removed. `skipped` holds the script
+ * Applies planRevision's `plan`. No set or shot is removed. `skipped` holds the script
  * indexes of new scenes to leave out, and the ids of cut scenes that are not to be marked omitted.
  */
 export function applyRevision(tx, screenplay, plan, { file, skipped = new Set(), cast }) {

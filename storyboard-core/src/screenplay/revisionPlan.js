@@ -1,4 +1,6 @@
+import isEqual from 'fast-deep-equal';
 import { linesOf, scenesOf, shotsOf } from '../project/selectors.js';
+import { createPace } from './pace.js';
 import Pairing from './Pairing.js';
 import { shout, wordsOf } from './words.js';
 
@@ -18,7 +20,7 @@ const wordPairsOf = ({ lines }) =>
  * The revised lines with the ids of the lines that they continue (none for a new line), and the ids of the earlier
  * lines that were reworded or removed.
  */
-export function reviseLines(earlier, revised) {
+function reviseLines(earlier, revised) {
     const earlierKeys = new Set(earlier.map(lineKey));
     const lastingKeys = new Set(revised.map(lineKey).filter((key) => earlierKeys.has(key)));
     const wordsIfReworded = (line) =>
@@ -69,23 +71,41 @@ function pairScenes(earlier, revised) {
         .byKey(emptyOrRevised, { uniqueOnly: true });
 }
 
-const comparable = (scene, lines) => ({
+const comparable = (scene) => ({
     ...scene,
-    lines,
     title: wording(shout(scene.heading)),
-    text: lines.map(lineKey).join('\n'),
+    text: scene.lines.map(lineKey).join('\n'),
 });
 
 const isInScript = ({ scriptIndex }) => scriptIndex !== null;
 
+const hasSameLines = (earlier, revised) =>
+    earlier.length === revised.length &&
+    earlier.every((line, place) => isEqual(line, { ...revised[place], id: line.id }));
+
+async function mapInSlices(items, change) {
+    const pace = createPace();
+    const results = [];
+    for (const item of items) {
+        if (pace.isDue()) await pace.pause();
+        results.push(await change(item));
+    }
+    return results;
+}
+
 /**
- * What importing `screenplay` as a revision would do. Every scene must be loaded. `scenes` has an entry for each of
- * its scenes, whose `sceneId` is null if the scene is new; `cut` has the project's scenes that it no longer holds.
+ * What importing `screenplay` as a revision would do. `scenes` has an entry for each of its scenes, whose `sceneId` is
+ * null if the scene is new, and whose `newText` is reviseLines' answer if its lines differ at all. `cut` has the
+ * project's scenes that it no longer holds. `withScenes` is the session's, and is given one scene at a time.
  */
-export function planRevision(parts, screenplay) {
-    const stored = scenesOf(parts).map((scene) => comparable(scene, linesOf(parts, scene.id)));
+export async function planRevision(parts, screenplay, withScenes = (_, work) => work(parts)) {
+    const stored = await mapInSlices(scenesOf(parts), (scene) =>
+        withScenes([scene.id], (loaded) =>
+            comparable({ ...scene, lines: linesOf(loaded, scene.id), shots: shotsOf(loaded, scene.id) }),
+        ),
+    );
     const scripted = stored.filter(isInScript).sort((a, b) => a.scriptIndex - b.scriptIndex);
-    const revised = screenplay.scenes.map((scene) => comparable(scene, scene.lines));
+    const revised = await mapInSlices(screenplay.scenes, comparable);
     const pairing = pairScenes([...scripted, ...stored.filter((scene) => !isInScript(scene))], revised);
     // Moves are judged against the earlier script, so that an order which the person chose is not undone.
     const kept = revised.map((scene) => pairing.partnerOf(scene)).filter((scene) => scene && isInScript(scene));
@@ -95,22 +115,22 @@ export function planRevision(parts, screenplay) {
         const { scriptIndex } = scene;
         const earlier = pairing.partnerOf(scene);
         if (!earlier) return { scriptIndex, sceneId: null };
-        const isRewritten = earlier.text !== scene.text;
-        const changedIds = isRewritten ? reviseLines(earlier.lines, scene.lines).changedIds : new Set();
+        const newText = hasSameLines(earlier.lines, scene.lines) ? null : reviseLines(earlier.lines, scene.lines);
         return {
             scriptIndex,
             sceneId: earlier.id,
             staysInPlace: unmoved.has(earlier),
             isMoved: isInScript(earlier) && !unmoved.has(earlier),
             isRestored: earlier.omitted && !isInScript(earlier),
-            isRewritten,
+            isRewritten: earlier.text !== scene.text,
+            newText,
             earlierHeading: earlier.title === scene.title ? null : earlier.heading,
-            flaggedShotCount: shotsCovering(shotsOf(parts, earlier.id), changedIds).length,
+            flaggedShotCount: newText ? shotsCovering(earlier.shots, newText.changedIds).length : 0,
         };
     };
     const cut = scripted.filter((scene) => !pairing.partnerOf(scene));
     return {
-        scenes: revised.map(entryFor),
+        scenes: await mapInSlices(revised, entryFor),
         cut: cut.map(({ id, displayNumber, heading }) => ({ sceneId: id, displayNumber, heading })),
         // With so little in common, this is more likely another episode than another draft.
         isAnotherScript: kept.length * 5 < Math.min(scripted.length, revised.length),

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { importScreenplay } from 'storyboard-core/screenplay/importEdits.js';
-import { applyRevision } from 'storyboard-core/screenplay/revisionEdits.js';
+import { applyRevision, scenesToRewrite } from 'storyboard-core/screenplay/revisionEdits.js';
 import { library } from '../../storage/library.js';
 import { showingErrors, showMessage } from '../../utilities/messages.js';
 import { passPaywall } from '../../utilities/plan.js';
 import { useEdit, useSession } from '../../utilities/projectHooks.js';
 import { useSettings } from '../../utilities/settings.js';
-import { withEveryScene } from './useScriptReading.js';
 
 /** Returns `confirm({ title, isRevision, skipped, cast })`, which imports into the open project, or a new one. */
 export default function useConfirmImport({ file, screenplay, plan }) {
@@ -28,7 +27,7 @@ export default function useConfirmImport({ file, screenplay, plan }) {
         const becomesProjectScript = isRevision || !plan;
         if (becomesProjectScript) await session.putAsset(file.bytes);
         const isDone = isRevision
-            ? await withEveryScene(session, async () => edit('Revise script', revise))
+            ? await session.withScenes(scenesToRewrite(plan), () => edit('Revise script', revise))
             : edit('Import script', add);
         if (!isDone) return;
         navigation.goBack();
