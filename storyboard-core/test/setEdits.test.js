@@ -223,3 +223,27 @@ test('moving an actor back to their mark leaves nothing to update', () => {
     moveTo(scene, id, 0);
     assert.equal(scene.setup, undefined);
 });
+
+test("a shot's take is the same object until something that it shows changes", () => {
+    const scene = workingScene();
+    const [actorId, chairId] = [add(scene, KINDS[0]), add(scene, KINDS[2])];
+    storeShot(scene);
+    storeShot(scene);
+    const keptBy = (change) => {
+        const before = scene.shotTakes;
+        change();
+        return scene.shotTakes.map((take, place) => take === before[place]);
+    };
+    const edits = [
+        () => moveTo(scene, actorId, 1),
+        () => scene.edit(setups.updateShot),
+        () => moveTo(scene, chairId, 1),
+        () => scene.edit((tx) => changeScene(tx, scene.sceneId, { timeOfDay: 'night' })),
+    ];
+    assert.deepEqual(edits.map(keptBy), [
+        [true, true],
+        [true, false],
+        [false, false],
+        [false, false],
+    ]);
+});

@@ -1,3 +1,4 @@
+import { cachedByPart } from '../project/selectors.js';
 import { takeAt } from './move.js';
 import { charactersInFrame, objectsWithIds, partnerOf, rememberedSubject } from './subject.js';
 import { groundDistance } from './vectors.js';
@@ -19,14 +20,14 @@ export const pointOnSide = (from, to, side) => [
     (from[2] + to[2]) / 2 + side * (to[0] - from[0]),
 ];
 
-function pairIn(take) {
+const pairIn = cachedByPart((take) => {
     const subject = rememberedSubject(take);
     const framed = objectsWithIds(take, subject?.objectIds ?? []).filter(({ kind }) => kind === 'character');
     if (framed.length >= 2) return framed.slice(0, 2);
     const [first] = charactersInFrame(take);
     const partner = first && partnerOf(first, take);
     return partner ? [first, partner] : null;
-}
+});
 
 function lineBetween(pair, { camPosition, camRotation }, isViewpoint) {
     const [a, b] = pair[0].id < pair[1].id ? pair : [pair[1], pair[0]];

@@ -1,4 +1,4 @@
-import { BufferAttribute, BufferGeometry, Color, DataTexture, FloatType, Mesh, RGBAFormat } from 'three';
+import { BufferAttribute, BufferGeometry, Color, DataTexture, FloatType, Mesh, RGBAFormat, Sphere } from 'three';
 
 const ATTRIBUTE_SIZES = { position: 3, normal: 3, color: 3, tint: 1, glow: 1 };
 const SLOT_FLOATS = 16;
@@ -96,6 +96,8 @@ export default class Batch {
             const geometry = new BufferGeometry().setIndex(
                 new BufferAttribute(new Uint32Array(this.merged.capacity), 1),
             );
+            // three.js would measure every vertex for a sphere, which it needs only to sort what it draws.
+            geometry.boundingSphere = new Sphere();
             Object.assign(geometry.attributes, this.merged.attributes);
             this.views.set(viewName, { geometry, variants: null });
         }
