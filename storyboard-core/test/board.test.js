@@ -5,7 +5,7 @@ import { XMLValidator } from 'fast-xml-parser';
 import Papa from 'papaparse';
 import { SHOTS_PER_PAGE, boardPage } from '../src/board/boardPage.js';
 import { BOARD_FIELDS } from '../src/board/fields.js';
-import { PAPERS } from '../src/board/page.js';
+import { PAPERS, textThatFits } from '../src/board/page.js';
 import { pagesHtml } from '../src/board/pagesHtml.js';
 import { planSvg } from '../src/board/planSvg.js';
 import { shotListCsv, shotListPages } from '../src/board/shotList.js';
@@ -83,6 +83,13 @@ test('a heading that is too long for its cell keeps its time of day', () => {
     const options = { ...HEADER, paper: 'a4', perPage: 6, fields: ['heading'] };
     const { items } = boardPage([{ aspect: 1.77, facts: { heading } }], options);
     assert.match(items.at(-1).text, /^INT\. FISHERMAN’S COTTAGE.*… - NIGHT$/);
+});
+
+test('text is cut with an ellipsis only where it outgrows its lines', () => {
+    const box = { width: 100, size: 10, lines: 2 };
+    assert.equal(textThatFits({ ...box, text: 'Hold\non' }), 'Hold\non');
+    assert.equal(textThatFits({ ...box, text: 'Hold\non\nher hands' }), 'Hold\non…');
+    assert.match(textThatFits({ ...box, text: '镜'.repeat(50) }), /^镜{15,19}…$/);
 });
 
 test('markup in users’ text stays text in a page and its plan', () => {

@@ -49,6 +49,20 @@ export function textItem(text, { size, lines = 1, color = INK.strong, ...rest })
     return { kind: 'text', text, size, lines, color, height: lines * size * LINE_SPACING, ...rest };
 }
 
+/** A text item's text, cut to what is sure to fit, for a painter that adds no ellipsis of its own. */
+export function textThatFits({ text, width, size, lines }) {
+    if (linesNeeded(text, width, size) <= lines) return text;
+    const glyphs = [...text];
+    const cutAt = (length) => `${glyphs.slice(0, length).join('').trimEnd()}…`;
+    let [fits, overflows] = [0, glyphs.length];
+    while (overflows - fits > 1) {
+        const middle = (fits + overflows) >> 1;
+        if (linesNeeded(cutAt(middle), width, size) <= lines) fits = middle;
+        else overflows = middle;
+    }
+    return cutAt(fits);
+}
+
 export const ruleItem = (x, y, width) => ({ kind: 'rule', x, y, width, height: 0.6, color: INK.rule });
 
 export function pageSize(paper, isLandscape) {

@@ -13,7 +13,7 @@ import { renderStill } from '../../src/stage/stills.js';
 import { library } from '../../src/storage/library.js';
 import { runExport } from '../../src/utilities/export/runExport.js';
 import { explainRefusedPermission } from '../../src/utilities/permissions.js';
-import { createProject } from './harness/renderScreen.js';
+import { createProject, renderScreen } from './harness/renderScreen.js';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -79,6 +79,15 @@ test('an export that is cancelled on its last frame, or fails, shares nothing an
     await expect(exportProject()).rejects.toThrow('No space left');
     expect(leftOver()).toBe(false);
     expect(shareAsync).not.toHaveBeenCalled();
+});
+
+test('a failure is explained in a dialog that waits to be read', async () => {
+    printToFileAsync.mockRejectedValue(new Error('No space left on device'));
+    await renderScreen('Export', await createProject());
+    fireEvent.press(await screen.findByRole('button', { name: 'Export 2 shots' }));
+    await screen.findByText('This device is full. Free some space and try again.');
+    expect(screen.getByText('The export did not finish')).toBeTruthy();
+    expect(screen.queryByText('Exporting')).toBeNull();
 });
 
 test('frames go to the photo library in order, with leave only to add', async () => {

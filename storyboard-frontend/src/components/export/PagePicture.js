@@ -1,14 +1,16 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { Image, PixelRatio, StyleSheet, Text, View } from 'react-native';
+import { Image, PixelRatio, Platform, StyleSheet, Text, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import { captureRef } from 'react-native-view-shot';
-import { INK, LINE_SPACING } from 'storyboard-core/board/page.js';
+import { INK, LINE_SPACING, textThatFits } from 'storyboard-core/board/page.js';
 import { fonts, palette } from '../../styles/theme.js';
 import { dataUri } from '../../utilities/dataUri.js';
 
 // A page of one shot then holds its frame at the full 1,920 px.
 const PIXELS_PER_POINT = 3;
+// A browser's capture clips text and draws no ellipsis.
+const textOf = Platform.OS === 'web' ? textThatFits : ({ text }) => text;
 
 function PageItem({ item, scale, onLoad, onError }) {
     const [left, top, width, height] = [item.x, item.y, item.width, item.height].map((points) => points * scale);
@@ -35,7 +37,7 @@ function PageItem({ item, scale, onLoad, onError }) {
     };
     return (
         <Text allowFontScaling={false} numberOfLines={item.lines} style={[box, lettering, styles.text]}>
-            {item.text}
+            {textOf(item)}
         </Text>
     );
 }

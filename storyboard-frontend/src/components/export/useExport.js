@@ -1,9 +1,18 @@
 import { useEffect, useRef, useState } from 'react';
+import { refusingWhenFull } from '../../storage/saveStatus.js';
+import { tell } from '../../utilities/dialogs.js';
 import { runExport } from '../../utilities/export/runExport.js';
-import { showingErrors } from '../../utilities/messages.js';
 import { useSession } from '../../utilities/projectHooks.js';
 import ProgressDialog from '../ProgressDialog.js';
 import PagePicture from './PagePicture.js';
+
+// A dialog, since whoever started a long export may not be watching when it fails.
+function explainFailure(error) {
+    const isExpected = error.name === 'Refusal';
+    if (!isExpected) console.error(error);
+    const message = isExpected ? error.message : `Try again, or export one scene at a time.\n\n${error.message}`;
+    tell({ title: 'The export did not finish', message });
+}
 
 /** Returns `start(choices)`, and the `activity` to render while an export runs. */
 export default function useExport() {
@@ -13,29 +22,30 @@ export default function useExport() {
     const running = useRef(null);
     useEffect(() => () => running.current?.abort(), []);
 
-    const start = showingErrors(async (choices) => {
+    async function start(choices) {
+        if (running.current) return;
         running.current = new AbortController();
-        const onProgress = (done, total) => setProgress({ done, total });
+        const { signal } = running.current;
+        const onProgress = (done, total) =>
+            setProgress({ message: `Shot ${done + 1} of ${total}`, fraction: done / total });
+        let pageCount = 0;
         const capturePage = (page, format) =>
-            new Promise((onCaptured, onError) => setCapture({ page, format, onCaptured, onError })).finally(() =>
-                setCapture(null),
-            );
+            new Promise((onCaptured, onError) => setCapture({ id: ++pageCount, page, format, onCaptured, onError }));
+        setProgress({ message: 'Getting ready', fraction: 0 });
         try {
-            return await runExport({ ...choices, session, onProgress, capturePage, signal: running.current.signal });
-        } finally {
-            setProgress(null);
+            await refusingWhenFull(() => runExport({ ...choices, session, onProgress, capturePage, signal }));
+        } catch (error) {
+            explainFailure(error);
         }
-    });
+        running.current = null;
+        setProgress(null);
+        setCapture(null);
+    }
 
     const activity = progress && (
         <>
-            {capture && <PagePicture {...capture} />}
-            <ProgressDialog
-                title="Exporting"
-                message={`Shot ${progress.done + 1} of ${progress.total}`}
-                fraction={progress.done / progress.total}
-                onCancel={() => running.current.abort()}
-            />
+            {capture && <PagePicture key={capture.id} {...capture} />}
+            <ProgressDialog title="Exporting" {...progress} onCancel={() => running.current?.abort()} />
         </>
     );
     return { start, activity };

@@ -1,42 +1,30 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { palette, shared } from '../../styles/theme.js';
 import ShotCaption from './ShotCaption.js';
 
 // Room for the tallest ratio, so that nothing jumps between shots.
 const TALLEST = 3 / 4;
+const CAPTION_WIDTH = 220;
+const LEAST_CAPTION_HEIGHT = 110;
 
-/** One picture, as large as `size` allows, with its caption beneath it or, on a short screen, over its foot. */
+/** One picture, as large as `size` allows, with its caption beneath it or, on a phone on its side, beside it. */
 export default function Screening({ take, size: { width, height }, renderPicture }) {
-    const isShort = height < width * TALLEST + 90;
-    const room = { width, height: isShort ? height : width * TALLEST };
+    const isBeside = width > 1.8 * height;
+    const room = isBeside
+        ? { width: width - CAPTION_WIDTH, height }
+        : { width, height: Math.min(width * TALLEST, height - LEAST_CAPTION_HEIGHT) };
     return (
-        <View style={{ width, height }}>
+        <View style={[{ width, height }, isBeside && styles.sideBySide]}>
             <View style={[styles.picture, room]}>{renderPicture(room)}</View>
-            {isShort ? (
-                <LinearGradient colors={['transparent', palette.overlay]} locations={[0, 0.4]} style={styles.overFoot}>
-                    <ShotCaption take={take} mostLines={2} />
-                </LinearGradient>
-            ) : (
-                <ScrollView style={shared.fill}>
-                    <ShotCaption take={take} style={styles.beneath} />
-                </ScrollView>
-            )}
+            <ScrollView key={take.shotId} style={shared.fill}>
+                <ShotCaption take={take} style={styles.caption} />
+            </ScrollView>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
+    sideBySide: { flexDirection: 'row' },
     picture: { alignItems: 'center', justifyContent: 'center', backgroundColor: palette.stage },
-    overFoot: {
-        position: 'absolute',
-        right: 0,
-        bottom: 0,
-        left: 0,
-        paddingTop: 18,
-        paddingHorizontal: 14,
-        paddingBottom: 6,
-        pointerEvents: 'none',
-    },
-    beneath: { gap: 8, padding: 14 },
+    caption: { gap: 8, padding: 14 },
 });

@@ -1,4 +1,5 @@
 import { shotListCsv } from 'storyboard-core/board/shotList.js';
+import Refusal from 'storyboard-core/project/Refusal.js';
 import { zipPieces } from 'storyboard-core/project/zipPieces.js';
 import { counted } from 'storyboard-core/screenplay/words.js';
 import { showMessage } from '../messages.js';
@@ -6,10 +7,12 @@ import { explainRefusedPermission } from '../permissions.js';
 import { safeFileName } from '../safeFileName.js';
 import { shareFile } from '../shareFile';
 import { boardPages } from './boardPages.js';
-import { ExportCancelled, countShots, picturedShots } from './boardShots.js';
+import { ExportCancelled, countShots, picturedShots, stopIfCancelled } from './boardShots.js';
 import { photoLibrary } from './photoLibrary';
 
 const EXTENSIONS = { jpeg: 'jpg', png: 'png' };
+// Past this, a zip's offsets would wrap round.
+const MOST_ZIP_BYTES = 2 ** 32 - 1;
 
 const shotCountOf = ({ session, scope }) => countShots(session.store.getState(), scope);
 
@@ -29,7 +32,9 @@ async function* frameFiles(job) {
 async function* pageFiles(job) {
     let place = 0;
     for await (const page of boardPages(job)) {
-        yield { name: numbered(job, ++place, job.title), bytes: await job.capturePage(page, job.format) };
+        const bytes = await job.capturePage(page, job.format);
+        stopIfCancelled(job);
+        yield { name: numbered(job, ++place, job.title), bytes };
     }
 }
 
@@ -40,8 +45,18 @@ async function* asEntries(files) {
     for await (const { name, bytes } of files) yield { path: name, bytes, isPacked: true };
 }
 
+async function* withinZipLimit(pieces) {
+    let length = 0;
+    for await (const piece of pieces) {
+        length += piece.length;
+        if (length > MOST_ZIP_BYTES)
+            throw new Refusal('A zip holds at most 4 GB. Choose JPEG, or export scene by scene.');
+        yield piece;
+    }
+}
+
 const shareZip = (name, entries) =>
-    shareFile({ name: `${name}.zip`, mimeType: 'application/zip', pieces: zipPieces(entries) });
+    shareFile({ name: `${name}.zip`, mimeType: 'application/zip', pieces: withinZipLimit(zipPieces(entries)) });
 
 /** A share sheet takes one file, so several pictures go as a zip. */
 export async function sharePictures(job) {
