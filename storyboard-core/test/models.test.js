@@ -89,9 +89,11 @@ test('many textures are redrawn smaller, a large solid one as JPEG, and a broken
     assert.deepEqual([asked, unreadable], [['png 1024', 'jpeg 1024', 'png 1024', 'png 1024'], ['broken.png']]);
 });
 
-test('a large model’s hash is the same by the platform’s code as by the app’s own', async () => {
+test('a large model’s hash is the same by the platform’s code as by the app’s own', async (context) => {
     const bytes = new Uint8Array(200000).map((_, at) => at * 7).subarray(3);
-    assert.equal(await contentHashInSlices(bytes, () => {}), contentHash(bytes));
+    const byPlatform = await contentHashInSlices(bytes, () => {});
+    context.mock.getter(globalThis, 'crypto', () => ({}));
+    assert.deepEqual([byPlatform, await contentHashInSlices(bytes, () => {})], Array(2).fill(contentHash(bytes)));
 });
 
 test('a model in centimetres is fitted to metres, turned up, and reads back from its GLB', async () => {

@@ -6,7 +6,7 @@ import { nothingToSee } from './refusals.js';
 const MOST_FACETED_TRIANGLES = 20000;
 const FAINTEST = 0.1;
 
-export const PLAIN_MATERIAL = { color: [0.6, 0.6, 0.6], opacity: 1, alphaMode: 'OPAQUE', image: null };
+export const PLAIN_MATERIAL = { color: [0.35, 0.35, 0.35], opacity: 1, alphaMode: 'OPAQUE', image: null };
 
 /** What a reader fills in and hands to `addVertex`, again and again. */
 export const newVertex = () => ({

@@ -1,6 +1,5 @@
 import { useRef, useState } from 'react';
 import { openModel, storeModel } from 'storyboard-core/models/importSteps.js';
-import { LIMITS } from 'storyboard-core/project/limits.js';
 import EmptyState from '../components/EmptyState.js';
 import { cancelled, chooseModel } from '../components/models/chooseModel.js';
 import ModelFitting from '../components/models/ModelFitting.js';
@@ -39,10 +38,18 @@ export default function ModelImport({ navigation }) {
         }
     };
     const choose = stoppable(async (onProgress) => {
-        const files = await pickFiles({ multiple: true, maxBytes: LIMITS.modelBytes, what: 'model' });
-        if (files.length) setModel(await openModel(files, { onProgress, choose: chooseModel, redraw: preparePicture }));
+        const files = await pickFiles({ multiple: true });
+        if (!files.length) return;
+        setRefusal(null);
+        onProgress(0);
+        const chooseAmong = (paths) => {
+            setFraction(null);
+            return chooseModel(paths);
+        };
+        setModel(await openModel(files, { onProgress, choose: chooseAmong, redraw: preparePicture }));
     });
     const keep = stoppable(async (onProgress, choices) => {
+        onProgress(0);
         const asset = await storeModel(model, choices, { onProgress, putAsset: session.putAsset });
         if (!edit(`Add ${asset.name} to the library`, (tx) => tx.put(asset))) return;
         showMessage(`${asset.name} is in the library`);
@@ -52,7 +59,7 @@ export default function ModelImport({ navigation }) {
     return (
         <ScreenFrame title="Import a model" scrolls={Boolean(model)}>
             {model ? (
-                <ModelFitting model={model} onKeep={keep} />
+                <ModelFitting key={model.previewId} model={model} onKeep={keep} onChooseAgain={choose} />
             ) : (
                 <EmptyState
                     icon={refusal ? 'alert-circle-outline' : 'cube-outline'}

@@ -2,14 +2,15 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../components/AppText.js';
 import Button from '../components/Button.js';
+import Columns from '../components/Columns.js';
 import Icon from '../components/Icon.js';
 import Notice from '../components/Notice.js';
 import ScreenFrame from '../components/ScreenFrame.js';
 import { palette, shared } from '../styles/theme.js';
 import { billing } from '../utilities/billing.js';
-import { buyPlan, restorePlan } from '../utilities/entitlement.js';
+import { buyPlan, describePlan, restorePlan } from '../utilities/entitlement.js';
 import { showError, showMessage, showingErrors } from '../utilities/messages.js';
-import { usePaywallRequest } from '../utilities/plan.js';
+import { useEntitlement, usePaywallRequest } from '../utilities/plan.js';
 
 const REASONS = {
     addProject: 'The free tier holds one project.',
@@ -21,21 +22,32 @@ const BENEFITS = ['Any number of projects', 'Every scene of the script', 'Boards
 
 export default function Paywall({ navigation, route }) {
     const [products, setProducts] = useState([]);
+    const [asked, setAsked] = useState(null);
+    const entitlement = useEntitlement();
     useEffect(() => {
         billing.getProducts().then(setProducts, showError);
         return () => usePaywallRequest.setState({}, true);
     }, []);
 
+    const renews = (plan) => plan === 'annual' && entitlement.plan === 'annual';
     const carryOn = () => {
         const { onUnlocked } = usePaywallRequest.getState();
         navigation.goBack();
         showMessage('Everything is unlocked');
         return onUnlocked?.();
     };
-    const buy = showingErrors(async (plan) => (await buyPlan(plan)) && carryOn());
-    const restore = showingErrors(async () =>
-        (await restorePlan()) ? carryOn() : showMessage('There is no current purchase to restore'),
-    );
+    // One request at a time: a second tap would buy a second year.
+    const ask = (request, answer) => ({
+        busy: asked === request,
+        disabled: asked !== null,
+        onPress: showingErrors(async () => {
+            setAsked(request);
+            const isUnlocked = await answer().catch(showError);
+            if (isUnlocked) return carryOn();
+            setAsked(null);
+            if (isUnlocked === false && request === 'restore') showMessage('There is no current purchase to restore');
+        }),
+    });
 
     return (
         <ScreenFrame title="Unlock everything" scrolls>
@@ -49,15 +61,22 @@ export default function Paywall({ navigation, route }) {
                     </View>
                 ))}
             </View>
-            {products.map(({ plan, title, terms }) => (
-                <View key={plan} style={[shared.card, styles.product]}>
-                    <AppText variant="heading">{title}</AppText>
-                    <AppText color={palette.slate}>{terms}</AppText>
-                    <Button label={`Choose ${title.toLowerCase()}`} onPress={() => buy(plan)} />
-                </View>
-            ))}
             <Notice message="No money is taken in this build." />
-            <Button look="link" label="Restore purchases" onPress={restore} />
+            <Columns>
+                {products.map(({ plan, title, terms }) => (
+                    <View key={plan} style={[shared.card, styles.product]}>
+                        <AppText variant="heading">{title}</AppText>
+                        <AppText color={palette.slate}>
+                            {renews(plan) ? `Your plan: ${describePlan(entitlement)}` : terms}
+                        </AppText>
+                        <Button
+                            label={renews(plan) ? `Renew ${plan}` : `Choose ${plan}`}
+                            {...ask(plan, () => buyPlan(plan))}
+                        />
+                    </View>
+                ))}
+            </Columns>
+            <Button look="link" label="Restore purchases" {...ask('restore', restorePlan)} />
         </ScreenFrame>
     );
 }

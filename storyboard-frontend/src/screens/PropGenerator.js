@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 import { GENERATIONS_PER_DAY, isUnderWay, promptSchema } from 'storyboard-core/project/generation.js';
 import NeedsAccount from '../components/account/NeedsAccount.js';
 import Button from '../components/Button.js';
+import Columns from '../components/Columns.js';
 import Field from '../components/Field.js';
 import GeneratedProp from '../components/generator/GeneratedProp.js';
 import useGenerations from '../components/generator/useGenerations.js';
@@ -37,34 +38,41 @@ export default function PropGenerator() {
             title="Prop generator"
             subtitle={remaining !== undefined && `${remaining} of ${GENERATIONS_PER_DAY} left today`}
         >
-            <TextField
-                control={control}
-                name="prompt"
-                label="Describe a prop"
-                placeholder="A tall rusty blue locker"
-                hint={ABILITIES[generator]}
-                schema={promptSchema}
-                multiline
-            />
-            <Button
-                icon="creation"
-                label="Generate"
-                busy={formState.isSubmitting || isUnderWay(job)}
-                disabled={!isSignedIn || Boolean(obstacle)}
-                onPress={submit}
-            />
-            <NeedsAccount reason="Sign in to generate props. They are made on your server.">
-                {obstacle && <Notice warns message={obstacle} />}
-                {isUnderWay(job) && (
-                    <Field label={PROGRESS[job.status].label} hint="It carries on if you leave this screen.">
-                        <ProgressBar {...PROGRESS[job.status]} />
-                    </Field>
-                )}
-                {job?.status === 'failed' && (
-                    <Notice warns message={`“${job.prompt}” was not made, and was not counted. ${job.error}`} />
-                )}
-                {job?.status === 'done' && <GeneratedProp job={job} />}
-            </NeedsAccount>
+            <Columns>
+                <>
+                    <TextField
+                        control={control}
+                        name="prompt"
+                        label="Describe a prop"
+                        placeholder="For example, a tall rusty blue locker"
+                        hint={ABILITIES[generator]}
+                        schema={promptSchema}
+                        multiline
+                    />
+                    <Button
+                        icon="creation"
+                        label="Generate"
+                        busy={formState.isSubmitting || isUnderWay(job)}
+                        disabled={!isSignedIn || Boolean(obstacle)}
+                        onPress={submit}
+                    />
+                    <NeedsAccount reason="Sign in to generate props. They are made on your server.">
+                        {obstacle && <Notice warns message={obstacle} />}
+                        {isUnderWay(job) && (
+                            <Field
+                                label={PROGRESS[job.status].label}
+                                hint={`“${job.prompt}” carries on if you leave this screen.`}
+                            >
+                                <ProgressBar {...PROGRESS[job.status]} />
+                            </Field>
+                        )}
+                        {job?.status === 'failed' && (
+                            <Notice warns message={`“${job.prompt}” was not made, and was not counted. ${job.error}`} />
+                        )}
+                    </NeedsAccount>
+                </>
+                {isSignedIn && job?.status === 'done' && <GeneratedProp job={job} />}
+            </Columns>
         </ScreenFrame>
     );
 }

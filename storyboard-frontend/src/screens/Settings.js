@@ -29,6 +29,7 @@ export default function Settings({ navigation }) {
             <StorageField label="Default storage" {...setting('storage')} />
             <ChoiceField label="Default sensor" options={SENSOR_OPTIONS} {...setting('sensor')} />
             <ChoiceField label="Default ratio" options={ASPECTS} {...setting('aspect')} />
+            <AppText variant="heading">Account and storage</AppText>
             <LinkRow
                 icon="account-circle-outline"
                 label="Account"

@@ -1,11 +1,14 @@
 import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { LIMITS } from 'storyboard-core/project/limits.js';
 import Refusal from 'storyboard-core/project/Refusal.js';
+import { showMessage } from './messages.js';
 import { explainRefusedPermission } from './permissions.js';
 import { mayTakePhotoFrom } from './photoPermission';
 import { storePicture } from './pictures.js';
 import { useSession } from './projectHooks.js';
 import useMenu from './useMenu.js';
+
+const NOTICEABLE_MS = 700;
 
 const SOURCES = {
     library: {
@@ -29,7 +32,8 @@ const SOURCES = {
 async function pickPhoto(source) {
     if (!(await mayTakePhotoFrom(source))) return explainRefusedPermission(SOURCES[source].refused).then(() => null);
     const [photo] = (await SOURCES[source].launch({ mediaTypes: ['images'] })).assets ?? [];
-    if (photo?.fileSize > LIMITS.photoBytes) throw new Refusal('This picture is larger than the limit of 50 MB.');
+    if (photo?.fileSize > LIMITS.photoBytes)
+        throw new Refusal('This picture is larger than the limit of 50 MB. Save a smaller copy, and choose that.');
     return photo;
 }
 
@@ -43,7 +47,9 @@ export default function usePhotoPicker() {
             if (!photo) return;
             const name = photo.fileName?.replace(/\.\w+$/, '') || 'Photo';
             const mayBeClear = !/jpe?g|hei[cf]/.test(photo.mimeType);
-            onAsset(await storePicture(session, photo.uri, { name, keepsAlpha: keepsAlpha && mayBeClear }));
+            const storing = storePicture(session, photo.uri, { name, keepsAlpha: keepsAlpha && mayBeClear });
+            const notice = setTimeout(() => showMessage('Preparing the picture…'), NOTICEABLE_MS);
+            onAsset(await storing.finally(() => clearTimeout(notice)));
         };
         const sources = Object.entries(SOURCES).map(([source, { label }]) => ({
             label,

@@ -24,6 +24,7 @@ const TENT = zipSync({
     'tent/tent.mtl': strToU8('newmtl cloth\nKd 1 1 1\nmap_Kd cloth.png\n'),
     'tent/cloth.png': pngOf(4, 4, () => [...COLORS.texture, 255]),
 });
+const TENT_FILE = { name: 'tent.zip', mimeType: 'application/zip', buffer: Buffer.from(TENT) };
 
 /** Which of COLORS a shot's thumbnail shows, in light or shade. */
 async function colorsIn(page) {
@@ -53,6 +54,22 @@ test('acceptance 8: a refused permission is explained, with a way to Settings', 
     await expect(page.getByText('Site settings')).toBeVisible();
 });
 
+test('the settings outlast a reload, and a new project and its lengths follow them', async ({ page }) => {
+    await page.goto('/');
+    await page.getByRole('tab', { name: 'Settings' }).tap();
+    for (const name of ['Feet and inches', 'Cloud', 'Super 35mm', '2.39:1']) await choice(page, name).tap();
+    await openEmptyScene(page);
+    await expect(shown(page, /sign in/i)).toBeVisible();
+    await button(page, 'Camera').tap();
+    await expect(choice(page, 'Super 35mm')).toBeChecked();
+    await expect(choice(page, '2.39:1')).toBeChecked();
+    await button(page, 'Add').tap();
+    await page.getByRole('tab', { name: 'Models' }).tap();
+    await button(page, 'Import a model').tap();
+    await pickFile(page, button(page, 'Choose files'), TENT_FILE);
+    await expect(field(page, 'Longest side')).toHaveValue(/^4\D+11\D+$/);
+});
+
 test('a backdrop, an image and a model survive a reload, the project file and sync', async ({
     page,
     newDevice,
@@ -76,11 +93,7 @@ test('a backdrop, an image and a model survive a reload, the project file and sy
         buffer: Buffer.from('Kaydara FBX'),
     });
     await expect(page.getByText(/This model is in FBX format/)).toBeVisible();
-    await pickFile(page, button(page, 'Choose files'), {
-        name: 'tent.zip',
-        mimeType: 'application/zip',
-        buffer: Buffer.from(TENT),
-    });
+    await pickFile(page, button(page, 'Choose files'), TENT_FILE);
     await expect(field(page, 'Longest side')).toHaveValue('1.5 m');
     await expect(page.getByRole('img', { name: 'The model beside a person' }).locator('img')).toBeVisible();
     await expectAccessibleControls(page);

@@ -79,12 +79,14 @@ export default class Resources {
         const source = texture?.source ?? Object.values(texture?.extensions ?? {})[0]?.source;
         const transform = use?.extensions?.KHR_texture_transform;
         const isGlass = extensions.KHR_materials_transmission?.transmissionFactor > 0.5;
+        const image = source === undefined ? null : await this.#once(`image ${source}`, () => this.#image(source));
         return {
-            color,
+            // The colour under a texture is usually pure white, which hides a shape.
+            color: use && !image ? color.map((part) => part * PLAIN_MATERIAL.color[0]) : color,
             opacity,
             alphaMode: ['MASK', 'BLEND'].includes(alphaMode) ? alphaMode : 'OPAQUE',
             ...(isGlass && { opacity: GLASS_OPACITY, alphaMode: 'BLEND' }),
-            image: source === undefined ? null : await this.#once(`image ${source}`, () => this.#image(source)),
+            image,
             uvSet: transform?.texCoord ?? use?.texCoord,
             uvMatrix: transform && uvMatrixOf(transform),
         };
