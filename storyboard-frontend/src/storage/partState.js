@@ -4,7 +4,7 @@ import { cachedByPart } from 'storyboard-core/project/selectors.js';
 /**
  * A part as the device keeps it. `editedAt` has every id that the part ever held, so an id without a record is a
  * tombstone. `bases` is the outbox: for each record that the server lacks, the value that the server last had.
- * `sharedAt` has, for an unsent record, the time of a value that others may have seen and the server may have lost.
+ * `baseTimes` has the edit time of a base that a restored server went back to.
  */
 export const EMPTY_PART = { records: {}, editedAt: {}, bases: {} };
 
@@ -12,24 +12,24 @@ export function freshPart(records, time) {
     return { records, editedAt: Object.fromEntries(Object.keys(records).map((id) => [id, time])), bases: {} };
 }
 
-/** A change is `{ id }` with any of `record` (null deletes), `editedAt`, `sharedAt`, and `base` or `isSynced`. */
+/** A change is `{ id }` with any of `record` (null deletes), `editedAt`, `baseTime`, and `base` or `isSynced`. */
 export function applyChanges(state, changes) {
     const copyIf = (field, values) => (changes.some((change) => change[field] !== undefined) ? { ...values } : values);
     const next = {
         records: copyIf('record', state.records),
         editedAt: copyIf('editedAt', state.editedAt),
         bases: { ...state.bases },
-        sharedAt: { ...state.sharedAt },
+        baseTimes: { ...state.baseTimes },
     };
-    for (const { id, record, editedAt, base, sharedAt, isSynced } of changes) {
+    for (const { id, record, editedAt, base, baseTime, isSynced } of changes) {
         if (record) next.records[id] = record;
         else if (record === null) delete next.records[id];
         if (editedAt !== undefined) next.editedAt[id] = editedAt;
         if (base !== undefined) next.bases[id] = base;
-        if (sharedAt !== undefined) next.sharedAt[id] = sharedAt;
+        if (baseTime !== undefined) next.baseTimes[id] = baseTime;
         if (isSynced) {
             delete next.bases[id];
-            delete next.sharedAt[id];
+            delete next.baseTimes[id];
         }
     }
     return next;
