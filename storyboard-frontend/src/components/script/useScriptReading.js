@@ -1,22 +1,18 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { contentHashInSlices } from 'storyboard-core/project/contentHash.js';
 import Refusal from 'storyboard-core/project/Refusal.js';
-import { projectOf, scenesOf } from 'storyboard-core/project/selectors.js';
+import { projectOf } from 'storyboard-core/project/selectors.js';
 import { createPace } from 'storyboard-core/screenplay/pace.js';
 import { readScreenplayFile } from 'storyboard-core/screenplay/readScreenplay.js';
 import { planRevision } from 'storyboard-core/screenplay/revisionPlan.js';
 import { showError } from '../../utilities/messages.js';
 import { usePickedScript } from './startScriptImport.js';
 
-export function withEveryScene(session, work) {
-    const sceneIds = scenesOf(session.store.getState().parts).map(({ id }) => id);
-    return session.withScenes(sceneIds, work);
-}
-
 async function readScript(file, session, onProgress) {
     const { bytes, screenplay } = await readScreenplayFile(file, { onProgress });
-    const hasScript = session && projectOf(session.store.getState().parts).scriptAssetId;
-    const plan = hasScript ? await withEveryScene(session, async (parts) => planRevision(parts, screenplay)) : null;
+    const parts = session?.store.getState().parts;
+    const hasScript = parts && projectOf(parts).scriptAssetId;
+    const plan = hasScript ? await session.inBulk(() => planRevision(parts, screenplay, session.withScenes)) : null;
     const pace = createPace(onProgress);
     const hash = await contentHashInSlices(bytes, () => pace.isDue() && pace.pause(1));
     return { file: { name: file.name, bytes, hash }, screenplay, plan };
