@@ -1,6 +1,6 @@
 import { LIMITS } from '../project/limits.js';
 import Refusal from '../project/Refusal.js';
-import ZipReader from '../project/ZipReader.js';
+import ZipArchive from '../project/ZipArchive.js';
 import { extensionOf, firstCharacters } from './ModelFiles.js';
 import { damaged, tooLarge } from './refusals.js';
 
@@ -18,7 +18,7 @@ async function refusingDamage(unzip) {
 
 /** The files in a zip, unpacked only when read. */
 export async function filesInZip(bytes) {
-    const zip = await refusingDamage(() => new ZipReader(bytes));
+    const zip = await refusingDamage(() => ZipArchive.open(bytes));
     return zip.paths
         .filter((path) => !isClutter(path))
         .map((path) => ({
