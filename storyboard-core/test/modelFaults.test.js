@@ -174,7 +174,7 @@ test('a zip that understates its size, or is altered, is refused', async () => {
 });
 
 test('unzipping reports progress, and can be cancelled', async (context) => {
-    const zip = zipSync({ 'a.obj': strToU8(TRIANGLE.repeat(500)) }, { level: 0 });
+    const zip = zipSync({ 'a.obj': strToU8(TRIANGLE.repeat(25000)) }, { level: 0 });
     let now = 0;
     context.mock.method(Date, 'now', () => (now += 100));
     const fractions = [];
