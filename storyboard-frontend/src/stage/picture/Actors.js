@@ -59,6 +59,10 @@ export default class Actors {
         return { look, figure, sphere: new Sphere(), isNearIn: {} };
     }
 
+    sphereOf(id) {
+        return this.actors.get(id)?.sphere;
+    }
+
     showView(view) {
         this.patches.show('all', () => 0, this.patches.skin.surface);
         for (const [id, { figure, sphere, isNearIn }] of this.actors) {

@@ -84,7 +84,8 @@ export default class Finisher {
         return target;
     }
 
-    finish(drawn, view, take, output) {
+    /** The selection's outline takes three more samples a pixel, so it is looked for only in `outlineArea`, if given. */
+    finish(drawn, view, take, output, outlineArea) {
         const { uniforms } = this;
         const { near, far, projectionMatrix, isPerspectiveCamera } = view.camera;
         const focusM = view.isFine && view.isPicture && focusDistanceOf(take);
@@ -112,6 +113,17 @@ export default class Finisher {
             uniforms.blurMap.value = this.runSmall('blur', BLUR_FRAGMENT, view, BLUR_WIDTH).texture;
             this.read(drawn);
         }
+        const isOutlinedApart = defines.OUTLINED && Boolean(outlineArea);
+        if (isOutlinedApart) {
+            this.runLast({ ...defines, OUTLINED: false }, styleId, output);
+            this.renderer.setScissor(...outlineArea);
+        }
+        this.renderer.setScissorTest(isOutlinedApart);
+        this.runLast(defines, styleId, output);
+        this.renderer.setScissorTest(false);
+    }
+
+    runLast(defines, styleId, output) {
         const name = `last ${styleId} ${Object.values(defines)}`;
         this.run(name, () => ({ defines, fragmentShader: lastPassFragment(styleId) }), output);
     }

@@ -17,6 +17,7 @@ export default class Materials {
     constructor(lightUniforms) {
         this.lightUniforms = lightUniforms;
         this.made = new Set();
+        this.hasLamps = false;
     }
 
     make({ uniforms, ...options }) {
@@ -30,7 +31,7 @@ export default class Materials {
         const uniforms = { ...uniformsOf({ baseColor: new Color(1, 1, 1), isSelected: 0 }), ...ownUniforms };
         const isBlended = Boolean(defines.GLASS || defines.BLENDED || defines.SHADOW_ONLY);
         const surface = this.make({
-            defines,
+            defines: { ...defines, LAMPS: this.hasLamps },
             uniforms,
             vertexShader: SURFACE_VERTEX,
             fragmentShader: SURFACE_FRAGMENT,
@@ -51,6 +52,17 @@ export default class Materials {
             side: surface.side,
         });
         return { surface, caster, uniforms };
+    }
+
+    /** The lamps' code makes a surface's shader twice as large, so a set with no lamp goes without it. */
+    setHasLamps(hasLamps) {
+        if (hasLamps === this.hasLamps) return;
+        this.hasLamps = hasLamps;
+        for (const material of this.made) {
+            if (!('LAMPS' in material.defines)) continue;
+            material.defines.LAMPS = hasLamps;
+            material.needsUpdate = true;
+        }
     }
 
     free({ surface, caster }) {

@@ -5,8 +5,7 @@ import { frameRectOf, outlookOf, viewOf } from './views.js';
 const SURROUND = '#221E24';
 // Drawn pixels to the point, at most. Finer than this cannot be seen, and costs a phone its frame rate.
 const DENSITY = 2;
-// A moving picture is drawn this much coarser than one at rest.
-const QUICK_SCALE = 0.7;
+const MOVING_DENSITY = 1.4;
 
 // A refusal means that an asset has not reached this device yet. The set is drawn without it meanwhile.
 export const reportFault = (error) => error.name !== 'Refusal' && console.error(error);
@@ -25,7 +24,7 @@ export default class Monitor {
     draw({ take, outlook, rect, size, selection, overlay, inset, isFine }) {
         const { renderer, painter } = this;
         const fromBottom = ({ x, y, width, height }) => [x, size.height - y - height, width, height];
-        const scale = Math.min(renderer.getPixelRatio(), DENSITY) * (isFine ? 1 : QUICK_SCALE);
+        const scale = Math.min(renderer.getPixelRatio(), isFine ? DENSITY : MOVING_DENSITY);
         const view = viewOf(outlook, rect, { name: 'main', scale, isFine, selection });
         painter.setTake(take);
         if (isFine) painter.loadAssets().catch(reportFault);

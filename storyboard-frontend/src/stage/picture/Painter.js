@@ -5,8 +5,9 @@ import Finisher from './Finisher.js';
 import Imports from './Imports.js';
 import Lighting from './Lighting.js';
 import Materials from './Materials.js';
-import { placementOf, shownObjects } from './placement.js';
+import { cameraAsObject, placementOf, shownObjects } from './placement.js';
 import Scenery from './Scenery.js';
+import { areaAround } from './selectionArea.js';
 import Shadows from './Shadows.js';
 import Surroundings from './Surroundings.js';
 
@@ -81,6 +82,7 @@ export default class Painter {
         }
         if (hasSetChanged || !hasSameFields(take.scene, before.scene)) {
             this.lighting.setTake(objects, take);
+            this.materials.setHasLamps(this.lighting.lamps.length > 0);
             this.shadows.expire();
         }
     }
@@ -128,7 +130,15 @@ export default class Painter {
         renderer.setClearColor(0, 0);
         renderer.clear(true, true, false);
         renderer.render(scene, view.camera);
-        this.finisher.finish(drawn, view, take, output);
+        const outlineArea = view.selection.size && areaAround(this.spheresOf(view.selection), view.camera, output.rect);
+        this.finisher.finish(drawn, view, take, output, outlineArea);
+    }
+
+    spheresOf(ids) {
+        const { objects, take, actors } = this;
+        return [...objects, cameraAsObject(take)]
+            .filter(({ id }) => ids.has(id))
+            .map((object) => actors.sphereOf(object.id) ?? placementOf(object, take).sphere);
     }
 
     casters(isFine) {

@@ -1,4 +1,4 @@
-import { Color, Mesh, RingGeometry, Vector2 } from 'three';
+import { Color, MathUtils, Mesh, RingGeometry, Vector2 } from 'three';
 import { screenMesh, uniformsOf } from './Materials.js';
 import { showsLocation } from './placement.js';
 import { SCREEN_VERTEX } from './shaders/common.js';
@@ -20,10 +20,19 @@ function groundDisc() {
     return disc;
 }
 
+/** The height in the frame, from -1 to 1, below which there is only ground, at well within the far plane. */
+export function skyBottomOf({ matrixWorld, projectionMatrix, position, far }) {
+    const [, rightRise, , , , upRise, , , , backRise] = matrixWorld.elements;
+    const [across, up] = [rightRise / projectionMatrix.elements[0], upRise / projectionMatrix.elements[5]];
+    const height = position.y - GROUND_LEVEL;
+    if (up <= 0 || height <= 0) return -1;
+    return MathUtils.clamp((backRise - Math.abs(across) - height / (0.5 * far)) / up, -1, 1);
+}
+
 /** The ground and the sky, or a backdrop with the set's shadows on it. */
 export default class Surroundings {
     constructor(scene, materials) {
-        this.uniforms = uniformsOf({ baseColor: new Color(), map: null, crop: new Vector2() });
+        this.uniforms = uniformsOf({ baseColor: new Color(), map: null, crop: new Vector2(), skyBottom: -1 });
         const { uniforms } = this;
         const ground = (defines) => materials.skin({ GROUND: true, ...defines }, uniforms).surface;
         const distant = (vertexShader, fragmentShader) =>
@@ -55,6 +64,7 @@ export default class Surroundings {
         ground.visible = true;
         sky.material = isOnLocation ? materials.photo : materials.sky;
         sky.visible = camera.isPerspectiveCamera === true && !take.isSeeThrough;
+        if (sky.visible) uniforms.skyBottom.value = skyBottomOf(camera);
         if (!isOnLocation || !photo) return;
         const stretch = photo.image.width / photo.image.height / (width / height);
         uniforms.map.value = photo;

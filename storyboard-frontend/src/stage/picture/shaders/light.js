@@ -31,7 +31,7 @@ vec3 throughHaze(vec3 color, float metres) {
 }
 `;
 
-/** The number of lamps is a uniform, so adding one compiles nothing. */
+/** The number of lamps is a uniform, so adding another compiles nothing. */
 export const SHADOWS_AND_LAMPS = /* glsl */ `
 uniform highp sampler2DShadow sunShadow, lampShadow;
 uniform int shadowTaps, lampCount;

@@ -2,10 +2,12 @@ import { DISPLAY } from './common.js';
 import { OPEN_AIR } from './light.js';
 
 export const SKY_VERTEX = /* glsl */ `
+uniform float skyBottom;
 varying vec3 vRay;
 void main() {
-    vRay = vec3(position.x / projectionMatrix[0][0], position.y / projectionMatrix[1][1], -1.0) * mat3(viewMatrix);
-    gl_Position = vec4(position.xy, 1.0, 1.0);
+    vec2 corner = vec2(position.x, max(position.y, skyBottom));
+    vRay = vec3(corner.x / projectionMatrix[0][0], corner.y / projectionMatrix[1][1], -1.0) * mat3(viewMatrix);
+    gl_Position = vec4(corner, 1.0, 1.0);
 }
 `;
 

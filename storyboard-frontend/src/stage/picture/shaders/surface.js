@@ -128,7 +128,10 @@ void main() {
     #ifdef GRID
         paint = mix(paint, vec3(0.75), 0.25 * gridLines(1.0) + 0.3 * gridLines(5.0));
     #endif
-    light += sunColor * sun * max(dot(normal, sunDirection), 0.0) + lampLight(vWorld, normal, SHADOW_SLACK);
+    light += sunColor * sun * max(dot(normal, sunDirection), 0.0);
+    #ifdef LAMPS
+        light += lampLight(vWorld, normal, SHADOW_SLACK);
+    #endif
     #ifdef FIGURE
         // An eye light, which matters only where a face would otherwise be lost in the dark.
         light += 0.32 * softKey(normal) * max(1.0 - 1.3 * light.g, 0.0);
