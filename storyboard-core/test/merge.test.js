@@ -62,6 +62,14 @@ test('a scene deleted on one side and added to on the other is kept whole or goe
     assert.deepEqual([gone.merged, gone.loser], [gone.theirs, 'mine']);
 });
 
+test('an edit that was undone before anyone saw it gives way to a change from elsewhere', () => {
+    const state = { records: base[ids.scene], editedAt: { [ids.chair]: 9 }, bases: {} };
+    state.bases[ids.chair] = state.records[ids.chair];
+    const remote = [{ id: ids.chair, record: null, editedAt: 5 }];
+    const { loser, changes } = mergeParts({ [ids.scene]: state }, { [ids.scene]: remote });
+    assert.deepEqual([loser, changes[0].record], [null, null]);
+});
+
 test('a live setup never makes a conflict', () => {
     assert.equal(merge([EDITS.zoom(50)], [EDITS.zoom(85)]).loser, null);
     const { merged, loser, theirs } = merge([EDITS.zoom(50)], [EDITS.deleteScene()]);
@@ -88,8 +96,9 @@ test('against a restored server, what the device had already seen gives way with
     const state = { records: { [old.id]: { ...old, name: 'Newer' } }, editedAt: { [old.id]: 9 }, bases: {} };
     const loserWith = (savedAt) => {
         const remote = [{ id: old.id, record: old, editedAt: 1, savedAt }];
-        const [{ base: newBase }] = rebasePart(ids.scene, state, remote, 5);
-        return mergeParts({ [ids.scene]: { ...state, bases: { [old.id]: newBase } } }, { [ids.scene]: remote }).loser;
+        const [change] = rebasePart(ids.scene, state, remote, 5);
+        const rebased = { ...state, bases: { [old.id]: change.base }, baseTimes: { [old.id]: change.baseTime } };
+        return mergeParts({ [ids.scene]: rebased }, { [ids.scene]: remote }).loser;
     };
     assert.deepEqual([loserWith(4), loserWith(6)], [null, 'theirs']);
 });

@@ -9,7 +9,8 @@ import { accountOf, share } from './accounts.js';
 import SyncTrial from './SyncTrial.js';
 import { startWebDav } from '../../storyboard-backend/test/support/programs.js';
 
-const ROUNDS_PER_CHECK = 10;
+// The ledger excuses a value replaced since its last check, so frequent checks also catch a lost undo.
+const ROUNDS_PER_CHECK = 3;
 const KILL_WITHIN_MS = 12;
 const MIRROR_WAIT_MS = 20000;
 

@@ -1,8 +1,11 @@
 import isEqual from 'fast-deep-equal';
 import { parentIdsOf } from './family.js';
 
-// A device's part is `{ records, editedAt, bases }`, where `bases` has the last shared value of each unsent record.
-// Remote changes are `{ id, record, editedAt, savedAt }`. In both, a null record is a deleted one.
+// A device's part is `{ records, editedAt, bases, baseTimes }`, where `bases` has the last shared value of each unsent
+// record. Remote changes are `{ id, record, editedAt, savedAt }`. In both, a null record is a deleted one.
+//
+// A value equal to its base is no change, unless a restored server went back to that base. Other devices then hold
+// the values that it lost, which an undo must still beat. So `baseTimes` tells those records apart by edit time.
 
 const OTHER_SIDE = { mine: 'theirs', theirs: 'mine' };
 
@@ -11,19 +14,23 @@ const UNKNOWN_BASE = false;
 
 const byId = (changes = []) => new Map(changes.map((change) => [change.id, change]));
 
-function comparePart(part, { records, editedAt, bases }, remoteChanges) {
+function comparePart(part, { records, editedAt, bases, baseTimes = {} }, remoteChanges) {
     const remote = byId(remoteChanges);
     return [...new Set([...Object.keys(bases), ...remote.keys()])].map((id) => {
         const mine = records[id] ?? null;
         const base = id in bases ? bases[id] : mine;
         const arrived = remote.has(id);
         const theirs = arrived ? remote.get(id).record : base || null;
+        const theirTime = remote.get(id)?.editedAt ?? 0;
+        const wasRolledBack = id in baseTimes;
+        const theirsChanged = arrived && (!isEqual(theirs, base) || (wasRolledBack && theirTime !== baseTimes[id]));
         return {
             part,
             id,
             arrived,
-            mine: { record: mine, time: editedAt[id] ?? 0, changed: !isEqual(mine, base) },
-            theirs: { record: theirs, time: remote.get(id)?.editedAt ?? 0, changed: arrived && !isEqual(theirs, base) },
+            wasRolledBack,
+            mine: { record: mine, time: editedAt[id] ?? 0, changed: wasRolledBack || !isEqual(mine, base) },
+            theirs: { record: theirs, time: theirTime, changed: theirsChanged },
         };
     });
 }
@@ -70,12 +77,14 @@ function chooseRecords(pairs, { ids, deletedIds }, winner) {
     return chosen;
 }
 
-function changeFor({ part, id, arrived, mine, theirs }, record) {
+function changeFor({ part, id, arrived, wasRolledBack, mine, theirs }, record) {
     const keepsMine = isEqual(record, mine.record);
     if (keepsMine && !arrived) return [];
-    const outcome = isEqual(record, theirs.record)
-        ? { isSynced: true, editedAt: arrived ? theirs.time : mine.time }
-        : { base: theirs.record, editedAt: Math.max(mine.time, theirs.time + 1) };
+    const resends = keepsMine && wasRolledBack && mine.time > theirs.time;
+    const outcome =
+        isEqual(record, theirs.record) && !resends
+            ? { isSynced: true, editedAt: arrived ? theirs.time : mine.time }
+            : { base: theirs.record, editedAt: Math.max(mine.time, theirs.time + 1) };
     return [{ part, id, ...(!keepsMine && { record }), ...outcome }];
 }
 
@@ -115,7 +124,11 @@ export function rebasePart(part, { records, editedAt, bases }, remoteChanges, se
     return Object.keys(editedAt).flatMap((id) => {
         const theirs = remote.get(id);
         if (!theirs) return bases[id] === UNKNOWN_BASE ? [] : [{ part, id, base: UNKNOWN_BASE }];
-        if (isEqual(records[id] ?? null, theirs.record) || isEqual(bases[id], theirs.record)) return [];
-        return [{ part, id, base: theirs.savedAt <= seenAt ? theirs.record : UNKNOWN_BASE }];
+        const isOlder = theirs.editedAt < editedAt[id];
+        const isKnown =
+            (isOlder && theirs.savedAt <= seenAt) ||
+            [records[id] ?? null, bases[id]].some((record) => isEqual(record, theirs.record));
+        if (!isKnown) return [{ part, id, base: UNKNOWN_BASE }];
+        return isOlder ? [{ part, id, base: theirs.record, baseTime: theirs.editedAt }] : [];
     });
 }

@@ -8,12 +8,14 @@ import { assetsNotOnDevice, uploadAssets } from './assetTransfer.js';
 import ConflictedCopy from './ConflictedCopy.js';
 import { Interrupted } from './Connection.js';
 import { isLeaving } from './links.js';
-import { acknowledgements, nextChanges } from './outbox.js';
+import { acknowledgements, echoesOf, nextChanges } from './outbox.js';
 import takeRemote from './takeRemote.js';
 
 const MAX_CONFLICTS_IN_A_ROW = 10;
 
 const serverError = (status, code) => Object.assign(new Error(code), { status, code, isFromServer: true });
+
+const partsOf = (changes) => [...new Set(changes.map(({ part }) => part))];
 
 /** One pass that brings a replica and the server level. It may stop at any point and be run again. */
 export default class SyncRun {
@@ -100,15 +102,17 @@ export default class SyncRun {
             });
         } catch (error) {
             const wasForgotten = error.code === 'not_found' && push.version > 0;
-            // A push that was refused outright was not applied, and what replaces it may pass.
-            if ([400, 409, 413, 422].includes(error.status) || wasForgotten) this.#commit({ meta: { push: null } });
+            // The server does not hold a push that it refuses outright, and what replaces it may pass.
+            if ([400, 409, 413, 422].includes(error.status) || wasForgotten) {
+                this.#commit({ meta: { push: null, refused: replica.meta.refused ?? push.changes } });
+            }
             if (error.status !== 409 && !wasForgotten) throw error;
             this.#wasRefused = error.status === 409;
             return this.#pullAfterConflict();
         }
         this.#conflicts = 0;
-        await replica.withParts([...new Set(push.changes.map(({ part }) => part))], () => {
-            const meta = { ...this.#metaFor(this.state, push.storage), push: null };
+        await replica.withParts(partsOf(push.changes), () => {
+            const meta = { ...this.#metaFor(this.state, push.storage), push: null, refused: null };
             this.#commit({ changes: acknowledgements(replica, push.changes), meta });
         });
     }
@@ -146,7 +150,10 @@ export default class SyncRun {
         const remote = groupByPart(changes);
         const isUnchanged = state.version === this.#link.version && state.savedAt === this.#link.savedAt;
         if (this.#wasRefused && isUnchanged) await this.#keepUnexplainedCopy();
-        if (isReset) await this.#rebase(remote);
+        await this.#acknowledgeEchoes(changes);
+        // A viewer cannot refill the server, and only follows it as others do that.
+        const onlyFollows = this.#link.role === 'view' && !replica.unsentPartIds.size;
+        if (isReset && !onlyFollows) await this.#rebase(remote);
 
         const finalMeta = () => ({ ...this.#metaFor(state), isArriving: false });
         if (changes.length) {
@@ -160,6 +167,17 @@ export default class SyncRun {
         this.#hasPulled = true;
         this.#shouldPull = false;
         this.#wasRefused = false;
+    }
+
+    /** A refused push may have been applied before a restore, and sent again by a device that saw it. */
+    async #acknowledgeEchoes(changes) {
+        const replica = this.#replica;
+        const echoes = echoesOf(replica.meta.refused ?? [], changes);
+        if (!echoes.length) return;
+        await replica.withParts(partsOf(echoes), () => {
+            const unsent = echoes.filter(({ part, id }) => id in replica.part(part).bases);
+            this.#commit({ changes: acknowledgements(replica, unsent) });
+        });
     }
 
     async #rebase(remote) {

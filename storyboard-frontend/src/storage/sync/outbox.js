@@ -58,3 +58,12 @@ export const acknowledgements = (replica, changes) =>
             ? { part, id, isSynced: true }
             : { part, id, base: record },
     );
+
+/** Those of the `sent` changes that have come back among the `arrivals`. */
+export function echoesOf(sent, arrivals) {
+    const sentById = new Map(sent.map((change) => [change.id, change]));
+    return arrivals.filter(
+        ({ id, record, editedAt }) =>
+            sentById.get(id)?.editedAt === editedAt && isEqual(sentById.get(id).record, record),
+    );
+}
