@@ -1,13 +1,15 @@
 import { scenesTouchedBy } from 'storyboard-core/project/revert.js';
 
 const MAX_STEPS = 200;
+const BATCH_PATCHES = 500;
 
-const movesOn = (batch, sceneIds) => sceneIds.length > 0 && !sceneIds.some((id) => batch.sceneIds.has(id));
+const endsBefore = (batch, sceneIds) =>
+    batch.patches.size >= BATCH_PATCHES && sceneIds.length > 0 && !sceneIds.some((id) => batch.sceneIds.has(id));
 
 /**
  * Steps are `{ label, batches }`. A batch has `patches`, one for each record with its first value and its last, and the
- * `sceneIds` that they touch. A group of edits that goes from scene to scene has a batch for each, so that it can be taken
- * back a scene at a time.
+ * `sceneIds` that they touch. A long group of edits that goes from scene to scene has many batches, so that it can be
+ * taken back a few scenes at a time.
  */
 export default class UndoHistory {
     undo = [];
@@ -26,7 +28,7 @@ export default class UndoHistory {
         const { batches } = step;
         const sceneIds = scenesTouchedBy(patches);
         if (!batches.length) this[stack] = [...this[stack], step].slice(-MAX_STEPS);
-        if (!batches.length || movesOn(batches.at(-1), sceneIds))
+        if (!batches.length || endsBefore(batches.at(-1), sceneIds))
             batches.push({ patches: new Map(), sceneIds: new Set() });
         const batch = batches.at(-1);
         for (const patch of patches) {
