@@ -142,7 +142,9 @@ void main() {
     light = max(light, 1.3 * vSelfLit);
     #ifdef GLASS
         float glancing = 1.0 - abs(dot(normal, cameraPosition - vWorld)) / metres;
-        alpha = 0.22 + 0.5 * glancing * glancing + 0.4 * vPaint.a;
+        // A near pane is all but clear, as through a polariser, so that a shot through a windscreen is not milky.
+        glancing *= glancing;
+        alpha = mix(0.04, 0.22, smoothstep(2.5, 9.0, metres)) + 0.5 * glancing * glancing + 0.4 * vPaint.a;
     #endif
     vec3 shown = toDisplay(throughHaze(paint * light, metres));
     #if defined(SHADOW_ONLY)
