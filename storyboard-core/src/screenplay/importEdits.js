@@ -18,6 +18,12 @@ const MIME_TYPES = {
 
 export const writeLines = (tx, sceneId, lines) => tx.put({ id: scriptId(sceneId), type: 'script', sceneId, lines });
 
+/** Gives a scene the lines of one of a screenplay's. */
+export function addLines(tx, sceneId, { lines }) {
+    const identified = lines.map((line) => ({ ...line, id: newId() }));
+    writeLines(tx, sceneId, identified);
+}
+
 /** Makes `file` the project's script: the one that every `scriptIndex` counts in. The caller stores its bytes. */
 export function keepScriptFile(tx, { format }, { name, bytes, hash: id = contentHash(bytes) }) {
     const described = { name: name.slice(0, 200), mimeType: MIME_TYPES[format], sizeBytes: bytes.length };
@@ -26,7 +32,7 @@ export function keepScriptFile(tx, { format }, { name, bytes, hash: id = content
 }
 
 /** Adds some of a screenplay's scenes at the end, with their lines, and returns their records. */
-export function addScriptScenes(tx, screenplay, scenes, overrides) {
+export function addScriptScenes(tx, screenplay, scenes, { overrides, leavesLines } = {}) {
     const times = timesOfDay(screenplay.scenes.map(({ heading }) => heading));
     const fields = scenes.map(({ heading, number, speakers, scriptIndex }) => ({
         heading,
@@ -38,10 +44,7 @@ export function addScriptScenes(tx, screenplay, scenes, overrides) {
         ...overrides,
     }));
     const records = addScenes(tx, fields);
-    records.forEach(({ id }, place) => {
-        const lines = scenes[place].lines.map((line) => ({ ...line, id: newId() }));
-        writeLines(tx, id, lines);
-    });
+    if (!leavesLines) records.forEach(({ id }, place) => addLines(tx, id, scenes[place]));
     return records;
 }
 
@@ -66,8 +69,9 @@ export function addScriptCast(tx, screenplay, choices) {
 /**
  * Adds a screenplay to a project: every scene but the `skipped` script indexes, and the chosen `cast`.
  * A project has one script file. Scenes added from a second one have no `scriptIndex`, and no revision cuts them.
+ * Lines are most of the work. With `leavesLines`, the caller adds them, a scene at a time.
  */
-export function importScreenplay(tx, screenplay, { file, skipped = new Set(), cast } = {}) {
+export function importScreenplay(tx, screenplay, { file, skipped = new Set(), cast, leavesLines } = {}) {
     const isSecond = tx.get(INDEX, PROJECT_RECORD_ID).scriptAssetId !== null;
     if (file && !isSecond) keepScriptFile(tx, screenplay, file);
     const scenes = screenplay.scenes.filter(({ scriptIndex }) => !skipped.has(scriptIndex));
@@ -78,5 +82,5 @@ export function importScreenplay(tx, screenplay, { file, skipped = new Set(), ca
         ...(hasClash && { number: '', numberFromScript: false }),
     };
     addScriptCast(tx, screenplay, cast);
-    return addScriptScenes(tx, screenplay, scenes, overrides);
+    return addScriptScenes(tx, screenplay, scenes, { overrides, leavesLines });
 }

@@ -41,14 +41,20 @@ export default class ProjectLibrary {
         return this.#loading;
     }
 
-    async create({ title, storage = 'local', sensor, aspect, assets = [], recipe }) {
+    /** `recipe(tx)` runs at once. `fillScene(tx, scene)` runs for each scene that it made, as that is being written. */
+    async create({ title, storage = 'local', sensor, aspect, assets = [], recipe, fillScene }) {
         const { parts } = runEdit(emptyParts(), (tx) => {
             startProject(tx, { title, sensor, aspect });
             recipe?.(tx);
         });
-        const contents = Object.entries(parts).map(([partId, records]) => ({ partId, records }));
-        for (const bytes of assets) contents.push({ hash: await contentHashInSlices(bytes, breathe), bytes });
-        return (await this.add({ storage }, contents)).id;
+        async function* contents() {
+            for (const [partId, records] of Object.entries(parts)) {
+                const fill = (tx) => partId !== INDEX && fillScene?.(tx, parts[INDEX][partId]);
+                yield { partId, records: runEdit({ [partId]: records }, fill).parts[partId] };
+            }
+            for (const bytes of assets) yield { hash: await contentHashInSlices(bytes, breathe), bytes };
+        }
+        return (await this.add({ storage }, contents())).id;
     }
 
     /** Makes a project from `contents`, as projectFolders.js describes them, and returns its replica. */
