@@ -4,6 +4,7 @@ import Refusal from 'storyboard-core/project/Refusal.js';
 import { fetchFile } from './temporaryFile.js';
 
 const MB = 1024 * 1024;
+const GB = 1024 * MB;
 const PIECE_BYTES = MB;
 
 // On the web the picker hands over the browser's own File. On a phone it gives the address of a cached copy.
@@ -54,7 +55,8 @@ export async function pickFiles({ multiple = false, maxBytes = Infinity, what = 
     const { assets } = await getDocumentAsync({ multiple, base64: false });
     const files = (assets ?? []).map(pickedFile);
     if (files.reduce((sum, { size }) => sum + size, 0) > maxBytes) {
-        throw new Refusal(`This ${what} is larger than the limit of ${Math.round(maxBytes / MB)} MB.`);
+        const limit = maxBytes % GB ? `${Math.round(maxBytes / MB)} MB` : `${maxBytes / GB} GB`;
+        throw new Refusal(`This ${what} is larger than the limit of ${limit}.`);
     }
     return files;
 }
