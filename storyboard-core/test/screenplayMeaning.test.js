@@ -63,6 +63,12 @@ test('gender and age are guessed from introductions and pronouns', () => {
     );
 });
 
+test('a man is not cast as the woman whom he sits with', () => {
+    const action = ['Ivo sits opposite her. She slides an envelope over.', 'Tom takes her hand. She lets him.'];
+    const scenes = [{ lines: action.map((text) => ({ kind: 'action', text })) }];
+    for (const { gender } of castHints(scenes, ['IVO', 'TOM']).values()) assert.equal(gender, 'male');
+});
+
 test('lines suggest a duration that a shot can hold', () => {
     const saying = (words) => [{ kind: 'dialogue', text: 'word '.repeat(words) }];
     assert.deepEqual([1, 25, 1000].map(saying).map(suggestedDuration), [1.5, 10.5, 60]);

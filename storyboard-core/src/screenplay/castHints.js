@@ -11,6 +11,14 @@ const PRONOUNS = new Map([
     ...['he', "he's", 'himself', 'his'].map((word) => [word, -1]),
     ['her', 0.5],
 ]);
+// "Tom sits opposite her. She smiles": with someone else in the sentence, its pronouns settle nothing.
+const SOMEONE_ELSE = /\bhim\b|\bher(?![a-z])(?! [a-z])|\bher (?:an?|the|and|to|in|into|on|at|with|up|down|out)\b/;
+const MENS_NAMES = new Set(
+    `adam alan andrew andy anthony arthur ben bill bob brian carl carlos charles dan daniel dave david ed eddie edward
+    eric frank fred gary george greg harry henry jack jake james jason jeff jim jimmy joe john jose joseph josh kevin
+    leo luke mark martin matt michael mike nick oliver omar patrick paul pete peter ray richard rick robert ryan scott
+    sean simon steve ted thomas tim tom tommy tony victor walter william`.split(/\s+/),
+);
 const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve thirteen'.split(' ');
 const NOT_A_NAME = new Set('the a an old young little big dr mr mrs ms miss'.split(' '));
 const STATED_AGE = new RegExp(
@@ -48,7 +56,7 @@ function sentencesAbout(scenes, namingWords) {
 }
 
 function pronounScore({ after, next, isAlone }) {
-    const words = isAlone ? [...wordsOf(after), ...wordsOf(next).slice(0, 1)] : [];
+    const words = isAlone && !SOMEONE_ELSE.test(after) ? [...wordsOf(after), ...wordsOf(next).slice(0, 1)] : [];
     return words.reduce((score, word) => score + (PRONOUNS.get(word) ?? 0), 0);
 }
 
@@ -68,6 +76,7 @@ function hintFor(name, sentences) {
         20 * (GENDERS.get(firstGendered(nameWordsOf(name))) ?? 0) +
         3 * (GENDERS.get(noun) ?? 0) +
         (fromName.gender === 'female' ? 2.2 : -0.4) +
+        (MENS_NAMES.has(calledBy(name)) ? -1.8 : 0) +
         sentences.reduce((sum, sentence) => sum + pronounScore(sentence), 0);
     // Someone met at several ages is cast at the oldest.
     const age = Math.max(0, ...sentences.map(statedAge));
