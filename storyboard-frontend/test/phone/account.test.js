@@ -5,6 +5,7 @@ import { io } from 'socket.io-client';
 import { filePartOf } from '../../src/api/filePart';
 import { http } from '../../src/api/http.js';
 import { projectCalls } from '../../src/api/projectCalls.js';
+import { keepSession } from '../../src/utilities/session.js';
 import { renderScreen } from './harness/renderScreen.js';
 
 jest.mock('expo-secure-store', () => {
@@ -76,4 +77,22 @@ test('a phone asks nothing until sign-in, keeps its token in the keychain, and d
     await act(() => expect(http.get('/me')).rejects.toMatchObject({ status: 401 }));
     expect(await screen.findByText(/Your sign-in has ended/, {}, PATIENCE)).toBeTruthy();
     expect(await keptSession()).toBeNull();
+});
+
+test('a sign-out that the server missed is sent again at the next launch, and then no more', async () => {
+    const signOuts = () => sent.filter(({ url }) => url === '/auth/signout');
+    status = 503;
+    await keepSession({ address: SERVER, ...ANSWERS['post /auth/provider'] });
+    await renderScreen('Account');
+    await press('Sign out');
+    await screen.findByText('Sign out?');
+    await press('Sign out');
+    await waitFor(() => expect(signOuts()).toHaveLength(1), PATIENCE);
+    expect(await keptSession()).toBeNull();
+
+    status = 200;
+    screen.unmount();
+    await renderScreen('Account');
+    await waitFor(async () => expect(await getItemAsync('endedSessions')).not.toContain('secret'), PATIENCE);
+    expect(signOuts().map(({ headers }) => headers.Authorization)).toEqual(['Bearer secret', 'Bearer secret']);
 });

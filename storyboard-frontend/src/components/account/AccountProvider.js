@@ -6,19 +6,25 @@ import { projectCalls } from '../../api/projectCalls.js';
 import { openSocket } from '../../api/socket.js';
 import { sync } from '../../storage/library.js';
 import { useSavedSession } from '../../utilities/session.js';
+import { revokeEndedSessions } from './endedSessions.js';
 
 const AccountContext = createContext(null);
 
 /** `{ user, address, socket, isOnline }`. Signed out, there is no user and no socket. */
 export const useAccount = () => use(AccountContext);
 
-/** Syncs, and keeps one socket, for as long as someone is signed in. A signed-out app makes no request. */
+/** Syncs, and keeps one socket, for as long as someone is signed in. A signed-out app asks for nothing. */
 export default function AccountProvider({ children }) {
     const { session } = useSavedSession();
     const [socket, setSocket] = useState(null);
     const [isConnected, setIsConnected] = useState(false);
+    const hasNetwork = useNetInfo().isConnected !== false;
     // A socket takes most of a minute to notice that the network has gone.
-    const isOnline = useNetInfo().isConnected !== false && isConnected;
+    const isOnline = hasNetwork && isConnected;
+
+    useEffect(() => {
+        if (hasNetwork) revokeEndedSessions();
+    }, [hasNetwork]);
 
     useEffect(() => {
         if (!session) return;

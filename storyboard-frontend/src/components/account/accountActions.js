@@ -1,11 +1,11 @@
 import { invitationLinkSchema } from 'storyboard-core/project/accountFields.js';
 import { deleteAccount } from '../../api/account.js';
-import { revokeSession } from '../../api/auth.js';
 import { sync } from '../../storage/library.js';
 import { askForm, askToConfirm } from '../../utilities/dialogs.js';
 import { showMessage, showingErrors } from '../../utilities/messages.js';
 import { openScreen } from '../../utilities/navigator.js';
 import { currentSession, forgetSession, keepSession } from '../../utilities/session.js';
+import { endSession } from './endedSessions.js';
 
 export const ADDRESS_INPUT = { inputMode: 'url', autoCapitalize: 'none', autoCorrect: false };
 
@@ -16,9 +16,9 @@ export const signOut = showingErrors(async () => {
         ? 'A guest cannot sign in again. You would need a new invitation.'
         : 'Your projects stay on this device. Changes that are not yet sent wait for your next sign-in.';
     if (!(await askToConfirm({ title: 'Sign out?', message, confirmLabel: 'Sign out' }))) return;
-    // Offline, the server's record of the session is left to expire.
-    revokeSession().catch(() => {});
+    const session = currentSession();
     await forgetSession();
+    if (session) await endSession(session);
 });
 
 export const removeAccount = showingErrors(async () => {
