@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { drag, expect, expectAccessibleControls, pickFile, saveScreenshot, test } from './harness/index.js';
+import { nextFrames } from './support/editor.js';
 
 const FOUR_SCENES = readFileSync(new URL('../../../storyboard-core/test/screenplays/four-scenes.fdx', import.meta.url));
 
@@ -82,7 +83,11 @@ test.describe('with a plan', () => {
 
         await button(page, 'Reorder').tap();
         const handleOf = (number) => page.getByRole('slider', { name: `Place of scene ${number}` });
-        await drag(page, handleOf(1), handleOf(3), { beforeLift: () => saveScreenshot(page, 'script-reorder') });
+        // In so short a window the last place is reached only if the list scrolls under the finger.
+        await page.setViewportSize({ width: 640, height: 320 });
+        await nextFrames(page);
+        const beforeLift = () => expect(handleOf(3)).toBeInViewport({ ratio: 1 });
+        await drag(page, handleOf(1), { dy: 120 }, { beforeLift });
         await expect(sceneCards(page).last()).toHaveAccessibleName('Scene 3: INT. LOFT - NIGHT, No shots');
     });
 

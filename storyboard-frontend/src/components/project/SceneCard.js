@@ -8,7 +8,7 @@ import AppText from '../AppText.js';
 import Touchable from '../Touchable.js';
 
 /** `control` goes at the card's end: its menu button, or a handle. */
-export default function SceneCard({ scene, shotCount, height, control, onOpen }) {
+export default function SceneCard({ scene, shotCount, height, pictureHeight, control, onOpen }) {
     const { id, displayNumber, omitted, speakers } = scene;
     const heading = scene.heading || 'Untitled scene';
     const freshCount = useSessionState(({ shotMarks }) => Object.keys(shotMarks[id] ?? {}).length);
@@ -29,7 +29,10 @@ export default function SceneCard({ scene, shotCount, height, control, onOpen })
                 style={styles.body}
                 onPress={() => onOpen(scene)}
             >
-                <ScenePicture sceneId={id} style={[styles.picture, omitted && shared.disabled]} />
+                <ScenePicture
+                    sceneId={id}
+                    style={[styles.picture, { height: pictureHeight }, omitted && shared.disabled]}
+                />
                 <View style={shared.fill}>
                     <AppText variant="label" numberOfLines={2} style={[styles.heading, omitted && styles.omitted]}>
                         <AppText variant="label" color={palette.deepCrimson} style={styles.heading}>
@@ -54,7 +57,7 @@ export default function SceneCard({ scene, shotCount, height, control, onOpen })
 const styles = StyleSheet.create({
     card: { flexDirection: 'row', alignItems: 'center' },
     body: { flex: 1, alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: 10, paddingLeft: 8 },
-    picture: { width: 112, height: 66, borderRadius: 6, overflow: 'hidden' },
+    picture: { aspectRatio: 1.7, borderRadius: 6, overflow: 'hidden' },
     heading: { fontSize: 15, lineHeight: 20 },
     omitted: { textDecorationLine: 'line-through', color: palette.slate },
 });

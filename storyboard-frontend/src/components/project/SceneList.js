@@ -13,15 +13,16 @@ import EmptyState from '../EmptyState.js';
 import IconButton from '../IconButton.js';
 import Notice from '../Notice.js';
 import BoardingProgress from './BoardingProgress.js';
-import DraggableRow, { DragContext, DraggableCell } from './DraggableRow.js';
 import PickerDialog from './PickerDialog.js';
 import SceneCard from './SceneCard.js';
 import SceneFilters from './SceneFilters.js';
+import SceneOrder from './SceneOrder.js';
 import useSceneActions from './useSceneActions.js';
 import useSceneCardMenu from './useSceneCardMenu.js';
 
 const FITS_ON_SCREEN = 6;
 const GAP = 8;
+const TABLET_SIDE = 700;
 
 export default function SceneList({ onImport }) {
     const navigation = useNavigation();
@@ -34,7 +35,6 @@ export default function SceneList({ onImport }) {
     const [picker, setPicker] = useState(null);
     const [headerHeight, setHeaderHeight] = useState(0);
     const [wantsReorder, setWantsReorder] = useState(false);
-    const [drag, setDrag] = useState(null);
     const list = useRef(null);
     const actions = useSceneActions();
     const showMenu = useSceneCardMenu(setPicker);
@@ -42,9 +42,10 @@ export default function SceneList({ onImport }) {
     const applied = useDeferredValue(filter);
     const shown = useMemo(() => filterScenes({ index }, shotCounts, applied), [index, shotCounts, applied]);
     const canReorder = canEdit && scenes.length > 1 && shown.length === scenes.length;
-    const isReordering = wantsReorder && canReorder;
+    const { width, height, fontScale } = useWindowDimensions();
+    const pictureHeight = Math.min(width, height) >= TABLET_SIDE ? 106 : 66;
     // Rows of one height let the list jump anywhere among thousands without measuring them.
-    const cardHeight = Math.round(22 + 62 * Math.min(1.6, Math.max(1, useWindowDimensions().fontScale)));
+    const cardHeight = Math.round(Math.max(pictureHeight + 18, 22 + 62 * Math.min(1.6, fontScale)));
     const rowHeight = cardHeight + GAP;
 
     const open = useCallback(
@@ -66,36 +67,40 @@ export default function SceneList({ onImport }) {
             )}
             <View style={shared.row}>
                 <BoardingProgress scenes={shown} shotCounts={shotCounts} />
-                {canReorder && !isReordering && (
-                    <Button look="link" label="Reorder" onPress={() => setWantsReorder(true)} />
-                )}
+                {canReorder && <Button look="link" label="Reorder" onPress={() => setWantsReorder(true)} />}
             </View>
         </View>
     );
-    const renderScene = ({ item, index: place }) => {
-        const card = (control) => (
-            <SceneCard
-                scene={item}
-                shotCount={shotCounts[item.id]}
-                height={cardHeight}
-                control={control}
-                onOpen={open}
+    const renderCard = (scene, control) => (
+        <SceneCard
+            scene={scene}
+            shotCount={shotCounts[scene.id]}
+            height={cardHeight}
+            pictureHeight={pictureHeight}
+            control={control}
+            onOpen={open}
+        />
+    );
+    const renderScene = ({ item }) => {
+        const menu = (
+            <IconButton
+                icon="dots-vertical"
+                label={`Menu for scene ${item.displayNumber}`}
+                onPress={() => showMenu(item)}
             />
         );
-        const number = item.displayNumber;
-        if (isReordering) {
-            const row = { place, count: scenes.length, height: rowHeight, onMove: (to) => actions.move(item, to) };
-            return (
-                <DraggableRow label={`Place of scene ${number}`} {...row}>
-                    {card}
-                </DraggableRow>
-            );
-        }
-        const menu = (
-            <IconButton icon="dots-vertical" label={`Menu for scene ${number}`} onPress={() => showMenu(item)} />
-        );
-        return <View style={{ height: rowHeight }}>{card(canEdit && menu)}</View>;
+        return <View style={{ height: rowHeight }}>{renderCard(item, canEdit && menu)}</View>;
     };
+
+    if (wantsReorder && canReorder) {
+        return (
+            <SceneOrder
+                {...{ scenes, rowHeight, renderCard }}
+                onMove={actions.move}
+                onDone={() => setWantsReorder(false)}
+            />
+        );
+    }
 
     return (
         <View style={shared.fill}>
@@ -107,42 +112,31 @@ export default function SceneList({ onImport }) {
                     buttons={canEdit ? [{ label: 'Import script', look: 'plain', onPress: onImport }] : []}
                 />
             ) : (
-                <DragContext value={{ drag, setDrag }}>
-                    <FlatList
-                        CellRendererComponent={DraggableCell}
-                        scrollEnabled={!drag}
-                        ref={list}
-                        testID="scene-list"
-                        data={shown}
-                        renderItem={renderScene}
-                        getItemLayout={(_, place) => ({
-                            index: place,
-                            length: rowHeight,
-                            offset: headerHeight + rowHeight * place,
-                        })}
-                        initialNumToRender={8}
-                        windowSize={3}
-                        keyboardDismissMode="on-drag"
-                        keyboardShouldPersistTaps="handled"
-                        contentContainerStyle={[shared.page, styles.page]}
-                        ListHeaderComponent={header}
-                        ListEmptyComponent={
-                            <Notice
-                                message="No scene matches."
-                                action={{ label: 'Show all', onPress: () => setFilter(NO_FILTER) }}
-                            />
-                        }
-                    />
-                </DragContext>
-            )}
-            {isReordering && (
-                <Notice
-                    message="Drag a scene by its handle."
-                    action={{ label: 'Done', onPress: () => setWantsReorder(false) }}
-                    style={styles.reordering}
+                <FlatList
+                    ref={list}
+                    testID="scene-list"
+                    data={shown}
+                    renderItem={renderScene}
+                    getItemLayout={(_, place) => ({
+                        index: place,
+                        length: rowHeight,
+                        offset: headerHeight + rowHeight * place,
+                    })}
+                    initialNumToRender={8}
+                    windowSize={3}
+                    keyboardDismissMode="on-drag"
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerStyle={[shared.page, styles.page]}
+                    ListHeaderComponent={header}
+                    ListEmptyComponent={
+                        <Notice
+                            message="No scene matches."
+                            action={{ label: 'Show all', onPress: () => setFilter(NO_FILTER) }}
+                        />
+                    }
                 />
             )}
-            {canEdit && !isReordering && <AddButton label="Add scene" onPress={add} />}
+            {canEdit && <AddButton label="Add scene" onPress={add} />}
             {picker && <PickerDialog {...picker} onDismiss={() => setPicker(null)} />}
         </View>
     );
@@ -151,5 +145,4 @@ export default function SceneList({ onImport }) {
 const styles = StyleSheet.create({
     page: { gap: 0, paddingTop: 0, paddingBottom: ADD_BUTTON_CLEARANCE },
     header: { gap: GAP, paddingVertical: GAP },
-    reordering: { margin: 12 },
 });

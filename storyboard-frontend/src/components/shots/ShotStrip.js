@@ -1,39 +1,19 @@
 import { useDeferredValue, useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { hasSubjectMoved } from 'storyboard-core/camera/subject.js';
 import { palette, shared } from '../../styles/theme.js';
 import { useSession, useSessionState } from '../../utilities/projectHooks.js';
 import { useEditor } from '../editor/EditorContext.js';
 import IconButton from '../IconButton.js';
+import HeldItem from '../reorder/HeldItem.js';
+import useDragToReorder from '../reorder/useDragToReorder.js';
 import { reframeLiveShot } from './reframeLiveShot.js';
 import ShotTile, { TILE } from './ShotTile.js';
-import useDragToReorder from './useDragToReorder.js';
 import useSceneShots from './useSceneShots.js';
 import useShotActions from './useShotActions.js';
 
 const MARGIN = 4;
-
-/** How many places a tile gives way, to open a gap where the dragged one would land. */
-function placesShifted(index, drag) {
-    if (!drag) return 0;
-    return Number(index < drag.from && index >= drag.to) - Number(index > drag.from && index <= drag.to);
-}
-
-function HeldTile({ shot, finger, vertical }) {
-    const following = useAnimatedStyle(() => ({
-        transform: [
-            vertical ? { translateY: finger.get() - TILE.height / 2 } : { translateX: finger.get() - TILE.width / 2 },
-            { scale: 1.08 },
-        ],
-    }));
-    return (
-        <Animated.View aria-hidden style={[styles.held, following]}>
-            <ShotTile shot={shot} isCurrent />
-        </Animated.View>
-    );
-}
 
 /** The scene's shots in order. Tap one to load it and again for its menu; hold and drag to reorder. */
 export default function ShotStrip({ vertical }) {
@@ -46,13 +26,14 @@ export default function ShotStrip({ vertical }) {
     const newsOfShots = useSessionState(({ shotMarks }) => shotMarks[sceneId]);
     const listRef = useRef(null);
     const pitch = (vertical ? TILE.height : TILE.width) + 2 * MARGIN;
-    const { gesture, drag, finger, listProps } = useDragToReorder({
+    const axis = vertical ? 'y' : 'x';
+    const { gesture, drag, heldAt, styleOf, listProps } = useDragToReorder({
         listRef,
-        axis: vertical ? 'y' : 'x',
+        axis,
         pitch,
         count: shots.length,
         enabled: canEdit,
-        onDrop: (from, to) => from !== to && move(shots[from], to),
+        onDrop: (from, to) => move(shots[from], to),
     });
 
     const currentIndex = shots.findIndex(({ id }) => id === cursor.shotId);
@@ -70,20 +51,16 @@ export default function ShotStrip({ vertical }) {
         return shot.id === cursor.shotId ? showMenuOf(shot) : showShot(shot.id);
     }
 
-    const renderShot = ({ item: shot, index }) => {
-        const shift = placesShifted(index, drag) * pitch;
-        const transform = [vertical ? { translateY: shift } : { translateX: shift }];
-        return (
-            <View style={[styles.tile, { transform }, index === drag?.from && styles.lifted]}>
-                <ShotTile
-                    shot={shot}
-                    news={newsOfShots?.[shot.id]}
-                    isCurrent={index === currentIndex}
-                    onPress={() => open(shot)}
-                />
-            </View>
-        );
-    };
+    const renderShot = ({ item: shot, index }) => (
+        <View style={[styles.tile, styleOf(index)]}>
+            <ShotTile
+                shot={shot}
+                news={newsOfShots?.[shot.id]}
+                isCurrent={index === currentIndex}
+                onPress={() => open(shot)}
+            />
+        </View>
+    );
 
     return (
         <View style={vertical ? styles.column : styles.row}>
@@ -101,7 +78,9 @@ export default function ShotStrip({ vertical }) {
                         {...listProps}
                     />
                     {drag && shots[drag.from] && (
-                        <HeldTile shot={shots[drag.from]} finger={finger} vertical={vertical} />
+                        <HeldItem heldAt={heldAt} axis={axis} style={styles.held}>
+                            <ShotTile shot={shots[drag.from]} isCurrent />
+                        </HeldItem>
                     )}
                 </View>
             </GestureDetector>
@@ -135,8 +114,7 @@ const styles = StyleSheet.create({
     row: { flexDirection: 'row' },
     column: { width: TILE.width + 2 * MARGIN },
     tile: { margin: MARGIN },
-    lifted: { opacity: 0 },
-    held: { position: 'absolute', top: MARGIN, left: MARGIN, pointerEvents: 'none' },
+    held: { top: MARGIN, left: MARGIN },
     buttons: { alignItems: 'center', justifyContent: 'center' },
     reframe: { paddingHorizontal: 4 },
 });

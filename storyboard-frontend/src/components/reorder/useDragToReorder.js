@@ -10,13 +10,15 @@ const SCROLL_POINTS = 14;
 const SCROLL_EVERY_MS = 32;
 
 /**
- * Hold an item of a list, then drag it. Items are `pitch` apart along `axis`, 'x' or 'y'. While one is held, `drag` is
- * `{ from, to }` and `finger` is a shared value along the list's window. `onDrop(from, to)` comes when it is let go.
+ * Drags an item of a list, which scrolls while the finger is near an end. Items are `pitch` apart along `axis`, 'x' or
+ * 'y', and are held first unless `isByHandle`. While one is dragged, `drag` is `{ from, to }`, `heldAt` is a shared value
+ * of its place along the list's window, and `styleOf(index)` opens a gap for it. `onDrop(from, to)` comes if it has moved.
  */
-export default function useDragToReorder({ listRef, axis, pitch, count, enabled, onDrop }) {
+export default function useDragToReorder({ listRef, axis, pitch, count, enabled = true, isByHandle, onDrop }) {
     const [drag, setDrag] = useState(null);
-    const finger = useSharedValue(0);
+    const heldAt = useSharedValue(0);
     const place = useRef(0);
+    const grip = useRef(0);
     const scrolled = useRef(0);
     const windowLength = useRef(0);
     const heldIndex = useRef(-1);
@@ -27,7 +29,7 @@ export default function useDragToReorder({ listRef, axis, pitch, count, enabled,
 
     function follow(along) {
         place.current = along;
-        finger.set(along);
+        heldAt.set(along - grip.current);
         const to = dropIndex();
         setDrag((held) => (held && held.to !== to ? { ...held, to } : held));
     }
@@ -47,11 +49,12 @@ export default function useDragToReorder({ listRef, axis, pitch, count, enabled,
         return () => clearInterval(timer);
     }, [isDragging]);
 
-    const gesture = Gesture.Pan()
+    const pan = isByHandle ? Gesture.Pan().minDistance(0) : Gesture.Pan().activateAfterLongPress(HOLD_MS);
+    const gesture = pan
         .runOnJS(true)
         .enabled(enabled)
-        .activateAfterLongPress(HOLD_MS)
         .onStart((event) => {
+            grip.current = (scrolled.current + event[axis]) % pitch;
             follow(event[axis]);
             const from = indexUnderFinger();
             heldIndex.current = from < count ? from : -1;
@@ -60,8 +63,16 @@ export default function useDragToReorder({ listRef, axis, pitch, count, enabled,
         .onUpdate((event) => follow(event[axis]))
         .onEnd((_event, isLifted) => {
             setDrag(null);
-            if (isLifted && heldIndex.current >= 0) onDrop(heldIndex.current, dropIndex());
+            const [from, to] = [heldIndex.current, dropIndex()];
+            if (isLifted && from >= 0 && from !== to) onDrop(from, to);
         });
+
+    function styleOf(index) {
+        if (!drag) return null;
+        if (index === drag.from) return { opacity: 0 };
+        const places = Number(index < drag.from && index >= drag.to) - Number(index > drag.from && index <= drag.to);
+        return { transform: [axis === 'x' ? { translateX: places * pitch } : { translateY: places * pitch }] };
+    }
 
     const listProps = {
         ...useScrollLock(listRef, isDragging),
@@ -69,5 +80,5 @@ export default function useDragToReorder({ listRef, axis, pitch, count, enabled,
         onScroll: ({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset[axis]),
         onLayout: ({ nativeEvent }) => (windowLength.current = nativeEvent.layout[axis === 'x' ? 'width' : 'height']),
     };
-    return { gesture, drag, finger, listProps };
+    return { gesture, drag, heldAt, styleOf, listProps };
 }
