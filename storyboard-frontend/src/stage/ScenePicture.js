@@ -13,7 +13,7 @@ function FirstShot({ sceneId, style }) {
         const shot = isLoaded && shotsOf(parts, sceneId)[0];
         return shot ? shotTake(parts, sceneId, shot.id) : null;
     }, [isLoaded, index, part, sceneId]);
-    return <ShotPicture take={take} fit="cover" style={style} />;
+    return <ShotPicture take={take} fit="cover" isComing style={style} />;
 }
 
 /** A scene's first shot. A scene with no shots is not loaded. */

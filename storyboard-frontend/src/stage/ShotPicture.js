@@ -8,13 +8,14 @@ import { takeKey } from './thumbnails/pictureKey.js';
 export const THUMBNAIL_WIDTH = 384;
 
 /** A take's picture, `width` pixels wide, or an icon where there is no take. */
-export default function ShotPicture({ take, width = THUMBNAIL_WIDTH, fit = 'contain', style }) {
+export default function ShotPicture({ take, width = THUMBNAIL_WIDTH, fit = 'contain', isComing, style }) {
     const session = useSession();
     return (
         <CachedPicture
             pictureKey={take && `${takeKey(take)}-${width}`}
             draw={async () => (await renderStill(take, { width, session })).bytes}
             fit={fit}
+            isComing={isComing}
             emptyIcon="movie-open-outline"
             style={[styles.surround, style]}
         />

@@ -9,6 +9,8 @@ import { createPictureCache } from './createPictureCache.js';
 import { pictureStore } from './pictureStore';
 
 const PAUSE_MS = 12;
+// Seen on white cards and on the charcoal stage alike.
+const MID_GREY = '#8E8893';
 
 const pictures = createPictureCache({
     store: pictureStore,
@@ -23,9 +25,9 @@ function isInWindow(x, y, width, height) {
 
 /**
  * The picture under `pictureKey`, made by `draw()` if it is in no cache. The last picture stays until the next is
- * ready. Where `draw` gives nothing, `emptyIcon` is shown.
+ * ready. Where `draw` gives nothing, `emptyIcon` is shown. `isComing` says that a key is on its way.
  */
-export default function CachedPicture({ pictureKey, draw, fit = 'cover', emptyIcon, style }) {
+export default function CachedPicture({ pictureKey, draw, fit = 'cover', emptyIcon, isComing, style }) {
     const [found, setFound] = useState({ uri: pictures.peek(pictureKey) });
     const frame = useRef(null);
     const isOnScreen = useIsOnScreen();
@@ -45,16 +47,24 @@ export default function CachedPicture({ pictureKey, draw, fit = 'cover', emptyIc
         return () => void cancel();
     }, [pictureKey, isOnScreen]);
 
-    const { uri, icon = emptyIcon } = pictureKey ? found : { uri: null };
+    const { uri, icon = emptyIcon } = pictureKey || isComing ? found : { uri: null };
+    const isWaiting = uri === undefined;
     return (
-        <View ref={frame} collapsable={false} style={[styles.frame, style, uri === null && styles.empty]}>
+        <View
+            ref={frame}
+            collapsable={false}
+            style={[styles.frame, style, !uri && (isWaiting ? styles.waiting : styles.empty)]}
+        >
             {uri ? <Image source={{ uri }} resizeMode={fit} fadeDuration={0} style={StyleSheet.absoluteFill} /> : null}
+            {isWaiting && <Icon name="timer-sand" size={20} color={MID_GREY} />}
             {uri === null && icon ? <Icon name={icon} size={28} color={palette.slate} /> : null}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    frame: { overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
+    // A touch that began on the waiting sign would be lost when the picture replaced it.
+    frame: { pointerEvents: 'none', overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
+    waiting: { backgroundColor: `${MID_GREY}2E` },
     empty: { backgroundColor: palette.field },
 });
