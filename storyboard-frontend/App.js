@@ -42,6 +42,9 @@ import { rememberedStoresReady } from './src/utilities/rememberedStore.js';
 
 const Stack = createNativeStackNavigator();
 
+// From iOS 26 a swipe anywhere goes back, which would take sideways drags from sliders and stages.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 const inProject = ({ route, children }) => <OpenProject projectId={route.params.projectId}>{children}</OpenProject>;
 
 export default function App() {
@@ -68,7 +71,7 @@ export default function App() {
                                 documentTitle={{ formatter: () => '3D Storyboard' }}
                             >
                                 <StatusBar style="light" />
-                                <Stack.Navigator initialRouteName="ProjectList" screenOptions={{ headerShown: false }}>
+                                <Stack.Navigator initialRouteName="ProjectList" screenOptions={SCREEN_OPTIONS}>
                                     <Stack.Group screenOptions={{ animation: 'none' }}>
                                         <Stack.Screen name="ProjectList" component={ProjectList} />
                                         <Stack.Screen name="Account" component={Account} />

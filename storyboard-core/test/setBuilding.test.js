@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { horizontalFov } from '../src/camera/lens.js';
 import { bearing, groundDistance, wrapAngle } from '../src/camera/vectors.js';
-import { newCharacter, poseById } from '../src/catalogue/figures.js';
+import { POSES, newCharacter, poseById } from '../src/catalogue/figures.js';
 import { newProp, propById } from '../src/catalogue/props.js';
 import { addObject, changeObjects } from '../src/project/objectEdits.js';
 import { shotsOf } from '../src/project/selectors.js';
@@ -181,6 +181,15 @@ test('the acting area holds the actors and the room, and leaves out distant scen
 test('a spot lands where it was aimed', () => {
     const position = [1, 2.5, 3];
     near(aimPointOf({ position, rotation: shiningAt(position, [-1, 0, 0]) }, []), [-1, 0, 0]);
+});
+
+test('a spot that follows someone comes down with them when they sit', () => {
+    const [standing, sitting] = ['standing', 'sitting'].map((group) => {
+        const poseId = POSES.find((pose) => pose.group === group).id;
+        const ann = { ...newCharacter({ name: 'Ann' }), id: 'ann', position: [0, 0, 0], rotation: [0, 0, 0] };
+        return aimPointOf({ aimAt: 'ann' }, [{ ...ann, poseId, lookAt: 'camera' }])[1];
+    });
+    assert.ok(standing - sitting > 0.25);
 });
 
 test("the plan names the actors, draws their line, and letters each shot's true field of view", () => {

@@ -14,6 +14,14 @@ export function isLandscape(object) {
 
 const median = (values) => values.sort((a, b) => a - b)[Math.floor(values.length / 2)];
 
+/** Points round the blocking: the actors, their end marks, and those of `cameras` that are near them. */
+export function blockingAreaOf(objects, cameras) {
+    const actors = objects.filter(({ kind }) => kind === 'character');
+    const endMarks = actors.filter(({ endMark }) => endMark).map(({ endMark }) => endMark.position);
+    const isNear = (point) => actors.some(({ position }) => groundDistance(point, position) < REACH);
+    return [...actors.flatMap(outlineOf), ...endMarks, ...cameras.map(({ camPosition }) => camPosition).filter(isNear)];
+}
+
 /** Points round the part of a set where the scene plays: the actors, the rooms, and whatever stands near them. */
 export function actingAreaOf(objects) {
     const placed = objects.filter(({ heldBy }) => !heldBy);

@@ -1,4 +1,5 @@
-import { add, along, bearing, elevation } from '../camera/vectors.js';
+import { along, bearing, elevation } from '../camera/vectors.js';
+import { jointsOf } from '../catalogue/figures.js';
 
 const LIGHTS = {
     spot: { name: 'Spotlight', intensity: 5, lightColor: '#fff4e5', coneAngle: 45 },
@@ -15,12 +16,13 @@ export const isSpot = ({ lightType }) => lightType === 'spot';
 /** The rotation of a spot at `position` that shines at `point`. */
 export const shiningAt = (position, point) => [-elevation(position, point), bearing(position, point), 0];
 
-export const faceOf = ({ position, look }) => add(position, [0, look ? (look.heightCm / 100) * 0.9 : 0, 0]);
+/** Where a spot that follows `target` shines, in whatever pose they are. */
+export const faceOf = (target, objects) => (target.look ? jointsOf(target, { objects }).chin : target.position);
 
 /** The point that a spot shines at: its character, or where its beam lands. */
 export function aimPointOf(spot, objects) {
     const target = spot.aimAt && objects.find(({ id }) => id === spot.aimAt);
-    if (target) return faceOf(target);
+    if (target) return faceOf(target, objects);
     const [dip, yaw] = spot.rotation;
     const direction = [Math.sin(yaw) * Math.cos(dip), -Math.sin(dip), Math.cos(yaw) * Math.cos(dip)];
     const toFloor = direction[1] < -0.15 ? spot.position[1] / -direction[1] : LONGEST_THROW;

@@ -58,7 +58,7 @@ function placeLight(light, take, point, grid) {
     const [subject] = take.objects
         .filter((object) => object.kind === 'character' && groundDistance(object.position, point) < 4)
         .sort((a, b) => groundDistance(a.position, point) - groundDistance(b.position, point));
-    const lit = isSpot(light) && subject ? faceOf(subject) : point;
+    const lit = isSpot(light) && subject ? faceOf(subject, take.objects) : point;
     const within = floorUnder(lit, take.objects);
     const settle = (position) => freeSpotFor({ ...light, position }, take, { grid, within }) ?? position;
     if (!isSpot(light)) return { position: settle([point[0], point[1] + 2.1, point[2]]) };

@@ -31,7 +31,7 @@ export const PLAN_INKS = {
     draft: { stroke: '#e41366', width: 3 },
 };
 
-const ACTOR_RADIUS = 0.3;
+export const ACTOR_RADIUS = 0.3;
 const SHOT_REACH = 1.1;
 const CAMERA_REACH = 3;
 

@@ -1,4 +1,5 @@
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette } from '../styles/theme.js';
 import AppText from './AppText.js';
 import Button from './Button.js';
@@ -6,10 +7,12 @@ import Overlay from './Overlay';
 
 /** Shown while mounted. `buttons` are Button props; more than two are stacked. */
 export default function Dialog({ title, message, buttons = [], onDismiss, children }) {
+    // With the keyboard up, a tall dialog would otherwise reach under the status bar.
+    const { top } = useSafeAreaInsets();
     const isStacked = buttons.length > 2;
     return (
         <Overlay label={title} onDismiss={onDismiss}>
-            <KeyboardAvoidingView behavior="padding" style={styles.veil}>
+            <KeyboardAvoidingView behavior="padding" style={[styles.veil, { paddingTop: top }]}>
                 <View style={styles.outerBands}>
                     <ScrollView
                         style={styles.innerBands}
@@ -38,7 +41,7 @@ const styles = StyleSheet.create({
     outerBands: {
         width: '86%',
         maxWidth: 420,
-        maxHeight: '88%',
+        maxHeight: '92%',
         paddingVertical: 16,
         backgroundColor: palette.crimson,
     },

@@ -1,5 +1,6 @@
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { palette } from '../styles/theme.js';
+import useIsShort from '../utilities/useIsShort.js';
 import AppText from './AppText.js';
 import Button from './Button.js';
 import Icon from './Icon.js';
@@ -7,7 +8,7 @@ import Icon from './Icon.js';
 /** What an empty or failed view shows. `buttons` are Button props: the next thing to do. */
 export default function EmptyState({ icon, picture, title, message, buttons = [], onDark }) {
     // On a phone on its side, a picture would push the buttons off the screen.
-    const hasRoom = useWindowDimensions().height >= 500;
+    const hasRoom = !useIsShort();
     return (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
             {hasRoom && (picture ?? (icon && <Icon name={icon} size={52} color={palette.crimson} />))}

@@ -1,14 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TOUCH_SIZE, palette } from '../styles/theme.js';
+import useBackButton from '../utilities/useBackButton.js';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
 
-/** `actions` are `{ icon, label, onPress, disabled }`. A top-level bar has the mint stripe and no way back. */
+/**
+ * `actions` are `{ icon, label, onPress, disabled }`. A top-level bar has the mint stripe and no way back.
+ * `onBack` takes the place of leaving the screen, by the arrow, Android's button or iOS's swipe.
+ */
 export default function TopBar({ title, subtitle, actions = [], topLevel, onBack }) {
     const navigation = useNavigation();
     const insets = useSafeAreaInsets();
+    const ownsBack = Boolean(onBack);
+    useBackButton(onBack);
+    useEffect(() => {
+        if (!ownsBack) return;
+        navigation.setOptions({ gestureEnabled: false });
+        return () => navigation.setOptions({ gestureEnabled: true });
+    }, [navigation, ownsBack]);
     const goBack = () => (navigation.canGoBack() ? navigation.goBack() : navigation.replace('ProjectList'));
     const padding = { paddingTop: insets.top, paddingLeft: insets.left + 4, paddingRight: insets.right + 4 };
     return (

@@ -10,6 +10,7 @@ import Tabs from '../components/Tabs.js';
 import { scenesInScope } from '../utilities/export/boardShots.js';
 import { showingErrors } from '../utilities/messages.js';
 import { useCanEdit, useProject, useSession, useSessionState } from '../utilities/projectHooks.js';
+import useIsShort from '../utilities/useIsShort.js';
 
 const TABS = [
     { value: 'scenes', label: 'Scenes' },
@@ -25,6 +26,7 @@ export default function Project({ navigation }) {
     const firstBoardedId = useSessionState((state) => scenesInScope(state, {})[0]?.id);
     const saveStatus = useSaveStatusText();
     const showMenu = useProjectMenu();
+    const isShort = useIsShort();
     const [tab, setTab] = useState('scenes');
 
     const history = [
@@ -33,17 +35,19 @@ export default function Project({ navigation }) {
     ];
     const actions = canEdit ? [...history, { icon: 'dots-vertical', label: 'Project menu', onPress: showMenu }] : [];
     const opens = (screen, params) => () => navigation.navigate(screen, { projectId: session.projectId, ...params });
-    const boardActions = [
-        { icon: 'play-circle-outline', label: 'Play', onPress: opens('Playback', { sceneId: firstBoardedId }) },
-        { icon: 'export-variant', label: 'Export', onPress: opens('Export') },
-    ];
+    const boardActions = firstBoardedId
+        ? [
+              { icon: 'play-circle-outline', label: 'Play', onPress: opens('Playback', { sceneId: firstBoardedId }) },
+              { icon: 'export-variant', label: 'Export', onPress: opens('Export') },
+          ]
+        : [];
 
     return (
         <ScreenFrame
             title={title}
             subtitle={saveStatus}
-            actions={actions}
-            footer={firstBoardedId && <ActionBar actions={boardActions} />}
+            actions={isShort ? [...boardActions, ...actions] : actions}
+            footer={firstBoardedId && !isShort ? <ActionBar actions={boardActions} /> : null}
         >
             <Tabs tabs={TABS} value={tab} onChange={setTab} />
             <SaveStatus />

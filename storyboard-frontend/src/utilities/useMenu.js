@@ -1,14 +1,26 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Icon from '../components/Icon.js';
 import { fonts, palette } from '../styles/theme.js';
 import { showingErrors } from './messages.js';
 
-/** Returns `showMenu(title, items)`. Items are `{ label, onPress, destructive }`; falsy ones are left out. */
+// The library's own measures.
+const TITLE_HEIGHT = 61;
+const ROW_HEIGHT = 56;
+
+/** The tallest a menu may be. It ends halfway down a row, which shows that it scrolls. */
+const tallestIn = (room) => TITLE_HEIGHT + (Math.floor((room - TITLE_HEIGHT) / ROW_HEIGHT - 0.5) + 0.5) * ROW_HEIGHT;
+
+const iconOf = ({ icon, destructive }) => (
+    <Icon name={icon} color={destructive ? palette.deepCrimson : palette.slate} />
+);
+
+/** Returns `showMenu(title, items)`. Items are `{ label, icon, onPress, destructive }`; falsy ones are left out. */
 export default function useMenu() {
     const { showActionSheetWithOptions } = useActionSheet();
-    const { bottom } = useSafeAreaInsets();
+    const { top, bottom } = useSafeAreaInsets();
     const { height } = useWindowDimensions();
     const [menu, setMenu] = useState(null);
 
@@ -16,20 +28,24 @@ export default function useMenu() {
         const sheet = {
             title,
             options: [...items.map(({ label }) => label), 'Cancel'],
+            icons: items.every(({ icon }) => icon) ? [...items, { icon: 'close' }].map(iconOf) : undefined,
             cancelButtonIndex: items.length,
             destructiveButtonIndex: items.flatMap(({ destructive }, index) => (destructive ? [index] : [])),
             destructiveColor: palette.deepCrimson,
             textStyle: { fontFamily: fonts.regular, color: palette.charcoal },
             titleTextStyle: { fontFamily: fonts.bold, color: palette.slate },
-            // A long menu scrolls, and a wide screen does not stretch it.
             containerStyle: {
                 paddingBottom: bottom,
-                maxHeight: height * 0.88,
+                maxHeight: tallestIn(height - top - bottom - 12) + bottom,
                 width: '100%',
                 maxWidth: 520,
                 alignSelf: 'center',
+                borderTopLeftRadius: 16,
+                borderTopRightRadius: 16,
             },
         };
+        // On Android the sheet is part of the app's window, and would open behind the keyboard.
+        Keyboard.dismiss();
         showActionSheetWithOptions(
             sheet,
             showingErrors((index) => items[index]?.onPress()),

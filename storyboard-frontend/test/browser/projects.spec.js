@@ -9,6 +9,7 @@ import {
     test,
 } from './harness/index.js';
 import { catchPdf, readPdf } from './harness/printing.js';
+import { openMenu } from './support/saving.js';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 
@@ -87,7 +88,7 @@ test('a screenplay becomes two shots that survive a reload and print', async ({ 
 
     await page.reload();
     expect([await pictureOf('1A'), await pictureOf('1B')]).toEqual([first, second]);
-    await button(page, 'Scene menu').tap();
+    await openMenu(page, 'Scene menu');
     await button(page, 'Export').tap();
     await saveScreenshot(page, 'export');
     const { pages, pictures } = readPdf(await catchPdf(page, button(page, 'Export 2 shots')));

@@ -100,6 +100,9 @@ test('a project moves to a file host, and a guest views it until the share is re
     await page.getByRole('tab', { name: 'Account' }).tap();
     await expect(page.getByText('Connected', { exact: true })).toBeVisible();
     await saveScreenshot(page, 'account');
+    await page.getByRole('tab', { name: 'Projects' }).tap();
+    await chooseFromCard(page, 'Harbour', 'Move to…');
+    // With no host linked yet, the move goes on to ask for one.
     await button(page, 'File host').tap();
     await field(page, 'WebDAV address').fill(host.url);
     await field(page, 'User name').fill(host.username);
@@ -111,9 +114,7 @@ test('a project moves to a file host, and a guest views it until the share is re
     await button(page, 'Link').tap();
     await expect(page.getByText(`Linked as ${host.username}`)).toBeVisible();
 
-    await page.goto('/');
-    await chooseFromCard(page, 'Harbour', 'Move to…');
-    await button(page, 'File host').tap();
+    await back(page);
     await expect
         .poll(() => readdirSync(host.folder, { recursive: true }).some((name) => /Harbour .*project\.json$/.test(name)))
         .toBe(true);

@@ -3,11 +3,12 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { projectorOf } from 'storyboard-core/camera/view.js';
 import { jointsOf } from 'storyboard-core/catalogue/figures.js';
-import { shotMarks } from 'storyboard-core/set/plan.js';
+import { objectMark, shotMarks } from 'storyboard-core/set/plan.js';
 import { newLight } from 'storyboard-core/set/lights.js';
 import { Vector3 } from 'three';
 import { createStage } from '../../src/stage/createStage.js';
-import { letterSpots } from '../../src/stage/overlays/shotLetters.js';
+import { openingView } from '../../src/stage/gestures/viewMoves.js';
+import { labelSpots } from '../../src/stage/overlays/labelSpots.js';
 import { sceneTake } from '../../src/stage/picture/catalogueTake.js';
 import { outlookOf } from '../../src/stage/picture/views.js';
 import { ROOM, lookingAt, placedProp } from '../support/stagedRoom.js';
@@ -102,10 +103,23 @@ test('a fitting goes with its wall in the 3D view, and stays in the plan', () =>
     assert.notEqual(tapOn(stageOf([...ROOM, clock], FREE), [2, 1.9, 2.91]), clock.id);
 });
 
-test('shots from one spot get letters that do not cover each other', () => {
+const gap = (one, other) => Math.hypot(one.x - other.x, one.y - other.y);
+
+test('in the plan no label covers an actor or another label', () => {
+    const anna = { ...ROOM.at(-1), rotation: [0, 0, 0] };
+    const ben = { ...anna, id: 'ben', name: 'Ben', position: [1.4, 0, 0] };
+    const stage = stageOf([...ROOM, ben], { ...FREE, mode: 'top' }, lookingAt([0.8, 1.5, 1.5], anna.position));
+    const shots = shotMarks(['a', 'b', 'c'].map((id) => ({ ...stage.take.camera, id })));
+    const spots = labelSpots(stage, [objectMark(anna), objectMark(ben), ...shots]);
+    const actors = [anna, ben].map(({ position }) => stage.project(position));
+    const places = [...Object.values(spots), ...actors];
+    places.forEach((place, index) => places.slice(index + 1).forEach((other) => assert.ok(gap(place, other) >= 20)));
+    assert.deepEqual(labelSpots(stage, shots), { a: spots.a, b: spots.b, c: spots.c }, 'a tap finds the same letters');
+});
+
+test('a scene with shots opens on its blocking, and one without on the whole set', () => {
     const stage = stageOf(ROOM, { ...FREE, mode: 'top' });
-    const shots = ['a', 'b', 'c'].map((id) => ({ ...stage.take.camera, id }));
-    const { a, b, c } = letterSpots(stage, shotMarks(shots));
-    const gap = (one, other) => Math.hypot(one.x - other.x, one.y - other.y);
-    assert.deepEqual([gap(a, b), gap(a, c), gap(b, c)].map(Math.round), [21, 21, 42]);
+    const farOff = lookingAt([60, 30, 0], [0, 0, 0]);
+    const distanceWith = (shots) => openingView(stage, stage.take, 'top', shots).distance;
+    assert.ok(distanceWith([CAMERA, farOff]) < 0.8 * distanceWith([]));
 });

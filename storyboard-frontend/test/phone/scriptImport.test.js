@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
+import { BackHandler, Platform } from 'react-native';
 import { renderScreen } from './harness/renderScreen.js';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -29,3 +30,14 @@ test('a script picked on the phone becomes a project whose scenes can be reorder
     await act(async () => fireEvent(handle, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } }));
     expect(await screen.findByLabelText('Scene 2: INT. CAFÉ - DAY, No shots')).toBeTruthy();
 }, 90_000);
+
+if (Platform.OS === 'android')
+    test('Android’s back button asks before it discards a pasted script', async () => {
+        const listen = jest.spyOn(BackHandler, 'addEventListener');
+        await renderScreen('ScriptImport');
+        await press('Paste script text');
+        fireEvent.changeText(screen.getByLabelText('Script text'), 'INT. MILL - DAY');
+        const [, pressBack] = listen.mock.lastCall;
+        await act(async () => expect(pressBack()).toBe(true));
+        expect(screen.getByText('Discard the pasted text?')).toBeTruthy();
+    });

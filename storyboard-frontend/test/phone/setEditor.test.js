@@ -3,7 +3,11 @@ import { DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { objectsOf } from 'storyboard-core/project/selectors.js';
+import { createStage } from '../../src/stage/createStage.js';
+import { handlesFor } from '../../src/stage/gestures/handles.js';
+import { sceneTake } from '../../src/stage/picture/catalogueTake.js';
 import { library } from '../../src/storage/library.js';
+import { ROOM, lookingAt } from '../support/stagedRoom.js';
 import { createProject, renderScreen } from './harness/renderScreen.js';
 
 const LAYOUT = { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 560 } } };
@@ -55,6 +59,24 @@ test('the keyboard takes its room from the bars, not from the open panel', async
     expect(screen.queryByRole('button', { name: 'Add' })).toBeNull();
     await keyboard('Hide');
     expect(screen.getByRole('button', { name: 'Add' })).toBeTruthy();
+});
+
+test('a handle keeps clear of the actors, the end mark and the inset', () => {
+    const anna = { ...ROOM.at(-1), rotation: [0, 0, 0], endMark: { position: [0.8, 0, 1.5], rotation: [0, 0, 0] } };
+    const stage = createStage(sceneTake({ objects: [anna], camera: lookingAt([0.8, 1.5, 1.6], anna.position) }));
+    stage.setSize({ width: 390, height: 600 });
+    const gap = (one, other) => Math.hypot(one.x - other.x, one.y - other.y);
+    const spotsIn = (mode, selected, inset = {}) => {
+        stage.setView({ mode, target: [0, 1, 0], distance: 10, yaw: 0, pitch: 0.5 });
+        return handlesFor({ selected, mode, inset, canEdit: true }).map(({ locate }) => locate(stage));
+    };
+    expect(gap(spotsIn('top', [])[1], stage.project(anna.position))).toBeGreaterThan(35);
+    for (const mode of ['top', 'free']) {
+        const [flag, ...others] = spotsIn(mode, [anna]).reverse();
+        for (const spot of others) expect(gap(spot, flag)).toBeGreaterThan(35);
+    }
+    const still = { ...anna, endMark: null };
+    expect(spotsIn('free', [still], { x: 230, y: 8, width: 152, height: 400 })).not.toContain(null);
 });
 
 test('a viewer can look at the set, and is offered nothing that changes it', async () => {

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useEditor } from '../editor/EditorContext.js';
 import PanelScroll from '../editor/PanelScroll.js';
 import Tabs from '../Tabs.js';
 import FocusTab from './FocusTab.js';
@@ -15,15 +16,23 @@ const TABS = [
     { value: 'shot', label: 'Shot', Body: ShotTab },
 ];
 
-export default function CameraPanel() {
-    const [tab, setTab] = useState('lens');
-    const { Body } = TABS.find(({ value }) => value === tab);
+export function CameraTabs() {
+    const { cameraTab, changeView } = useEditor();
     return (
-        <>
-            <Tabs tabs={TABS} value={tab} onChange={setTab} />
-            <PanelScroll key={tab}>
-                <Body />
-            </PanelScroll>
-        </>
+        <Tabs tabs={TABS} value={cameraTab} style={styles.tabs} onChange={(tab) => changeView({ cameraTab: tab })} />
     );
 }
+
+export default function CameraPanel() {
+    const { cameraTab } = useEditor();
+    const { Body } = TABS.find(({ value }) => value === cameraTab);
+    return (
+        <PanelScroll key={cameraTab}>
+            <Body />
+        </PanelScroll>
+    );
+}
+
+const styles = StyleSheet.create({
+    tabs: { flex: 1, marginLeft: 3, borderBottomWidth: 0 },
+});

@@ -1,7 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { focalLabel, workedOutSizeOf } from 'storyboard-core/camera/describe.js';
 import { FRAMINGS, canBeFramed } from 'storyboard-core/camera/framingChoices.js';
-import { shotProblem } from 'storyboard-core/camera/obstruction.js';
 import { ANGLES, SIZES } from 'storyboard-core/camera/sizes.js';
 import { hasSubjectMoved } from 'storyboard-core/camera/subject.js';
 import { palette, shared } from '../../styles/theme.js';
@@ -16,12 +14,6 @@ import { reframeLiveShot } from '../shots/reframeLiveShot.js';
 import { useCameraSettings } from './cameraSettings.js';
 import SegmentField from './SegmentField.js';
 import useFraming from './useFraming.js';
-
-const PROBLEMS = {
-    inside: 'the camera is inside something',
-    outOfFrame: 'the subject is out of frame',
-    hidden: 'something hides the subject',
-};
 
 const OTHER_ROLES = { overShoulder: 'Over', twoShot: 'With', pointOfView: 'Sees' };
 
@@ -39,7 +31,7 @@ function NameRow({ label, objects, ...field }) {
 
 export default function FramingPanel() {
     const editor = useEditor();
-    const { take, shownTake, selection, moveEnd } = editor;
+    const { take, selection, moveEnd } = editor;
     const { control, choices, frame, reverse, crossLine, faceEachOther } = useFraming();
     const choosesLens = useCameraSettings((settings) => settings.choosesLens);
     const subjects = take.objects.filter(
@@ -48,7 +40,6 @@ export default function FramingPanel() {
     );
     const others = subjects.filter(({ id, kind }) => id !== choices.who && kind === 'character');
     const otherRole = others.length > 1 && OTHER_ROLES[choices.framing];
-    const problem = !moveEnd && PROBLEMS[shotProblem(take)];
     const fields = { control, onChosen: frame };
 
     function chooseLens(isOn) {
@@ -94,14 +85,7 @@ export default function FramingPanel() {
                 />
                 <IconButton captioned icon="swap-horizontal" label="Reverse" style={styles.turn} onPress={reverse} />
             </View>
-            <View style={shared.row}>
-                <AppText variant="label" color={problem ? palette.warning : palette.charcoal} style={shared.fill}>
-                    {[workedOutSizeOf(shownTake), focalLabel(shownTake.camera.focalMm), problem]
-                        .filter(Boolean)
-                        .join(' · ')}
-                </AppText>
-                {faceEachOther && <Button look="link" label="Face each other" onPress={faceEachOther} />}
-            </View>
+            {faceEachOther && <Button look="link" label="Face each other" onPress={faceEachOther} />}
         </PanelScroll>
     );
 }

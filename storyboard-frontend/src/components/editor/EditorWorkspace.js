@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sceneOf } from 'storyboard-core/project/selectors.js';
 import { shared } from '../../styles/theme.js';
+import useBackButton from '../../utilities/useBackButton.js';
 import PickerDialog from '../project/PickerDialog.js';
 import SaveStatus, { useSaveStatusText } from '../saving/SaveStatus.js';
 import ScreenFrame from '../ScreenFrame.js';
@@ -12,7 +13,6 @@ import { PANELS } from './panels.js';
 import PanelSheet from './PanelSheet.js';
 import SceneStepper from './SceneStepper.js';
 import ShotBar from './ShotBar.js';
-import useBackButton from './useBackButton.js';
 import useEditorLayout from './useEditorLayout.js';
 import useIsTyping from './useIsTyping.js';
 import useNeighbourScenes from './useNeighbourScenes.js';
@@ -39,18 +39,27 @@ function EditorFrame({ hasFooter, children }) {
             actions={[...(isShort ? neighbourButtons : []), ...(canEdit ? undoButtons : []), menuButton]}
             footer={hasFooter && <EditorFooter />}
         >
-            <SaveStatus />
+            <SaveStatus onlyRisks />
             {children}
             {picker && <PickerDialog {...picker} onDismiss={() => setPicker(null)} />}
         </ScreenFrame>
     );
 }
 
+/** What Android's back button ends before it leaves the editor. */
+function stepBack({ question, panel, closePanel, tool, setTool, selection, select }) {
+    if (question) return () => question.answer(null);
+    if (panel) return closePanel;
+    if (tool) return () => setTool(null);
+    return selection.length ? () => select([]) : null;
+}
+
 /** The viewport keeps its place in the tree in every layout, so that turning the phone keeps its GL context. */
 export default function EditorWorkspace() {
-    const { parts, sceneId, cursor, panel, closePanel } = useEditor();
+    const editor = useEditor();
+    const { parts, sceneId, cursor, panel } = editor;
     const { isLandscape, isShort, hasOneBar } = useEditorLayout();
-    useBackButton(panel && closePanel);
+    useBackButton(stepBack(editor));
     // Above a keyboard there is room for the panel and little else.
     const isTyping = useIsTyping() && Boolean(panel);
     const hasRoom = !panel || (hasOneBar && !isShort);

@@ -16,7 +16,7 @@ const EXTRA_HEIGHT = 72;
 export default function PanelSheet() {
     const { panel, panelProps, closePanel, selected } = useEditor();
     const { isLandscape, sheetSize } = useEditorLayout();
-    const { title, Panel, isTall } = PANELS[panel];
+    const { title, Panel, Heading, Note, isTall } = PANELS[panel];
 
     const shown = useSharedValue(0);
     useEffect(() => shown.set(withTiming(1, { duration: 160 })), [shown]);
@@ -34,10 +34,17 @@ export default function PanelSheet() {
                 aria-label={title}
                 style={[styles.sheet, !isLandscape && styles.below, entrance]}
             >
-                <View style={[shared.row, styles.heading]}>
-                    <AppText role="heading" variant="strong" numberOfLines={1} style={shared.fill}>
-                        {panel === 'inspector' && selected.length ? nameOf(selected) : title}
-                    </AppText>
+                <View style={styles.heading}>
+                    {Heading ? (
+                        <Heading />
+                    ) : (
+                        <View style={[shared.row, styles.title]}>
+                            <AppText role="heading" variant="strong" numberOfLines={1} style={!Note && shared.fill}>
+                                {panel === 'inspector' && selected.length ? nameOf(selected) : title}
+                            </AppText>
+                            {Note && <Note />}
+                        </View>
+                    )}
                     <IconButton icon="close" label="Close" onPress={closePanel} />
                 </View>
                 <View style={shared.fill}>
@@ -52,5 +59,6 @@ const styles = StyleSheet.create({
     room: { flexShrink: 1, overflow: 'hidden' },
     sheet: { flex: 1, backgroundColor: palette.white },
     below: { borderTopLeftRadius: 16, borderTopRightRadius: 16 },
-    heading: { paddingLeft: 12, paddingRight: 4 },
+    heading: { flexDirection: 'row' },
+    title: { flex: 1, paddingLeft: 12 },
 });

@@ -1,4 +1,5 @@
-import CameraPanel from '../camera/CameraPanel.js';
+import CameraPanel, { CameraTabs } from '../camera/CameraPanel.js';
+import FrameReadout from '../camera/FrameReadout.js';
 import FramingPanel from '../camera/FramingPanel.js';
 import ScriptPanel from '../script/ScriptPanel.js';
 import AddPanel from './AddPanel.js';
@@ -7,7 +8,10 @@ import LightingPanel from './LightingPanel.js';
 import ObjectsPanel from './ObjectsPanel.js';
 import StylePanel from './StylePanel.js';
 
-/** What the sheet can hold. Those with a `button` are on the action bar, in this order. A tall one also takes the shot bar's room. */
+/**
+ * What the sheet can hold. Those with a `button` are on the action bar, in this order. A tall one also takes the
+ * shot bar's room. A `Note` stands beside the title, and a `Heading` in its place.
+ */
 export const PANELS = {
     library: {
         title: 'Add to the set',
@@ -15,8 +19,18 @@ export const PANELS = {
         button: { icon: 'plus-circle-outline', label: 'Add' },
         isTall: true,
     },
-    framing: { title: 'Frame it for me', Panel: FramingPanel, button: { icon: 'account-box-outline', label: 'Frame' } },
-    camera: { title: 'Camera', Panel: CameraPanel, button: { icon: 'camera-iris', label: 'Camera' } },
+    framing: {
+        title: 'Frame it for me',
+        Panel: FramingPanel,
+        Note: FrameReadout,
+        button: { icon: 'account-box-outline', label: 'Frame' },
+    },
+    camera: {
+        title: 'Camera',
+        Panel: CameraPanel,
+        Heading: CameraTabs,
+        button: { icon: 'camera-iris', label: 'Camera' },
+    },
     lighting: { title: 'Light', Panel: LightingPanel, button: { icon: 'spotlight-beam', label: 'Light' } },
     objects: {
         title: 'Objects',

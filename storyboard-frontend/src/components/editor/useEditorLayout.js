@@ -1,4 +1,6 @@
 import { useWindowDimensions } from 'react-native';
+import { clamp } from 'storyboard-core/camera/vectors.js';
+import useIsShort from '../../utilities/useIsShort.js';
 
 /** How the editor's parts share a phone or a tablet, upright or on its side. */
 export default function useEditorLayout() {
@@ -6,8 +8,8 @@ export default function useEditorLayout() {
     const isLandscape = width > height;
     return {
         isLandscape,
-        isShort: isLandscape && height < 520,
+        isShort: useIsShort(),
         hasOneBar: width >= 640,
-        sheetSize: isLandscape ? Math.min(380, Math.round(width * 0.44)) : Math.min(440, Math.round(height * 0.43)),
+        sheetSize: isLandscape ? clamp(Math.round(width * 0.44), 340, 380) : Math.min(440, Math.round(height * 0.43)),
     };
 }

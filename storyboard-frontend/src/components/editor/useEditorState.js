@@ -16,6 +16,7 @@ const INITIAL_VIEW = {
     setViewMode: 'free',
     panel: null,
     panelProps: null,
+    cameraTab: 'lens',
     selectedIds: [],
     isSelectingSeveral: false,
     // 'room', 'wall', 'door' or 'window' while one is being drawn.
@@ -32,8 +33,8 @@ const INITIAL_VIEW = {
 
 const inMode = (mode) => ({ mode, tool: null, ...(mode !== 'camera' && { setViewMode: mode }) });
 
-function useViewState() {
-    const [view, setView] = useState(INITIAL_VIEW);
+function useViewState(firstMode) {
+    const [view, setView] = useState({ ...INITIAL_VIEW, ...(firstMode && inMode(firstMode)) });
     const commands = useMemo(() => {
         const change = (changes) => setView((current) => ({ ...current, ...changes }));
         return {
@@ -72,7 +73,10 @@ function useViewState() {
 export default function useEditorState(params) {
     const { projectId, sceneId } = params;
     const live = useLiveTake(sceneId, params.shotId, params);
-    const [view, viewCommands] = useViewState();
+    const [view, viewCommands] = useViewState(
+        // An empty scene opens on the set, where its first steps are offered.
+        live.take.shotId && ['top', 'camera'].find((mode) => mode === params.view),
+    );
     const canEdit = useCanEdit();
     const edit = useEdit();
     const { take, cursor, setShotId } = live;

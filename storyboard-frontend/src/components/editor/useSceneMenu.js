@@ -28,19 +28,34 @@ export default function useSceneMenu(title, showPicker) {
 
     return () =>
         showMenu(title, [
-            draft && { label: 'Draft coverage', onPress: draft },
-            (hasShots || hasChanges) && { label: 'Play', onPress: openWhenSettled('Playback') },
-            (hasShots || hasChanges) && { label: 'Export', onPress: openWhenSettled('Export') },
-            hasShots && { label: 'Compare shots', onPress: openAtShot('CompareShots') },
-            canEdit && hasAr && { label: 'AR', onPress: openAtShot('ArMode') },
-            canEdit && { label: 'Style', onPress: () => editor.openPanel('style') },
-            canEdit && { label: 'Backdrop', onPress: showBackdropMenu },
+            draft && { icon: 'auto-fix', label: 'Draft coverage', onPress: draft },
+            (hasShots || hasChanges) && {
+                icon: 'play-circle-outline',
+                label: 'Play',
+                onPress: openWhenSettled('Playback'),
+            },
+            (hasShots || hasChanges) && { icon: 'export-variant', label: 'Export', onPress: openWhenSettled('Export') },
+            hasShots && { icon: 'compare', label: 'Compare shots', onPress: openAtShot('CompareShots') },
+            canEdit && hasAr && { icon: 'cube-scan', label: 'AR', onPress: openAtShot('ArMode') },
+            canEdit && { icon: 'palette-outline', label: 'Style', onPress: () => editor.openPanel('style') },
+            canEdit && { icon: 'image-outline', label: 'Backdrop', onPress: showBackdropMenu },
             ...(canEdit ? setCopiesFor(sceneOf(parts, sceneId)) : []),
             canEdit && {
+                icon: 'magnet',
                 label: snaps ? 'Turn snapping off' : 'Turn snapping on',
                 onPress: () => useEditorSettings.setState({ snaps: !snaps }),
             },
-            { label: 'Show the gestures', onPress: () => useEditorSettings.setState({ hintedModes: [] }) },
-            canEdit && hasChanges && { label: 'Discard changes', destructive: true, onPress: editor.discardChanges },
+            {
+                icon: 'gesture-tap',
+                label: 'Show the gestures',
+                onPress: () => useEditorSettings.setState({ hintedModes: [] }),
+            },
+            canEdit &&
+                hasChanges && {
+                    icon: 'backup-restore',
+                    label: 'Discard changes',
+                    destructive: true,
+                    onPress: editor.discardChanges,
+                },
         ]);
 }

@@ -60,16 +60,29 @@ export default function useSelectionActions() {
 
     const showMore = () =>
         showMenu(name, [
-            { label: 'Duplicate', onPress: duplicate },
-            endMarkItem,
-            mode !== 'camera' && { label: 'Centre in view', onPress: () => centreOn(stage, selected) },
-            { label: 'Select several', onPress: () => editor.changeView({ isSelectingSeveral: true }) },
+            { icon: 'content-copy', label: 'Duplicate', onPress: duplicate },
+            endMarkItem && { ...endMarkItem, icon: 'flag-outline' },
+            mode !== 'camera' && {
+                icon: 'image-filter-center-focus',
+                label: 'Centre in view',
+                onPress: () => centreOn(stage, selected),
+            },
             {
+                icon: 'select-multiple',
+                label: 'Select several',
+                onPress: () => editor.changeView({ isSelectingSeveral: true }),
+            },
+            {
+                icon: isLocked ? 'lock-open-variant-outline' : 'lock-outline',
                 label: isLocked ? 'Unlock' : 'Lock',
                 onPress: () => changeEach(isLocked ? 'Unlock' : 'Lock', { locked: !isLocked }),
             },
-            { label: 'Hide in this shot', onPress: () => changeEach('Hide', { hidden: true }) && select([]) },
-            { label: 'Delete', destructive: true, onPress: remove },
+            {
+                icon: 'eye-off-outline',
+                label: 'Hide in this shot',
+                onPress: () => changeEach('Hide', { hidden: true }) && select([]),
+            },
+            { icon: 'trash-can-outline', label: 'Delete', destructive: true, onPress: remove },
         ]);
 
     const editCharacter = () =>

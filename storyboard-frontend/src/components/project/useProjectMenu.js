@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { projectOf } from 'storyboard-core/project/selectors.js';
+import { library } from '../../storage/library.js';
 import { useCanEdit, useProject, useSession, useSessionState } from '../../utilities/projectHooks.js';
 import useMenu from '../../utilities/useMenu.js';
+import { moveItem } from '../saving/useSavingMenu.js';
 
 export default function useProjectMenu() {
     const navigation = useNavigation();
@@ -12,13 +14,21 @@ export default function useProjectMenu() {
     const showMenu = useMenu();
     const opens = (screen) => () => navigation.navigate(screen, { projectId });
 
+    const card = () => library.store.getState().projects.find(({ id }) => id === projectId);
+
     return () =>
         showMenu(title, [
-            role === 'owner' && { label: 'Share', onPress: opens('ShareProject') },
+            role === 'owner' && {
+                icon: 'account-multiple-plus-outline',
+                label: 'Share',
+                onPress: opens('ShareProject'),
+            },
+            moveItem(card(), navigation),
             canEdit && {
+                icon: 'file-document-outline',
                 label: scriptAssetId ? 'Import revised script' : 'Import script',
                 onPress: opens('ScriptImport'),
             },
-            canEdit && { label: 'Restore points', onPress: opens('RestorePoints') },
+            canEdit && { icon: 'history', label: 'Restore points', onPress: opens('RestorePoints') },
         ]);
 }

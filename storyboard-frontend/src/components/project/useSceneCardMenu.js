@@ -24,13 +24,17 @@ export default function useSceneCardMenu(showPicker) {
             });
         };
         showMenu(`Scene ${scene.displayNumber}`, [
-            { label: 'Edit heading and number', onPress: () => actions.rename(scene) },
-            scenes.length > 1 && { label: 'Move after…', onPress: choosePlace },
-            { label: 'Insert a scene after', onPress: () => actions.add(place + 1) },
-            { label: 'Duplicate', onPress: () => actions.duplicate(scene) },
+            { icon: 'pencil-outline', label: 'Edit heading and number', onPress: () => actions.rename(scene) },
+            scenes.length > 1 && { icon: 'swap-vertical', label: 'Move after…', onPress: choosePlace },
+            { icon: 'playlist-plus', label: 'Insert a scene after', onPress: () => actions.add(place + 1) },
+            { icon: 'content-copy', label: 'Duplicate', onPress: () => actions.duplicate(scene) },
             ...setItemsFor(scene),
-            { label: scene.omitted ? 'Restore' : 'Omit', onPress: () => actions.setOmitted(scene, !scene.omitted) },
-            { label: 'Delete', destructive: true, onPress: () => actions.remove(scene) },
+            {
+                icon: 'format-strikethrough-variant',
+                label: scene.omitted ? 'Restore' : 'Omit',
+                onPress: () => actions.setOmitted(scene, !scene.omitted),
+            },
+            { icon: 'trash-can-outline', label: 'Delete', destructive: true, onPress: () => actions.remove(scene) },
         ]);
     };
 }

@@ -62,8 +62,13 @@ export default function useSetCopies(showPicker) {
         const { parts } = session.store.getState();
         const neighbours = otherScenesAtLocation(parts, scene.id);
         return [
-            scenesOf(parts).length > 1 && { label: 'Copy a set from…', onPress: () => chooseSource(scene, neighbours) },
+            scenesOf(parts).length > 1 && {
+                icon: 'home-import-outline',
+                label: 'Copy a set from…',
+                onPress: () => chooseSource(scene, neighbours),
+            },
             neighbours.length > 0 && {
+                icon: 'home-export-outline',
                 label: `Apply this set to ${counted(neighbours.length, 'other scene')} here`,
                 onPress: () => copy(scene, neighbours),
             },

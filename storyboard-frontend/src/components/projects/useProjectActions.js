@@ -68,11 +68,16 @@ export default function useProjectActions() {
 
     const itemsFor = (project) => [
         project.role === 'owner' && {
+            icon: 'account-multiple-plus-outline',
             label: 'Share',
             onPress: () => navigation.navigate('ShareProject', { projectId: project.id }),
         },
-        project.role !== 'view' && { label: 'Rename', onPress: () => rename(project) },
-        { label: 'Duplicate', onPress: () => asAnotherProject(() => library.duplicate(project.id)) },
+        project.role !== 'view' && { icon: 'pencil-outline', label: 'Rename', onPress: () => rename(project) },
+        {
+            icon: 'content-copy',
+            label: 'Duplicate',
+            onPress: () => asAnotherProject(() => library.duplicate(project.id)),
+        },
         ...savingItems(project),
     ];
 
@@ -83,14 +88,14 @@ export default function useProjectActions() {
         openFile,
         showAddMenu: () =>
             showMenu('Add a project', [
-                { label: 'Import script', onPress: importScript },
-                { label: 'New', onPress: create },
-                { label: 'Open project file', onPress: openFile },
+                { icon: 'file-document-outline', label: 'Import script', onPress: importScript },
+                { icon: 'plus', label: 'New', onPress: create },
+                { icon: 'folder-open-outline', label: 'Open project file', onPress: openFile },
             ]),
         showProjectMenu: (project) =>
             showMenu(project.title, [
                 ...(project.problem ? [] : itemsFor(project)),
-                { label: 'Delete', destructive: true, onPress: () => remove(project) },
+                { icon: 'trash-can-outline', label: 'Delete', destructive: true, onPress: () => remove(project) },
             ]),
     };
 }

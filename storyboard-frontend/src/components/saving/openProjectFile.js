@@ -18,5 +18,5 @@ export default async function openProjectFile() {
     if (!file) return null;
     showMessage('Opening the project file…');
     const meta = planAllows({ action: 'addProject' }) ? {} : VIEW_ONLY;
-    return (await library.add(meta, readProjectFile(await file.read(), breathe))).id;
+    return (await library.add(meta, readProjectFile(file, breathe))).id;
 }

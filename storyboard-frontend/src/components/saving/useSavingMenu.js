@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { PROJECT_FILE, writeProjectFile } from 'storyboard-core/project/projectFile.js';
+import { fetchFileHost } from '../../api/account.js';
 import { breathe } from '../../storage/breathe.js';
 import { library, sync } from '../../storage/library.js';
 import { askChoice, askToConfirm } from '../../utilities/dialogs.js';
@@ -15,6 +16,13 @@ const LEAVING_SERVER = {
     confirmLabel: 'Move',
 };
 
+// Offline there is no telling, and the project's status says so later.
+const lacksFileHost = () =>
+    fetchFileHost().then(
+        ({ linked, hasDefault }) => !linked && !hasDefault,
+        () => false,
+    );
+
 async function move(project, navigation) {
     const storage = await askChoice({
         title: `Move “${project.title}”`,
@@ -23,9 +31,17 @@ async function move(project, navigation) {
     });
     if (!storage || (storage === 'local' && project.remoteId && !(await askToConfirm(LEAVING_SERVER)))) return;
     await library.move(project.id, storage);
+    if (storage === 'filehost' && sync.hasAccount && (await lacksFileHost())) return navigation.navigate('FileHost');
     if (sync.hasAccount || (storage === 'local' && !project.remoteId)) return;
     showMessage('It moves once you sign in.', { label: 'Sign in', onPress: () => navigation.navigate('SignIn') });
 }
+
+export const moveItem = (project, navigation) =>
+    project.role === 'owner' && {
+        icon: 'cloud-upload-outline',
+        label: 'Move to…',
+        onPress: () => move(project, navigation),
+    };
 
 export async function shareProjectFile({ id, title }) {
     showMessage('Packing the project file…');
@@ -45,10 +61,18 @@ export default function useSavingMenu() {
     return (project) => {
         if (project.problem) return [];
         return [
-            project.isViewOnly && { label: 'Allow editing', onPress: () => allowEditing(project) },
-            project.role === 'owner' && { label: 'Move to…', onPress: () => move(project, navigation) },
-            { label: 'Share project file', onPress: () => shareProjectFile(project) },
-            project.role !== 'view' && { label: 'Restore points', onPress: () => showRestorePoints(project) },
+            project.isViewOnly && {
+                icon: 'lock-open-variant-outline',
+                label: 'Allow editing',
+                onPress: () => allowEditing(project),
+            },
+            moveItem(project, navigation),
+            { icon: 'file-send-outline', label: 'Share project file', onPress: () => shareProjectFile(project) },
+            project.role !== 'view' && {
+                icon: 'history',
+                label: 'Restore points',
+                onPress: () => showRestorePoints(project),
+            },
         ];
     };
 }

@@ -63,12 +63,20 @@ export default function useShotActions(shots) {
         const index = shots.findIndex(({ id }) => id === shot.id);
         return [
             shot.id === cursor.shotId &&
-                hasSubjectMoved(take) && { label: 'Reframe', onPress: () => reframeLiveShot(editor) },
-            { label: 'Notes and duration', onPress: () => editDetails(shot) },
-            { label: 'Duplicate', onPress: () => duplicate(shot) },
-            index > 0 && { label: 'Move earlier', onPress: () => move(shot, index - 1) },
-            index < shots.length - 1 && { label: 'Move later', onPress: () => move(shot, index + 1) },
-            { label: 'Delete', destructive: true, onPress: () => remove(shot) },
+                hasSubjectMoved(take) && {
+                    icon: 'image-filter-center-focus',
+                    label: 'Reframe',
+                    onPress: () => reframeLiveShot(editor),
+                },
+            { icon: 'note-text-outline', label: 'Notes and duration', onPress: () => editDetails(shot) },
+            { icon: 'content-copy', label: 'Duplicate', onPress: () => duplicate(shot) },
+            index > 0 && { icon: 'arrow-left', label: 'Move earlier', onPress: () => move(shot, index - 1) },
+            index < shots.length - 1 && {
+                icon: 'arrow-right',
+                label: 'Move later',
+                onPress: () => move(shot, index + 1),
+            },
+            { icon: 'trash-can-outline', label: 'Delete', destructive: true, onPress: () => remove(shot) },
         ];
     }
 
@@ -82,11 +90,12 @@ export default function useShotActions(shots) {
     const showMenuOf = (shot) =>
         showMenu([`Shot ${shot.number}`, shot.size, ...shot.flags.map(({ label }) => label)].join(' · '), [
             {
+                icon: 'compare',
                 label: 'Compare',
                 onPress: () => navigation.navigate('CompareShots', { projectId, sceneId, shotId: shot.id }),
             },
-            { label: 'Share this shot', onPress: share(shot) },
-            { label: 'Export', onPress: open('Export', { shotId: shot.id }) },
+            { icon: 'send-outline', label: 'Share this shot', onPress: share(shot) },
+            { icon: 'export-variant', label: 'Export', onPress: open('Export', { shotId: shot.id }) },
             ...(canEdit ? editingItems(shot) : []),
         ]);
 

@@ -1,4 +1,4 @@
-import { clamp } from 'storyboard-core/camera/vectors.js';
+import { clamp, groundDistance } from 'storyboard-core/camera/vectors.js';
 import { isArchitecture, outlineOf, sizeOf, toWorld } from 'storyboard-core/set/footprint.js';
 import { aimPointOf, isSpot } from 'storyboard-core/set/lights.js';
 import { aheadOfCamera } from 'storyboard-core/set/plan.js';
@@ -16,10 +16,14 @@ const EDGE = TOUCH_SIZE / 2 + 4;
 // The selection's bar lies along the foot of the view.
 const FOOT = EDGE + 56;
 const NAME_ROOM = 22;
+const CLEARANCE = 40;
+const ROW_STEPS = [0, 1, -1, -2, 2, -3]
+    .flatMap((across) => [0, 1, 2].map((down) => [across, down]))
+    .sort((a, b) => Math.hypot(...a) - Math.hypot(...b));
 
 const previewed = (stage, { id }) => stage.take.objects.find((object) => object.id === id);
 
-export function onScreen(stage, point) {
+function onScreen(stage, point) {
     const { x, y, isInFront } = stage.project(point);
     return isInFront && x > 0 && y > 0 && x < stage.size.width && y < stage.size.height ? { x, y } : null;
 }
@@ -32,7 +36,7 @@ const pinned = (object, pointOf) => (stage) => {
 };
 
 /** The middle of a row of `count` handles: under the selection, where no finger hides it, and inside the view. */
-function rowUnder(stage, objects, count) {
+function rowUnder(stage, objects, count, inset) {
     const standing = objects.map((object) => previewed(stage, object)).filter(Boolean);
     const corners = standing.flatMap(outlineOf).map((point) => stage.project(point));
     const xs = corners.filter(({ isInFront }) => isInFront).map(({ x }) => x);
@@ -44,7 +48,15 @@ function rowUnder(stage, objects, count) {
     // In the plan the handle that aims something is in front of it, so the row keeps behind it.
     const isAbove = stage.view.mode === 'top' && standing.length === 1 && Math.cos(standing[0].rotation[1]) > 0.1;
     const y = isAbove ? top - NAME_ROOM - EDGE : bottom + EDGE + 4;
-    return { x: clamp((left + right) / 2, margin, width - margin), y: clamp(y, EDGE, height - FOOT) };
+    const row = { x: clamp((left + right) / 2, margin, width - margin), y: clamp(y, EDGE, height - FOOT) };
+    const half = margin + EDGE / 2;
+    const flag = standing[0].endMark && stage.project(standing[0].endMark.position);
+    const meetsFlag = (spot) => flag && Math.abs(flag.x - spot.x) < half && Math.abs(flag.y - spot.y) < CLEARANCE;
+    const meetsInset = (spot) => spot.x + margin > inset.x && spot.y - EDGE < inset.y + inset.height;
+    const isInside = (spot) => spot.x >= margin && spot.x <= width - margin && spot.y <= height - FOOT;
+    // Neither an end mark's handle nor the inset can give way, so the row steps down or aside.
+    const steps = ROW_STEPS.map(([across, down]) => ({ x: row.x + across * SPACING, y: row.y + down * SPACING }));
+    return steps.find((spot) => isInside(spot) && !meetsFlag(spot) && !meetsInset(spot)) ?? row;
 }
 
 const MOVE = { id: 'move', icon: 'arrow-all', label: 'Move', look: 'main', drag: drags.slideObjects };
@@ -60,20 +72,31 @@ const acting = ({ drag, ...handle }, objects, locate) => ({
     begin: (context, start) => drag(context, start, objects),
 });
 
-function rowHandles(kinds, objects) {
+function rowHandles(kinds, objects, inset) {
     // The row is worked out once a frame, by whichever of its handles comes first.
     let row = null;
     return kinds.map((kind, index) =>
         acting(kind, objects, (stage) => {
-            if (index === 0) row = rowUnder(stage, objects, kinds.length);
+            if (index === 0) row = rowUnder(stage, objects, kinds.length, inset);
             return row && { x: row.x + (index - (kinds.length - 1) / 2) * SPACING, y: row.y };
         }),
     );
 }
 
+/**
+ * How many metres from `centre` a handle that swings round it stands: `least`, or further if it would pass over one of
+ * `points`. It does not depend on the heading, so the handle keeps its circle while it is dragged.
+ */
+function clearRadius(stage, centre, least, points) {
+    const gap = CLEARANCE * stage.metresPerPoint(stage.view.target);
+    const distances = points.map((point) => groundDistance(centre, point)).sort((a, b) => a - b);
+    return distances.reduce((radius, distance) => (Math.abs(distance - radius) < gap ? distance + gap : radius), least);
+}
+
 function inFront(object, stage) {
-    const clearance = SPACING * stage.metresPerPoint(object.position);
-    return toWorld(object, [0, 0, sizeOf(object)[2] / 2 + clearance]);
+    const least = sizeOf(object)[2] / 2 + SPACING * stage.metresPerPoint(object.position);
+    const radius = clearRadius(stage, object.position, least, object.endMark ? [object.endMark.position] : []);
+    return toWorld(object, [0, 0, radius]);
 }
 
 function wallHandles(wall) {
@@ -95,7 +118,7 @@ function wallHandles(wall) {
     return [...corners, ...openings];
 }
 
-function selectionHandles(objects, { mode, moveEnd }) {
+function selectionHandles(objects, { mode, moveEnd, inset }) {
     const only = objects.length === 1 ? objects[0] : null;
     const isPlan = mode === 'top';
     if (only?.heldBy) return [];
@@ -108,13 +131,15 @@ function selectionHandles(objects, { mode, moveEnd }) {
         !isPlan && LIFT,
         objects.some(drags.canScale) && !objects.some(isArchitecture) && SCALE,
     ];
+    // In a shot, the handle of a spot that follows someone would hide the face that is being lit.
+    const aims = only && isSpot(only) && !(mode === 'camera' && only.aimAt);
     const pins = [
         turns && turnsInPlace && [TURN, inFront],
-        only && isSpot(only) && [AIM, (spot, stage) => aimPointOf(spot, stage.take.objects)],
+        aims && [AIM, (spot, stage) => aimPointOf(spot, stage.take.objects)],
         only?.endMark && !moveEnd && [END_MARK, ({ endMark }) => endMark?.position],
     ];
     return [
-        ...rowHandles(row.filter(Boolean), objects),
+        ...rowHandles(row.filter(Boolean), objects, inset),
         ...pins.filter(Boolean).map(([kind, pointOf]) => acting(kind, objects, pinned(only, pointOf))),
     ];
 }
@@ -133,24 +158,27 @@ const CAMERA_HANDLES = [
         icon: 'target',
         label: 'Aim camera',
         locate(stage) {
-            const reach = 1.3 * SPACING * stage.metresPerPoint(stage.view.target);
-            return onScreen(stage, aheadOfCamera(stage.take.camera, reach));
+            const { camera, objects } = stage.take;
+            const least = 1.3 * SPACING * stage.metresPerPoint(stage.view.target);
+            const actors = objects.filter(({ kind }) => kind === 'character').map(({ position }) => position);
+            const spotAt = (reach) => onScreen(stage, aheadOfCamera(camera, reach));
+            return spotAt(clearRadius(stage, camera.camPosition, least, actors)) ?? spotAt(least);
         },
         begin: aimCamera,
     },
 ];
 
-/** The handles to show, in the order in which they are to be located. */
-export function handlesFor({ selected, mode, moveEnd, canEdit, tool, question }) {
-    if (!canEdit || tool || question) return [];
-    const unlocked = selected.filter(({ locked }) => !locked);
-    if (unlocked.length) return selectionHandles(unlocked, { mode, moveEnd });
-    return mode === 'top' ? CAMERA_HANDLES : [];
-}
-
 /** The same handles, hidden while they are under `rect`, which has taps of its own. */
-export function clearOf(rect, handles) {
+function clearOf(rect, handles) {
     const isUnder = ({ x, y }) => x > rect.x && x < rect.x + rect.width && y < rect.y + rect.height;
     const unlessUnder = (spot) => (spot && isUnder(spot) ? null : spot);
     return handles.map((handle) => ({ ...handle, locate: (stage) => unlessUnder(handle.locate(stage)) }));
+}
+
+/** The handles to show, in the order in which they are to be located. */
+export function handlesFor({ selected, mode, moveEnd, canEdit, tool, question, inset }) {
+    if (!canEdit || tool || question) return [];
+    const unlocked = selected.filter(({ locked }) => !locked);
+    if (unlocked.length) return clearOf(inset, selectionHandles(unlocked, { mode, moveEnd, inset }));
+    return mode === 'top' ? clearOf(inset, CAMERA_HANDLES) : [];
 }

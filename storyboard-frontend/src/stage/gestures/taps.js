@@ -4,7 +4,7 @@ import { isArchitecture, toLocal } from 'storyboard-core/set/footprint.js';
 import { shotMarks } from 'storyboard-core/set/plan.js';
 import { withNewOpening } from 'storyboard-core/set/rooms.js';
 import { showMessage } from '../../utilities/messages.js';
-import { letterSpots } from '../overlays/shotLetters.js';
+import { labelSpots } from '../overlays/labelSpots.js';
 import { handleAt } from './chooseDrag.js';
 import { pickNear, wallUnder } from './pickNear.js';
 import { centreOn, glideTo, groundAt, viewOfSet } from './viewMoves.js';
@@ -21,7 +21,7 @@ function cutOpening({ stage, tool, editScene }, point) {
 }
 
 function shotLetterAt({ stage, parts, sceneId }, { x, y }) {
-    return Object.entries(letterSpots(stage, shotMarks(shotsOf(parts, sceneId))))
+    return Object.entries(labelSpots(stage, shotMarks(shotsOf(parts, sceneId))))
         .map(([id, spot]) => ({ id, gap: Math.hypot(spot.x - x, spot.y - y) }))
         .sort((a, b) => a.gap - b.gap)
         .find(({ gap }) => gap < LETTER_REACH);

@@ -1,6 +1,6 @@
 import { add, bearing, clamp } from 'storyboard-core/camera/vectors.js';
 import { rotationTowards } from 'storyboard-core/camera/view.js';
-import { actingAreaOf } from 'storyboard-core/set/actingArea.js';
+import { actingAreaOf, blockingAreaOf } from 'storyboard-core/set/actingArea.js';
 import { boxAround, outlineOf } from 'storyboard-core/set/footprint.js';
 import { aheadOfCamera } from 'storyboard-core/set/plan.js';
 import { hitLevel } from 'storyboard-core/set/resting.js';
@@ -65,17 +65,22 @@ function viewHolding(stage, points, mode) {
 }
 
 /** Points round the acting area. A lone chair keeps some floor about it, and the plan also holds the camera. */
-export function setOutline({ objects, camera }, mode) {
-    const points = actingAreaOf(objects);
+export function setOutline({ objects, camera }, mode, points = actingAreaOf(objects)) {
     const [x, , z] = points.length ? boxAround(points).centre : [0, 0, 0];
     const surroundings = EMPTY_SET.map((corner) => add(corner, [x, 0, z]));
     return [...points, ...surroundings, ...(mode === 'top' ? [camera.camPosition] : [])];
 }
 
-export const viewOfSet = (stage, take, mode) => ({
-    ...viewHolding(stage, setOutline(take, mode), mode),
+export const viewOfSet = (stage, take, mode, points) => ({
+    ...viewHolding(stage, setOutline(take, mode, points), mode),
     ...(mode === 'free' && OPENING_ANGLE),
 });
+
+/** A set that is still being built is seen whole. Once it has shots, the actors and cameras fill the view. */
+export function openingView(stage, take, mode, shots) {
+    const blocking = shots.length ? blockingAreaOf(take.objects, shots) : [];
+    return viewOfSet(stage, take, mode, blocking.length ? blocking : undefined);
+}
 
 /** Eases the view to a new target and distance, until something else moves it. */
 export function glideTo(stage, { target, distance }) {

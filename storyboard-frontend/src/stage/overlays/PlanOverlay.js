@@ -4,15 +4,11 @@ import { PLAN_INKS } from 'storyboard-core/set/plan.js';
 import AppText from '../../components/AppText.js';
 import { palette } from '../../styles/theme.js';
 import { useGesture } from '../gestures/gestureStore.js';
-import { onScreen } from '../gestures/handles.js';
+import { labelSpots, WIDEST_LABEL } from './labelSpots.js';
 import { createMarkMesh } from './markMesh.js';
 import Pinned from './Pinned.js';
-import { letterSpots } from './shotLetters.js';
 import { stageMarks } from './stageMarks.js';
 import useScreenSpots from './useScreenSpots.js';
-
-// A name stands clear of its actor's circle.
-const NAME_OFFSET = { metres: 0.3, points: 13 };
 
 function rememberingLast(marksFor) {
     let last = {};
@@ -20,12 +16,6 @@ function rememberingLast(marksFor) {
         if (take !== last.take || draft !== last.draft) last = { take, draft, marks: marksFor(take, draft) };
         return last.marks;
     };
-}
-
-function locateLabel(stage, { kind, at }) {
-    const spot = onScreen(stage, at);
-    if (!spot || kind !== 'actor') return spot;
-    return { x: spot.x, y: spot.y - NAME_OFFSET.metres / stage.metresPerPoint(at) - NAME_OFFSET.points };
 }
 
 /** The plan's marks, drawn on the stage, and their labels. In the 3D view it is only the arrows of a move. */
@@ -49,11 +39,7 @@ export default function PlanOverlay({ stage, mode, take, shownTake, shots, moveE
         });
     }, [stage, markMesh, currentMarks]);
 
-    const locateAll = useCallback(() => {
-        const labelled = currentMarks().filter(({ label }) => label);
-        const places = labelled.map(({ id, label }) => [id, locateLabel(stage, label)]);
-        return { ...Object.fromEntries(places), ...letterSpots(stage, labelled) };
-    }, [stage, currentMarks]);
+    const locateAll = useCallback(() => labelSpots(stage, currentMarks()), [stage, currentMarks]);
     const spots = useScreenSpots(stage, locateAll);
 
     return marksFor(shownTake)
@@ -74,7 +60,7 @@ export default function PlanOverlay({ stage, mode, take, shownTake, shots, moveE
 
 const styles = StyleSheet.create({
     label: { overflow: 'hidden', paddingHorizontal: 5, borderRadius: 9, fontSize: 12, lineHeight: 18 },
-    actor: { maxWidth: 110, backgroundColor: palette.white },
+    actor: { maxWidth: WIDEST_LABEL, backgroundColor: palette.white },
     shot: { minWidth: 18, textAlign: 'center', color: palette.white, backgroundColor: palette.charcoal },
     currentShot: { backgroundColor: palette.crimson },
     line: { color: palette.white, backgroundColor: PLAN_INKS.line.stroke },

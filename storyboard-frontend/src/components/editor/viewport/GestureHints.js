@@ -4,8 +4,11 @@ import { palette } from '../../../styles/theme.js';
 import AppText from '../../AppText.js';
 import Icon from '../../Icon.js';
 import { useEditorSettings } from '../editorSettings.js';
+import useEditorLayout from '../useEditorLayout.js';
 
 const SHOWN_MS = 6000;
+
+const TEXT = { maxFontSizeMultiplier: 1.1, style: { fontSize: 12 } };
 
 const GESTURES = [
     { icon: 'gesture-swipe-horizontal', name: 'One finger', free: 'Orbit', camera: 'Pan, tilt' },
@@ -13,8 +16,12 @@ const GESTURES = [
     { icon: 'gesture-spread', name: 'Pinch', free: 'Zoom', camera: 'Dolly' },
 ];
 
-/** The three gestures, for a few seconds the first time that a view is seen. Touches pass through it. */
-export default function GestureHints({ mode }) {
+/**
+ * The three gestures, for a few seconds the first time that a view is seen, and then its children. Touches pass
+ * through it. It keeps to the edge that a frame leaves free: the foot, or the side of a phone on its side.
+ */
+export default function GestureHints({ mode, children }) {
+    const { isShort } = useEditorLayout();
     const isDue = useEditorSettings(({ hintedModes }) => mode !== 'top' && !hintedModes.includes(mode));
     useEffect(() => {
         if (!isDue) return;
@@ -26,18 +33,20 @@ export default function GestureHints({ mode }) {
             remember();
         };
     }, [isDue, mode]);
-    if (!isDue) return null;
+    if (!isDue) return children;
     return (
-        <View role="note" aria-label="Gestures" style={styles.hints}>
+        <View role="note" aria-label="Gestures" style={[styles.hints, isShort && styles.aside]}>
             {GESTURES.map((gesture) => (
-                <View key={gesture.name} style={styles.hint}>
-                    <Icon name={gesture.icon} size={26} color={palette.mint} />
-                    <AppText variant="label" color={palette.white}>
-                        {gesture[mode]}
-                    </AppText>
-                    <AppText variant="caption" color={palette.line}>
-                        {gesture.name}
-                    </AppText>
+                <View key={gesture.name} style={[styles.hint, !isShort && styles.inLine]}>
+                    <Icon name={gesture.icon} size={20} color={palette.mint} />
+                    <View>
+                        <AppText {...TEXT} variant="label" color={palette.white}>
+                            {gesture[mode]}
+                        </AppText>
+                        <AppText {...TEXT} variant="caption" color={palette.line}>
+                            {gesture.name}
+                        </AppText>
+                    </View>
                 </View>
             ))}
         </View>
@@ -48,10 +57,13 @@ const styles = StyleSheet.create({
     hints: {
         alignSelf: 'center',
         flexDirection: 'row',
-        padding: 8,
+        gap: 10,
+        padding: 6,
         borderRadius: 10,
         backgroundColor: palette.overlay,
         pointerEvents: 'none',
     },
-    hint: { alignItems: 'center', paddingHorizontal: 12 },
+    aside: { alignSelf: 'flex-start', flexDirection: 'column', gap: 4 },
+    hint: { alignItems: 'flex-start' },
+    inLine: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shotsOf } from 'storyboard-core/project/selectors.js';
-import { clearOf, handlesFor } from '../../../stage/gestures/handles.js';
+import { handlesFor } from '../../../stage/gestures/handles.js';
 import TouchSurface from '../../../stage/gestures/TouchSurface.js';
 import Handles from '../../../stage/overlays/Handles.js';
 import PlanOverlay from '../../../stage/overlays/PlanOverlay.js';
@@ -11,8 +11,8 @@ import { palette } from '../../../styles/theme.js';
 import FrameGuides from '../../camera/FrameGuides.js';
 import { useEditor } from '../EditorContext.js';
 import { useEditorSettings, useGrid, useUnits } from '../editorSettings.js';
+import useEditorLayout from '../useEditorLayout.js';
 import EmptyScenePrompt from './EmptyScenePrompt.js';
-import GestureHints from './GestureHints.js';
 import Inset, { insetRect } from './Inset.js';
 import SelectionBar from './SelectionBar.js';
 import StageNotes from './StageNotes.js';
@@ -24,17 +24,19 @@ function StageControls({ size }) {
     const editor = useEditor();
     const { stage, parts, sceneId, take, shownTake, mode, moveEnd, selected, canEdit, tool, question, panel } = editor;
     const { highlighted } = editor;
+    const { isShort } = useEditorLayout();
     const settings = useEditorSettings();
     const units = useUnits();
     const grid = useGrid();
     const { aspect } = take.camera;
     const inset = useMemo(() => insetRect(size, { mode, tool, aspect }), [size, mode, tool, aspect]);
     const handles = useMemo(
-        () => clearOf(inset, handlesFor({ selected: highlighted, mode, moveEnd, canEdit, tool, question })),
+        () => handlesFor({ selected: highlighted, mode, moveEnd, canEdit, tool, question, inset }),
         [inset, highlighted, mode, moveEnd, canEdit, tool, question],
     );
-    const isAtRest = !panel && !tool && !question;
+
     const isBare = !take.objects.length && !take.hiddenObjects.length && !take.shotId && !take.backdrop;
+    const asksForSet = isBare && canEdit && mode !== 'camera' && !panel && !tool && !question;
     return (
         <>
             <TouchSurface editor={editor} context={{ stage, take: shownTake, handles, grid, units, settings }} />
@@ -45,9 +47,8 @@ function StageControls({ size }) {
             {canEdit && !panel && <ViewTools size={size} />}
             <View style={styles.foot}>
                 {mode === 'top' && <ScaleBar stage={stage} units={units} />}
-                {isAtRest && !selected.length && (canEdit || mode !== 'camera') && <GestureHints mode={mode} />}
-                {isAtRest && isBare && canEdit && mode !== 'camera' && <EmptyScenePrompt />}
-                <StageNotes />
+                {!(asksForSet && isShort) && <StageNotes />}
+                {asksForSet && <EmptyScenePrompt />}
                 {selected.length > 0 && !question && (!panel || panel === 'objects') && <SelectionBar />}
             </View>
         </>

@@ -4,6 +4,7 @@ import { countShotsShowing, keepChangeToShot } from 'storyboard-core/project/obj
 import { useGesture } from '../../../stage/gestures/gestureStore.js';
 import { useEditor } from '../EditorContext.js';
 import useEditorLayout from '../useEditorLayout.js';
+import GestureHints from './GestureHints.js';
 import StageNote from './StageNote.js';
 
 const SET_CHANGE_MS = 8000;
@@ -35,8 +36,9 @@ function SetChangeNote({ earlier, isPaint, shotCount }) {
 
 /** The one thing most worth saying about what the editor is doing now. */
 export default function StageNotes() {
-    const { parts, sceneId, take, mode, panel, selected, question, tool, setTool, moveEnd, setMoveEnd, setChange } =
-        useEditor();
+    const editor = useEditor();
+    const { parts, sceneId, take, mode, panel, selected, canEdit } = editor;
+    const { question, tool, setTool, moveEnd, setMoveEnd, setChange } = editor;
     const { isShort } = useEditorLayout();
     const readout = useGesture((gesture) => gesture.readout);
     const done = (onPress) => ({ label: 'Done', onPress });
@@ -50,7 +52,10 @@ export default function StageNotes() {
     const changedIds = setChange?.earlier.map(({ id }) => id);
     const shotCount = changedIds ? countShotsShowing(parts, sceneId, changedIds) : 0;
     if (shotCount > 1) return <SetChangeNote {...setChange} shotCount={shotCount} />;
+    if (panel || selected.length) return null;
     // On its side a phone's view is all frame, with no room for a caption.
-    if (mode !== 'camera' || panel || selected.length || isShort) return null;
-    return <StageNote text={[shotSizeOf(take), focalLabel(take.camera.focalMm)].filter(Boolean).join(' · ')} />;
+    const caption = mode === 'camera' && !isShort && (
+        <StageNote text={[shotSizeOf(take), focalLabel(take.camera.focalMm)].filter(Boolean).join(' · ')} />
+    );
+    return canEdit || mode !== 'camera' ? <GestureHints mode={mode}>{caption}</GestureHints> : caption;
 }

@@ -16,6 +16,12 @@ export default function ToolButton({ isOn, ...button }) {
 }
 
 const styles = StyleSheet.create({
-    button: { minWidth: 50, paddingHorizontal: 5, backgroundColor: palette.overlay },
+    button: {
+        minWidth: 50,
+        paddingHorizontal: 4,
+        borderWidth: 1,
+        borderColor: palette.slate,
+        backgroundColor: palette.overlay,
+    },
     on: { backgroundColor: palette.mint },
 });

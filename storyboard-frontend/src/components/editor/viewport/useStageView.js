@@ -1,18 +1,20 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { shotsOf } from 'storyboard-core/project/selectors.js';
 import { boxAround } from 'storyboard-core/set/footprint.js';
-import { setOutline, viewOfSet } from '../../../stage/gestures/viewMoves.js';
+import { openingView, setOutline } from '../../../stage/gestures/viewMoves.js';
 
 const extentOf = (take, mode) => boxAround(setOutline(take, mode)).size.map(Math.round).join();
 
 /**
  * Keeps the stage in the editor's view, with its selection. The 3D and top views each come back
- * as they were left, unless the set has changed size in the meantime; then they take it all in.
+ * as they were left, unless the set has changed size in the meantime; then they open afresh.
  */
-export default function useStageView({ stage, mode, shownTake, highlighted, fitRequests }, isMeasured) {
+export default function useStageView({ stage, parts, sceneId, mode, shownTake, highlighted, fitRequests }, isMeasured) {
     const left = useRef({});
+    const freshView = () => openingView(stage, shownTake, mode, shotsOf(parts, sceneId));
     const enter = useEffectEvent(() => {
         const before = left.current[mode];
-        const view = before?.extent === extentOf(shownTake, mode) ? before.view : viewOfSet(stage, shownTake, mode);
+        const view = before?.extent === extentOf(shownTake, mode) ? before.view : freshView();
         stage.setView(mode === 'camera' ? { mode } : { ...view, mode });
     });
     const leave = useEffectEvent((leftMode) => {
@@ -24,7 +26,7 @@ export default function useStageView({ stage, mode, shownTake, highlighted, fitR
         return () => leave(mode);
     }, [stage, mode, isMeasured]);
 
-    const fit = useEffectEvent(() => mode !== 'camera' && stage?.setView(viewOfSet(stage, shownTake, mode)));
+    const fit = useEffectEvent(() => mode !== 'camera' && stage?.setView(freshView()));
     useEffect(() => {
         if (!fitRequests) return;
         left.current = {};
