@@ -33,6 +33,6 @@ export default function Chips({ label, options, value, onChange, scrolls }) {
 }
 
 const styles = StyleSheet.create({
-    chip: { paddingHorizontal: 12, backgroundColor: palette.field },
+    chip: { paddingHorizontal: 10, backgroundColor: palette.field },
     text: { fontSize: 14 },
 });

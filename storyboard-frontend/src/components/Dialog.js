@@ -39,7 +39,7 @@ export default function Dialog({ title, message, buttons = [], onDismiss, childr
 const styles = StyleSheet.create({
     veil: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: palette.veil },
     outerBands: {
-        width: '86%',
+        width: '92%',
         maxWidth: 420,
         maxHeight: '92%',
         paddingVertical: 16,

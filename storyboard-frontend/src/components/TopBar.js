@@ -41,7 +41,7 @@ export default function TopBar({ title, subtitle, actions = [], topLevel, onBack
                     {title}
                 </AppText>
                 {Boolean(subtitle) && (
-                    <AppText variant="caption" color={palette.white} numberOfLines={1} style={styles.centred}>
+                    <AppText variant="caption" color={palette.white} numberOfLines={1} style={styles.subtitle}>
                         {subtitle}
                     </AppText>
                 )}
@@ -59,7 +59,8 @@ const styles = StyleSheet.create({
     bar: { flexDirection: 'row', alignItems: 'center', backgroundColor: palette.crimson },
     striped: { borderBottomWidth: 8, borderColor: palette.mint },
     side: { flexDirection: 'row', minWidth: TOUCH_SIZE },
-    titles: { flex: 1, minHeight: 50, justifyContent: 'center', paddingHorizontal: 4 },
+    titles: { flex: 1, minHeight: 50, justifyContent: 'center' },
     tall: { minHeight: 60 },
     centred: { textAlign: 'center' },
+    subtitle: { fontSize: 12, textAlign: 'center' },
 });

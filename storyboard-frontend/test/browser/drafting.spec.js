@@ -1,5 +1,6 @@
 import { expect, expectAccessibleControls, pickFile, saveScreenshot, test } from './harness/index.js';
 import { button, choice, openEmptyScene, placeCharacter, shotTile } from './support/editor.js';
+import { openMenu } from './support/saving.js';
 
 const SCENE = `INT. KITCHEN - DAY
 
@@ -62,7 +63,7 @@ test.describe('with a plan', () => {
         await page.getByRole('tab', { name: 'Sets' }).tap();
         await saveScreenshot(page, 'draft-sets');
         await button(page, 'Dining room').tap();
-        await button(page, 'Scene menu').tap();
+        await openMenu(page, 'Scene menu');
         await button(page, 'Draft coverage').tap();
         await expect(shotTile(page, '1C')).toBeVisible();
         await expect(choice(page, 'Camera view')).toBeChecked();

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { drag, expect, expectAccessibleControls, pickFile, saveScreenshot, test } from './harness/index.js';
 import { nextFrames } from './support/editor.js';
+import { openMenu } from './support/saving.js';
 
 const FOUR_SCENES = readFileSync(new URL('../../../storyboard-core/test/screenplays/four-scenes.fdx', import.meta.url));
 
@@ -111,7 +112,7 @@ test.describe('with a plan', () => {
                 '<Paragraph Type="Scene Heading"><Text>EXT. SEA - DAWN</Text></Paragraph></Content>',
             );
         const before = await sceneLabels(page);
-        await button(page, 'Project menu').tap();
+        await openMenu(page, 'Project menu');
         await button(page, 'Import revised script').tap();
         await pickFile(page, button(page, 'Choose file'), fileOf('The Boat 2.fdx', revised));
         await expect(page.getByText('1 added, 1 changed, 1 cut')).toBeVisible();

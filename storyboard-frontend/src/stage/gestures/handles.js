@@ -13,8 +13,8 @@ import { moveCorner, slideOpening } from './roomDrags.js';
 
 const SPACING = TOUCH_SIZE + 6;
 const EDGE = TOUCH_SIZE / 2 + 4;
-// The selection's bar lies along the foot of the view.
-const FOOT = EDGE + 56;
+// The selection's bar, while there is one, lies along the foot of the view.
+const BAR_ROOM = 56;
 const NAME_ROOM = 22;
 const CLEARANCE = 40;
 const ROW_STEPS = [0, 1, -1, -2, 2, -3]
@@ -36,7 +36,7 @@ const pinned = (object, pointOf) => (stage) => {
 };
 
 /** The middle of a row of `count` handles: under the selection, where no finger hides it, and inside the view. */
-function rowUnder(stage, objects, count, inset) {
+function rowUnder(stage, objects, count, { inset, hasBar }) {
     const standing = objects.map((object) => previewed(stage, object)).filter(Boolean);
     const corners = standing.flatMap(outlineOf).map((point) => stage.project(point));
     const xs = corners.filter(({ isInFront }) => isInFront).map(({ x }) => x);
@@ -44,16 +44,17 @@ function rowUnder(stage, objects, count, inset) {
     const { width, height } = stage.size;
     const [left, right, top, bottom] = [Math.min(...xs), Math.max(...xs), Math.min(...ys), Math.max(...ys)];
     if (right < 0 || left > width || bottom < 0 || top > height) return null;
+    const lowest = height - EDGE - (hasBar ? BAR_ROOM : 0);
     const margin = EDGE + ((count - 1) * SPACING) / 2;
     // In the plan the handle that aims something is in front of it, so the row keeps behind it.
     const isAbove = stage.view.mode === 'top' && standing.length === 1 && Math.cos(standing[0].rotation[1]) > 0.1;
     const y = isAbove ? top - NAME_ROOM - EDGE : bottom + EDGE + 4;
-    const row = { x: clamp((left + right) / 2, margin, width - margin), y: clamp(y, EDGE, height - FOOT) };
+    const row = { x: clamp((left + right) / 2, margin, width - margin), y: clamp(y, EDGE, lowest) };
     const half = margin + EDGE / 2;
     const flag = standing[0].endMark && stage.project(standing[0].endMark.position);
     const meetsFlag = (spot) => flag && Math.abs(flag.x - spot.x) < half && Math.abs(flag.y - spot.y) < CLEARANCE;
     const meetsInset = (spot) => spot.x + margin > inset.x && spot.y - EDGE < inset.y + inset.height;
-    const isInside = (spot) => spot.x >= margin && spot.x <= width - margin && spot.y <= height - FOOT;
+    const isInside = (spot) => spot.x >= margin && spot.x <= width - margin && spot.y <= lowest;
     // Neither an end mark's handle nor the inset can give way, so the row steps down or aside.
     const steps = ROW_STEPS.map(([across, down]) => ({ x: row.x + across * SPACING, y: row.y + down * SPACING }));
     return steps.find((spot) => isInside(spot) && !meetsFlag(spot) && !meetsInset(spot)) ?? row;
@@ -72,12 +73,12 @@ const acting = ({ drag, ...handle }, objects, locate) => ({
     begin: (context, start) => drag(context, start, objects),
 });
 
-function rowHandles(kinds, objects, inset) {
+function rowHandles(kinds, objects, controls) {
     // The row is worked out once a frame, by whichever of its handles comes first.
     let row = null;
     return kinds.map((kind, index) =>
         acting(kind, objects, (stage) => {
-            if (index === 0) row = rowUnder(stage, objects, kinds.length, inset);
+            if (index === 0) row = rowUnder(stage, objects, kinds.length, controls);
             return row && { x: row.x + (index - (kinds.length - 1) / 2) * SPACING, y: row.y };
         }),
     );
@@ -118,7 +119,7 @@ function wallHandles(wall) {
     return [...corners, ...openings];
 }
 
-function selectionHandles(objects, { mode, moveEnd, inset }) {
+function selectionHandles(objects, { mode, moveEnd, ...controls }) {
     const only = objects.length === 1 ? objects[0] : null;
     const isPlan = mode === 'top';
     if (only?.heldBy) return [];
@@ -139,7 +140,7 @@ function selectionHandles(objects, { mode, moveEnd, inset }) {
         only?.endMark && !moveEnd && [END_MARK, ({ endMark }) => endMark?.position],
     ];
     return [
-        ...rowHandles(row.filter(Boolean), objects, inset),
+        ...rowHandles(row.filter(Boolean), objects, controls),
         ...pins.filter(Boolean).map(([kind, pointOf]) => acting(kind, objects, pinned(only, pointOf))),
     ];
 }
@@ -176,9 +177,9 @@ function clearOf(rect, handles) {
 }
 
 /** The handles to show, in the order in which they are to be located. */
-export function handlesFor({ selected, mode, moveEnd, canEdit, tool, question, inset }) {
+export function handlesFor({ selected, mode, moveEnd, canEdit, tool, question, inset, hasBar }) {
     if (!canEdit || tool || question) return [];
     const unlocked = selected.filter(({ locked }) => !locked);
-    if (unlocked.length) return clearOf(inset, selectionHandles(unlocked, { mode, moveEnd, inset }));
+    if (unlocked.length) return clearOf(inset, selectionHandles(unlocked, { mode, moveEnd, inset, hasBar }));
     return mode === 'top' ? clearOf(inset, CAMERA_HANDLES) : [];
 }

@@ -35,6 +35,6 @@ export default function EmptyScenePrompt() {
 }
 
 const styles = StyleSheet.create({
-    card: { alignSelf: 'center', maxWidth: 700, gap: 8, padding: 12, borderColor: palette.white },
-    prompt: { flexGrow: 1, paddingHorizontal: 10 },
+    card: { alignSelf: 'center', maxWidth: 700, gap: 8, padding: 10, borderColor: palette.white },
+    prompt: { flexGrow: 1, paddingHorizontal: 6 },
 });

@@ -30,9 +30,10 @@ function StageControls({ size }) {
     const grid = useGrid();
     const { aspect } = take.camera;
     const inset = useMemo(() => insetRect(size, { mode, tool, aspect }), [size, mode, tool, aspect]);
+    const hasBar = selected.length > 0 && !question && (!panel || panel === 'objects');
     const handles = useMemo(
-        () => handlesFor({ selected: highlighted, mode, moveEnd, canEdit, tool, question, inset }),
-        [inset, highlighted, mode, moveEnd, canEdit, tool, question],
+        () => handlesFor({ selected: highlighted, mode, moveEnd, canEdit, tool, question, inset, hasBar }),
+        [inset, hasBar, highlighted, mode, moveEnd, canEdit, tool, question],
     );
 
     const isBare = !take.objects.length && !take.hiddenObjects.length && !take.shotId && !take.backdrop;
@@ -49,7 +50,7 @@ function StageControls({ size }) {
                 {mode === 'top' && <ScaleBar stage={stage} units={units} />}
                 {!(asksForSet && isShort) && <StageNotes />}
                 {asksForSet && <EmptyScenePrompt />}
-                {selected.length > 0 && !question && (!panel || panel === 'objects') && <SelectionBar />}
+                {hasBar && <SelectionBar />}
             </View>
         </>
     );
