@@ -1,11 +1,11 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
-import { useEffect, useMemo, useRef, useState } from 'react';
-import { Image, PixelRatio, Platform, StyleSheet, Text, View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { PixelRatio, Platform, StyleSheet, Text, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import { captureRef } from 'react-native-view-shot';
 import { INK, LINE_SPACING, textThatFits } from 'storyboard-core/board/page.js';
 import { fonts, palette } from '../../styles/theme.js';
-import { dataUri } from '../../utilities/dataUri.js';
+import PageFrame from './PageFrame';
 
 // A page of one shot then holds its frame at the full 1,920 px.
 const PIXELS_PER_POINT = 3;
@@ -15,10 +15,14 @@ const textOf = Platform.OS === 'web' ? textThatFits : ({ text }) => text;
 function PageItem({ item, scale, onLoad, onError }) {
     const [left, top, width, height] = [item.x, item.y, item.width, item.height].map((points) => points * scale);
     const box = { position: 'absolute', left, top, width, height };
-    const source = useMemo(() => item.bytes && { uri: dataUri(item.bytes, 'image/jpeg') }, [item]);
     if (item.kind === 'rule') return <View style={[box, { backgroundColor: item.color }]} />;
     if (item.kind === 'picture') {
-        return <Image source={source} fadeDuration={0} style={[box, styles.frame]} onLoad={onLoad} onError={onError} />;
+        return (
+            <View style={box}>
+                <PageFrame bytes={item.bytes} width={width} height={height} onLoad={onLoad} onError={onError} />
+                <View style={[StyleSheet.absoluteFill, styles.frame]} />
+            </View>
+        );
     }
     if (item.kind === 'drawing') {
         return (
