@@ -27,7 +27,7 @@ export default function SceneScreening({ sceneId, mode, size, onMode, onEnd }) {
                 onDark
                 icon="movie-open-outline"
                 title="No shots yet"
-                message="Open the scene and tap New shot, or draft its coverage."
+                message="This scene has not been boarded. Previous and Next go to those that have."
             />
         );
     const pick = (picked) => {
