@@ -73,7 +73,12 @@ test('every look is one whole mesh, light enough near and far', () => {
 
 test('every choice of every setting changes the figure', () => {
     for (const [field, options] of Object.entries(OPTIONS)) {
-        const figures = options.map(({ value }) => fingerprint(buildFigure({ ...DEFAULT_LOOK, [field]: value })));
+        const figures = options.map(({ value }) => {
+            const look = { ...DEFAULT_LOOK, [field]: value };
+            const figure = buildFigure(look);
+            poseFigure(figure, { look, poseId: 'stand' });
+            return fingerprint(figure);
+        });
         assert.equal(new Set(figures).size, options.length, field);
     }
 });

@@ -1,16 +1,12 @@
-import {
-    PAINTS,
-    POSITION_UNIT,
-    SHADE_UNIT,
-    layoutOf,
-    morphLayoutOf,
-} from 'storyboard-core/catalogue/figures/bakedFormat.js';
+import { POSITION_UNIT, SHADE_UNIT, layoutOf, morphLayoutOf } from 'storyboard-core/catalogue/figures/bakedFormat.js';
 import { BONE_INDEX } from 'storyboard-core/catalogue/figures/skeleton.js';
 import { clamp, lengthOf, minus } from './maths.js';
 
 // Smaller changes than these cannot be seen, and are left out of a morph.
 const LEAST_MOVE = 0.00025;
 const LEAST_TURN = 0.05;
+
+const GLOSS = { hair: 0.8, skin: 0.35, leather: 0.6, metal: 1, cloth: 0.14, trousers: 0.14 };
 
 const rounded = (values, unit) => values.map((value) => Math.round(value / unit));
 const toBase64 = ({ bytes }) => Buffer.from(bytes).toString('base64');
@@ -26,34 +22,46 @@ function influences(weights) {
     return { bones: strongest.map(([bone], index) => (shares[index] ? BONE_INDEX[bone] : 0)), shares };
 }
 
-function encodeMorph(rest, moved) {
-    const changes = moved
-        .map(({ point, normal }, index) => ({
-            index,
-            move: minus(point, rest[index].point),
-            turn: minus(normal, rest[index].normal),
-        }))
-        .filter(({ move, turn }) => lengthOf(move) > LEAST_MOVE || lengthOf(turn) > LEAST_TURN);
-    if (!changes.length) return null;
-    const unit = Number(
-        (Math.max(LEAST_MOVE, ...changes.flatMap(({ move }) => move.map(Math.abs))) / 126).toPrecision(3),
-    );
-    const layout = morphLayoutOf(changes.length);
-    changes.forEach(({ index, move, turn }, place) => {
-        layout.vertices[place] = index;
-        layout.moves.set(rounded(move, unit), place * 3);
-        layout.turns.set(rounded(turn, 1 / 63), place * 3);
-    });
-    return { count: changes.length, unit, data: toBase64(layout) };
+/** The same mesh with its vertices in runs of one paint, and an even number of triangles. */
+function inBakedOrder({ vertices, triangles, morphs = {} }) {
+    const order = [...vertices.keys()].sort((a, b) => vertices[a].paint.localeCompare(vertices[b].paint));
+    const places = new Map(order.map((old, place) => [old, place]));
+    const sorted = (list) => order.map((old) => list[old]);
+    return {
+        vertices: sorted(vertices),
+        triangles: [...triangles.map((old) => places.get(old)), ...(triangles.length % 2 ? [0, 0, 0] : [])],
+        morphs: Object.entries(morphs).map(([name, moved]) => [name, sorted(moved)]),
+    };
+}
+
+function encodeMorph(rest, morphed) {
+    const changesOf = (field, least) =>
+        morphed
+            .map((vertex, index) => ({ index, change: minus(vertex[field], rest[index][field]) }))
+            .filter(({ change }) => lengthOf(change) > least);
+    const [moves, turns] = [changesOf('point', LEAST_MOVE), changesOf('normal', LEAST_TURN)];
+    if (!moves.length) return null;
+    const farthest = Math.max(...moves.flatMap(({ change }) => change.map(Math.abs)));
+    const unit = Number((farthest / 126 / POSITION_UNIT).toPrecision(3));
+    const header = { moveCount: moves.length, turnCount: turns.length, unit };
+    const layout = morphLayoutOf(header);
+    layout.moved.set(moves.map(({ index }) => index));
+    layout.turned.set(turns.map(({ index }) => index));
+    layout.moves.set(moves.flatMap(({ change }) => rounded(change, unit * POSITION_UNIT)));
+    layout.turns.set(turns.flatMap(({ change }) => rounded(change, 1 / 63)));
+    return { ...header, data: toBase64(layout) };
 }
 
 /** A mesh as bakedFormat.js in core reads it. `offset` is added to every point. */
-export function encodeMesh({ vertices, triangles, morphs = {} }, { isHalf = false, offset = [0, 0, 0] }) {
+export function encodeMesh(mesh, { isHalf = false, offset = [0, 0, 0] }) {
+    const { vertices, triangles, morphs } = inBakedOrder(mesh);
+    const paints = {};
     const isRigid = vertices.every(({ weights }) => weights.head === 1);
-    const header = { vertexCount: vertices.length, indexCount: triangles.length, isHalf, isRigid };
+    const header = { vertexCount: vertices.length, indexCount: triangles.length, isHalf, isRigid, paints };
     const layout = layoutOf(header);
     layout.indices.set(triangles);
-    vertices.forEach(({ point, normal, paint, shade = 1, flush = 0, weights }, index) => {
+    vertices.forEach(({ point, normal, paint, shade = 1, flush = 0, gloss = GLOSS[paint] ?? 0, weights }, index) => {
+        paints[paint] = (paints[paint] ?? 0) + 1;
         layout.positions.set(
             rounded(
                 point.map((value, axis) => value + offset[axis]),
@@ -63,7 +71,7 @@ export function encodeMesh({ vertices, triangles, morphs = {} }, { isHalf = fals
         );
         layout.normals.set(rounded(normal, 1 / 127), index * 3);
         layout.finishes.set(
-            [PAINTS.indexOf(paint), Math.min(255, Math.round(shade / SHADE_UNIT)), Math.round(clamp(flush) * 255)],
+            [Math.min(255, Math.round(shade / SHADE_UNIT)), ...rounded([clamp(flush), gloss], 1 / 255)],
             index * 3,
         );
         if (isRigid) return;
@@ -71,7 +79,7 @@ export function encodeMesh({ vertices, triangles, morphs = {} }, { isHalf = fals
         layout.bones.set(bones, index * 4);
         layout.weights.set(shares, index * 4);
     });
-    const encodedMorphs = Object.entries(morphs).map(([name, moved]) => [name, encodeMorph(vertices, moved)]);
+    const encodedMorphs = morphs.map(([name, moved]) => [name, encodeMorph(vertices, moved)]);
     return {
         ...header,
         data: toBase64(layout),

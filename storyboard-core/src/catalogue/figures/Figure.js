@@ -59,9 +59,5 @@ export function poseFigure(figure, character, take) {
     figure.act(actingOf(character, take).joints, slidersOf(character));
 }
 
-/** One skinned mesh, standing at the origin. `material` must use vertex colours. */
-export function buildFigure(look, material) {
-    const figure = new Figure(look, material);
-    poseFigure(figure, { look, poseId: 'stand' });
-    return figure;
-}
+/** One skinned mesh, to be given to poseFigure. `material` must use vertex colours, and should use FIGURE_FINISH. */
+export const buildFigure = (look, material) => new Figure(look, material);

@@ -1,34 +1,35 @@
 import { BufferAttribute, BufferGeometry } from 'three';
-import { SHADE_UNIT } from './bakedFormat.js';
 import { meshesOf, morphOf } from './bakedMeshes.js';
 import { paletteOf, partsOf } from './wardrobe.js';
 
-// A full flush takes this share of green and blue out of the skin: lips, cheeks and warm shadows.
-const FLUSH_GREEN = 0.6 / 255;
-const FLUSH_BLUE = 0.5 / 255;
 // Normals stay in the baked 127ths, since shaders normalize them; a morph's turns are in 63rds.
 const TURN_UNIT = 127 / 63;
 
-function paint(colors, start, { finishes }, palette) {
-    for (let at = 0, end = finishes.length; at < end; at += 3) {
-        const color = finishes[at] * 3;
-        const shade = finishes[at + 1] * SHADE_UNIT;
-        const flush = finishes[at + 2];
-        colors[start++] = palette[color] * shade;
-        colors[start++] = palette[color + 1] * shade * (1 - flush * FLUSH_GREEN);
-        colors[start++] = palette[color + 2] * shade * (1 - flush * FLUSH_BLUE);
+/** Vertices are baked in runs of one paint. A run is filled by doubling, which takes no step for each vertex. */
+function paint(colors, start, runs, palette) {
+    for (const name in runs) {
+        const end = start + runs[name] * 3;
+        palette[name].toArray(colors, start);
+        for (let next = start + 3; next < end; next += next - start) {
+            colors.copyWithin(next, start, Math.min(next, start + end - next));
+        }
+        start = end;
     }
 }
 
-function addMorph(positions, normals, first, { vertices, moves, turns, unit }, amount) {
-    const move = unit * amount;
-    const turn = TURN_UNIT * amount;
-    for (let place = 0, from = 0; place < vertices.length; place++) {
-        let to = (first + vertices[place]) * 3;
-        for (const end = from + 3; from < end; from++, to++) {
-            positions[to] += moves[from] * move;
-            normals[to] += turns[from] * turn;
-        }
+/** Adds `first` to a stretch of 16-bit indices, two at a time. Every baked mesh has an even number of them. */
+function renumber(indices, start, end, first) {
+    const pairs = new Int32Array(indices.buffer);
+    const step = first * 0x10001;
+    for (let at = start / 2, last = end / 2; at < last; at++) pairs[at] += step;
+}
+
+function addChanges(values, vertices, changes, scale) {
+    for (let place = 0, from = 0, end = vertices.length; place < end; place++, from += 3) {
+        const to = vertices[place] * 3;
+        values[to] += changes[from] * scale;
+        values[to + 1] += changes[from + 1] * scale;
+        values[to + 2] += changes[from + 2] * scale;
     }
 }
 
@@ -48,7 +49,7 @@ export default class FigureGeometry extends BufferGeometry {
         super();
         const meshes = partsOf(look).flatMap((part) => meshesOf(part[detail]));
         const count = meshes.reduce((sum, mesh) => sum + mesh.vertexCount, 0);
-        const [positions, normals, colors] = [0, 1, 2].map(() => new Float32Array(count * 3));
+        const [positions, normals, colors, finishes] = [0, 1, 2, 3].map(() => new Float32Array(count * 3));
         const [bones, weights] = [0, 1].map(() => new Uint8Array(count * 4));
         const indices = new Uint16Array(meshes.reduce((sum, mesh) => sum + mesh.indices.length, 0));
         const palette = paletteOf(look);
@@ -61,11 +62,11 @@ export default class FigureGeometry extends BufferGeometry {
             normals.set(mesh.normals, first * 3);
             bones.set(mesh.bones, first * 4);
             weights.set(mesh.weights, first * 4);
-            if (mesh.original) colors.copyWithin(first * 3, (first - mesh.vertexCount) * 3, first * 3);
-            else paint(colors, first * 3, mesh, palette);
+            finishes.set(mesh.finishes, first * 3);
+            paint(colors, first * 3, mesh.paints, palette);
             indices.set(mesh.indices, corner);
             const end = corner + mesh.indices.length;
-            if (first) for (let at = corner; at < end; at++) indices[at] += first;
+            if (first) renumber(indices, corner, end, first);
             if (mesh.morphs.smile) {
                 this.#morphing.push({ first, morphs: mesh.morphs });
                 morphingEnd = (first + mesh.vertexCount) * 3;
@@ -78,6 +79,7 @@ export default class FigureGeometry extends BufferGeometry {
         this.setAttribute('position', new BufferAttribute(positions, 3));
         this.setAttribute('normal', new BufferAttribute(normals, 3));
         this.setAttribute('color', new BufferAttribute(colors, 3));
+        this.setAttribute('finish', new BufferAttribute(finishes, 3));
         this.setAttribute('skinIndex', new BufferAttribute(bones, 4));
         this.setAttribute('skinWeight', new BufferAttribute(weights, 4, true));
         this.#blend({ [look.face]: 1, heavy: Number(look.bodyType === 'heavy') });
@@ -87,8 +89,11 @@ export default class FigureGeometry extends BufferGeometry {
     #blend(amounts) {
         const { position, normal } = this.attributes;
         for (const { first, morphs } of this.#morphing) {
-            for (const [name, morph] of Object.entries(morphs)) {
-                if (amounts[name]) addMorph(position.array, normal.array, first, morphOf(morph), amounts[name]);
+            for (const name in amounts) {
+                if (!amounts[name] || !Object.hasOwn(morphs, name)) continue;
+                const { moved, moves, turned, turns, unit } = morphOf(morphs[name]);
+                addChanges(position.array.subarray(first * 3), moved, moves, unit * amounts[name]);
+                addChanges(normal.array.subarray(first * 3), turned, turns, TURN_UNIT * amounts[name]);
             }
         }
     }

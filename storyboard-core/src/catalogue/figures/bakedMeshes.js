@@ -1,5 +1,5 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
-import { POSITION_UNIT, layoutOf, morphLayoutOf } from './bakedFormat.js';
+import { layoutOf, morphLayoutOf } from './bakedFormat.js';
 import { BONES, BONE_INDEX } from './skeleton.js';
 
 const otherSide = (name) => name.replace(/^(left|right)/, (side) => (side === 'left' ? 'right' : 'left'));
@@ -9,24 +9,26 @@ const OPPOSITE_BONES = BONES.map(({ name }) => BONE_INDEX[otherSide(name)]);
 const repeated = (first, count) => new Uint8Array(new Uint32Array(count).fill(first).buffer);
 
 function decode(baked) {
-    const { vertexCount, isRigid } = baked;
-    const layout = layoutOf(baked, fromBase64(baked.data));
-    const positions = new Float32Array(layout.positions);
-    for (let at = 0; at < positions.length; at++) positions[at] *= POSITION_UNIT;
+    const { vertexCount, isRigid, paints, morphs } = baked;
     const rigid = isRigid && { bones: repeated(BONE_INDEX.head, vertexCount), weights: repeated(255, vertexCount) };
-    return { ...layout, ...rigid, positions, vertexCount, morphs: baked.morphs };
+    return { ...layoutOf(baked, fromBase64(baked.data)), ...rigid, vertexCount, paints, morphs };
 }
 
 function mirrorImage(mesh) {
     const positions = mesh.positions.slice();
     const normals = mesh.normals.slice();
-    for (let at = 0; at < positions.length; at += 3) {
-        positions[at] = -positions[at];
-        normals[at] = -normals[at];
-    }
     const bones = mesh.bones.slice();
-    for (let at = 0; at < bones.length; at++) bones[at] = OPPOSITE_BONES[bones[at]];
-    return { ...mesh, positions, normals, bones, indices: mesh.indices.slice().reverse(), original: mesh };
+    const opposite = OPPOSITE_BONES;
+    for (let x = 0, slot = 0, end = positions.length; x < end; x += 3, slot += 4) {
+        positions[x] *= -1;
+        normals[x] *= -1;
+        // Unused slots come last, and hold bone 0.
+        bones[slot] = opposite[bones[slot]];
+        if (bones[slot + 1]) bones[slot + 1] = opposite[bones[slot + 1]];
+        if (bones[slot + 2]) bones[slot + 2] = opposite[bones[slot + 2]];
+        if (bones[slot + 3]) bones[slot + 3] = opposite[bones[slot + 3]];
+    }
+    return { ...mesh, positions, normals, bones, indices: mesh.indices.slice().reverse() };
 }
 
 const decoded = new Map();
@@ -44,4 +46,4 @@ export const meshesOf = (baked) =>
     });
 
 export const morphOf = (baked) =>
-    once(baked, () => ({ ...morphLayoutOf(baked.count, fromBase64(baked.data)), unit: baked.unit }));
+    once(baked, () => ({ ...morphLayoutOf(baked, fromBase64(baked.data)), unit: baked.unit }));

@@ -1,4 +1,5 @@
-import { Bone, Matrix4, Quaternion, Skeleton, Vector3 } from 'three';
+import { Matrix4, Quaternion, Skeleton, Vector3 } from 'three';
+import { POSITION_UNIT } from './bakedFormat.js';
 import { childJoint, turnOf } from './rotations.js';
 import { BIND_POSE, BONES, FINGERS, SIDES, spreadOf } from './skeleton.js';
 
@@ -15,8 +16,9 @@ const HAND_SHAPES = {
 };
 
 const UNSCALED = new Vector3(1, 1, 1);
+const BAKED_UNIT = new Vector3().setScalar(POSITION_UNIT);
 const BIND_INVERSES = BONES.map(({ name }) =>
-    new Matrix4().compose(BIND_POSE[name].position, BIND_POSE[name].rotation, UNSCALED).invert(),
+    new Matrix4().compose(BIND_POSE[name].position, BIND_POSE[name].rotation, UNSCALED).invert().scale(BAKED_UNIT),
 );
 
 function fingerTurns({ curls, thumb: [close, across, tip], isSpread }, { side, sign }) {
@@ -50,8 +52,9 @@ function halfwayRotation(bone, parent, leader) {
 /** A skeleton whose bones lie in figure space, outside the scene graph, and are uploaded only when posed. */
 export default class Rig extends Skeleton {
     constructor() {
+        // Skinning reads only a bone's matrix, and a whole Object3D for each is slow to make.
         super(
-            BONES.map(() => new Bone()),
+            BONES.map(() => ({ matrixWorld: new Matrix4() })),
             BIND_INVERSES,
         );
     }

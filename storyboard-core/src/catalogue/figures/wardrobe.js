@@ -3,7 +3,6 @@ import hair from './baked/hair.js';
 import heads from './baked/heads.js';
 import limbs from './baked/limbs.js';
 import tops from './baked/tops.js';
-import { PAINTS } from './bakedFormat.js';
 import { frameOf } from './proportions.js';
 
 const WORN_WITH = {
@@ -29,6 +28,9 @@ export function partsOf(look) {
     ].filter(Boolean);
 }
 
+// Color parses a string with regular expressions, which is several times slower.
+const colorOf = (hex) => new Color().setHex(parseInt(hex.slice(1), 16));
+
 function trousersFor({ outfit, clothingColor }, cloth) {
     if (outfit === 'suit') return clothingColor;
     if (outfit === 'tunic') return '#54463a';
@@ -37,9 +39,9 @@ function trousersFor({ outfit, clothingColor }, cloth) {
     return isBluish && outfit === 'shirt' ? '#a08d6c' : '#3a3a42';
 }
 
-/** Linear red, green and blue for each of PAINTS in turn. */
+/** A colour for each paint that baked vertices name. */
 export function paletteOf(look) {
-    const cloth = new Color(look.clothingColor);
+    const cloth = colorOf(look.clothingColor);
     const isReddish = cloth.r > cloth.b * 1.5 && cloth.r > cloth.g * 1.5;
     const colors = {
         skin: look.skinColor,
@@ -55,9 +57,11 @@ export function paletteOf(look) {
         accent: isReddish ? '#27324d' : '#8f2733',
         linen: '#eeebe4',
         trousers: trousersFor(look, cloth),
-        shoe: cloth.clone().lerp(new Color('#44444c'), 0.75),
+        shoe: cloth.clone().lerp(colorOf('#44444c'), 0.75),
         leather: '#47301f',
         metal: '#c2b083',
     };
-    return PAINTS.flatMap((paint) => new Color(colors[paint]).toArray());
+    return Object.fromEntries(
+        Object.entries(colors).map(([paint, color]) => [paint, color.isColor ? color : colorOf(color)]),
+    );
 }

@@ -2,7 +2,7 @@ import MurmurHash3 from 'imurmurhash';
 import { pickFields } from 'storyboard-core/project/take.js';
 
 /** Raise this when a release draws the same take differently. */
-const LOOK_VERSION = 1;
+const LOOK_VERSION = 2;
 const CAMERA_SHOWN = ['camPosition', 'camRotation', 'sensor', 'focalMm', 'aspect', 'fStop', 'focusM', 'focusObjectId'];
 const NOT_SHOWN = ['name', 'locked', 'moves', 'endMark', 'castMemberId', 'hidden', 'sceneId', 'asset'];
 

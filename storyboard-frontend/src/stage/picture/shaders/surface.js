@@ -1,3 +1,4 @@
+import { FIGURE_FINISH } from 'storyboard-core/catalogue/figures.js';
 import { DISPLAY } from './common.js';
 import { OPEN_AIR, SHADOWS_AND_LAMPS } from './light.js';
 
@@ -11,6 +12,9 @@ const PLACE = /* glsl */ `
 #else
     uniform vec3 baseColor;
     uniform float isSelected;
+#endif
+#ifdef FIGURE
+    ${FIGURE_FINISH}
 #endif
 vec3 world, worldNormal, paint;
 float selected, selfLit;
@@ -38,6 +42,9 @@ void place() {
         world = (modelMatrix * vec4(transformed, 1.0)).xyz;
         worldNormal = mat3(modelMatrix) * objectNormal;
         paint *= baseColor;
+        #ifdef FIGURE
+            paint = finished(paint, normalize(worldNormal), normalize(cameraPosition - world));
+        #endif
         selected = isSelected;
     #endif
 }
