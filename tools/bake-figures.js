@@ -1,5 +1,5 @@
 // Bakes the figures' meshes into storyboard-core/src/catalogue/figures/baked/.
-// Usage: node tools/bake-figures.js [heads] [hair] [tops] [limbs]
+// Usage: node tools/bake-figures.js [heads] [hair] [tops] [skirts] [limbs]
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { SKULL_CENTRE } from 'storyboard-core/catalogue/figures/skeleton.js';
 import { onBone } from './bake-figures/anatomy.js';
@@ -11,6 +11,7 @@ import { ramp } from './bake-figures/maths.js';
 import { byDetail, mapPart } from './bake-figures/meshes.js';
 import { TOPS } from './bake-figures/outfits.js';
 import { weightsAt } from './bake-figures/skinning.js';
+import { SKIRTS } from './bake-figures/skirts.js';
 import { HEAD_FRAMES } from './bake-figures/skull.js';
 import { trousers } from './bake-figures/tailoring.js';
 
@@ -55,6 +56,10 @@ const FILES = {
     tops: () =>
         Object.entries(TOPS).flatMap(([outfit, make]) =>
             ['flat', 'curved'].map((figure) => [`${outfit} ${figure}`, encodeBodyPart(make(figure))]),
+        ),
+    skirts: () =>
+        Object.entries(SKIRTS).flatMap(([name, make]) =>
+            Object.entries(make()).map(([fall, part]) => [`${name} ${fall}`, encodeBodyPart(part)]),
         ),
     limbs: () => Object.entries(LIMBS).map(([name, make]) => [name, encodeBodyPart(make())]),
 };

@@ -10,6 +10,7 @@ import {
     dragJoint,
     handMatrix,
     jointsOf,
+    poseFigure,
     seatCharacter,
     seatsOf,
 } from '../src/catalogue/figures.js';
@@ -146,4 +147,20 @@ test('a hanging hand given a prop lifts it upright in front', () => {
     assert.ok(degreesBetween(new Vector3(0, 1, 0).transformDirection(grip).toArray(), [0, 1, 0]) < 5);
     const { x, y, z } = new Vector3().setFromMatrixPosition(grip);
     assert.ok(x < 0 && y > 1 && z > 0.25);
+});
+
+test('a horse is ridden upright, and a bicycle leaning to its handlebars', () => {
+    const poseOn = (assetId) => seatCharacter(posed('stand'), prop('f', assetId, [0, 0])).poseId;
+    assert.deepEqual(['horse', 'bicycle', 'motorcycle'].map(poseOn), ['ride', 'ride-bike', 'ride-bike']);
+});
+
+test('a skirt lies on the thighs of someone who sits, and hangs again when they stand', () => {
+    const look = { outfit: 'dress' };
+    const figure = buildFigure(posed('stand', { look }).look);
+    const [standing, sitting, walking] = ['stand', 'sit', 'walk'].map((poseId) => {
+        poseFigure(figure, posed(poseId, { look }));
+        return figure.geometry;
+    });
+    assert.notDeepEqual(sitting.attributes.position.array, standing.attributes.position.array);
+    assert.equal(walking, standing);
 });

@@ -3,7 +3,7 @@ import { BONE_INDEX } from 'storyboard-core/catalogue/figures/skeleton.js';
 import { clamp, lengthOf, minus } from './maths.js';
 
 // Smaller changes than these cannot be seen, and are left out of a morph.
-const LEAST_MOVE = 0.00025;
+const LEAST_MOVE = 0.0004;
 const LEAST_TURN = 0.05;
 
 const GLOSS = { hair: 0.8, skin: 0.35, leather: 0.6, metal: 1, cloth: 0.14, trousers: 0.14 };

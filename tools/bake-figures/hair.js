@@ -397,7 +397,7 @@ function curly() {
     return [cap({ triangles: [130, 24] }), mirroredPart(mass)];
 }
 
-const stubble = ({ point }) => ({ shade: 0.8 + 0.12 * jitter(point[0] * 900 + point[2] * 1300) });
+const stubble = ({ point }) => ({ shade: 0.8 + 0.12 * jitter(point[0] * 900 + point[2] * 1300), gloss: 0.45 });
 
 const cropped = () => [
     cap({ depth: (x, y) => 0.004 + 0.008 * bell(y, 0.115, 0.05), triangles: [420, 50], finish: stubble }),

@@ -152,7 +152,7 @@ export function bakeBeard() {
         hem: 0.005,
         paint: 'hair',
         shadowReach: 0.006,
-        finish: ({ point }) => ({ shade: 0.78 + 0.14 * strands(...point) }),
+        finish: ({ point }) => ({ shade: 0.78 + 0.14 * strands(...point), gloss: 0.4 }),
     });
     const whole = withMirrorImage(near);
     const build = (controls) => mapVertices(whole, (vertex) => warped(vertex, head, controls));

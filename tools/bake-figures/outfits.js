@@ -17,7 +17,6 @@ import {
     not,
     outsideNeckline,
     panel,
-    skirt,
     sleeveTo,
     trim,
 } from './tailoring.js';
@@ -80,7 +79,7 @@ function shirt(figure) {
 
 const HOOD = symmetric(
     sculpt(
-        ellipsoid([0, 1.445, -0.108], [0.1, 0.085, 0.048]),
+        ellipsoid([0, 1.45, -0.102], [0.112, 0.072, 0.038]),
         [tube([0, 1.515, -0.092], [0.072, 1.502, -0.055], 0.028), 0.02],
         [tube([0.072, 1.502, -0.055], [0.074, 1.478, 0.02], 0.028, 0.023), 0.01],
         [tube([0.074, 1.478, 0.02], [0.008, 1.436, 0.078], 0.023, 0.012), 0.01],
@@ -170,7 +169,7 @@ const lapels = (field, bottom, width) =>
             ],
             { lift: 0.006, shade: 0.72, triangles: [20, 0] },
         ),
-        collar(field, { opening: 62, radius: 0.068, height: 1.515, spread: 0.018, tone: 0.75 }),
+        collar(field, { opening: 62, radius: 0.067, height: 1.532, spread: 0.016, tone: 0.75 }),
     );
 
 function suit(figure) {
@@ -206,32 +205,29 @@ function suit(figure) {
             { hem: 0.014 },
         ),
         under.part,
-        collar(under.field, { opening: figure === 'flat' ? 9 : 22, radius: 0.056, spread: 0.014, paint: 'linen' }),
+        collar(under.field, {
+            opening: figure === 'flat' ? 9 : 22,
+            radius: 0.056,
+            height: 1.542,
+            spread: 0.011,
+            paint: 'linen',
+        }),
         ...(figure === 'flat' ? tie : []),
         lapels(field, 1.14, 0.042),
         buttons(field, 0, [1.115, 1.045], { radius: 0.008, lift: 0.003, paint: 'dark' }),
         panel(field, patch(0.075, 0.975, 0.155, 1.005), { shade: 0.85, triangles: [12, 0] }),
-        cuff(field, LONG_SLEEVE + 0.002, 0.03, { lift: -0.005, hem: 0.014, paint: 'linen' }),
+        cuff(field, LONG_SLEEVE + 0.002, 0.022, { lift: -0.007, hem: 0.014, paint: 'linen' }),
     );
 }
 
 function coat(figure) {
     const field = bodiceOf(figure, { sleeves: 'tailored', ease: 0.016 });
-    const tails = [
-        [0.4, 0.255, 0.15, -0.18],
-        [0.7, 0.225, 0.132, -0.16],
-        [0.92, 0.188, 0.116, -0.137],
-        [1.06, 0.148, 0.104, -0.098],
-        [1.12, 0.13, 0.09, -0.09],
-    ];
-    const parting = (x, y, z) => x - (0.98 - y) * 0.12 + Math.max(0, -z) * 3;
     const under = underlayer(figure, 1.22, 'accent');
     return joinParts(
         garment(field, [above(1.03), sleeveTo(LONG_SLEEVE), outsideNeckline(0.068, 0.05), outsideV(1.26, 0.42)], {
             hem: 0.014,
             triangles: [900, 150],
         }),
-        skirt(tails, { top: 1.06, hem: 0.5, pleat: 0.004, keep: [parting] }),
         under.part,
         neckband(under.field, 0.06, 0.05, { paint: 'accent', lift: 0.005 }),
         collar(field, { opening: 58, radius: 0.072, height: 1.55, spread: 0.034, tone: 0.8 }),
@@ -252,37 +248,24 @@ function coat(figure) {
 
 function dress(figure) {
     const field = bodiceOf(figure, { sleeves: 'short', ease: 0.005 });
-    const [[y, width, front, back]] = WAIST_ROWS[figure];
-    const flare = [
-        [0.42, 0.262, 0.115, -0.185],
-        [0.7, 0.228, 0.12, -0.165],
-        [0.94, 0.182, 0.112, -0.132],
-        [y, width + 0.005, front + 0.005, back - 0.005],
-        [y + 0.06, width - 0.01, front - 0.01, back],
-    ];
+    const [[y]] = WAIST_ROWS[figure];
     return joinParts(
-        garment(field, [above(y - 0.01), sleeveTo(0.13), outsideNeckline(0.086, 0.088)], { triangles: [700, 110] }),
-        neckband(field, 0.086, 0.088, { paint: 'linen', shade: 1 }),
-        skirt(flare, { top: y, hem: 0.52, pleat: 0.011, triangles: [460, 56] }),
+        garment(field, [above(y - 0.01), sleeveTo(0.13), outsideNeckline(0.086, 0.088, 0.068)], {
+            triangles: [700, 110],
+        }),
+        neckband(field, 0.086, 0.088, { behind: 0.068, paint: 'linen', shade: 1 }),
         band(field, y - 0.018, y + 0.018, { lift: 0.005, shade: 0.45 }),
     );
 }
 
 function tunic(figure) {
     const field = bodiceOf(figure, { rows: [...PELVIS_ROWS, ...WAIST_ROWS[figure]], sleeves: 'full', ease: 0.011 });
-    const hanging = [
-        [0.6, 0.232, 0.14, -0.16],
-        [0.92, 0.184, 0.112, -0.134],
-        [1.05, 0.146, 0.102, -0.098],
-        [1.12, 0.13, 0.09, -0.09],
-    ];
     const slit = outsideV(1.385, 0.3);
     return joinParts(
         garment(field, [above(1.02), sleeveTo(LONG_SLEEVE), outsideNeckline(0.07, 0.062), slit], {
             hem: 0.012,
             triangles: [950, 150],
         }),
-        skirt(hanging, { top: 1.035, hem: 0.68, triangles: [260, 40] }),
         trim(
             field,
             [outsideNeckline(0.067, 0.059), outsideV(1.395, 0.3), not(outsideNeckline(0.102, 0.124)), below(1.53)],

@@ -26,10 +26,12 @@ export const sleeveTo =
         length - downArm(...point);
 export const LONG_SLEEVE = WRIST - 0.022;
 
-/** Outside a neckline that is `width` from the centre at the sides and reaches `ahead` in front. */
-export const outsideNeckline = (width, ahead) => (x, y, z) =>
-    (Math.hypot(x / width, (z + 0.02) / (z > -0.02 ? ahead + 0.02 : width - 0.006)) - 1) * width +
-    Math.max(0, 1.39 - y);
+/** Outside a neckline that is `width` from the centre at the sides and reaches `ahead` and `behind` it. */
+export const outsideNeckline =
+    (width, ahead, behind = width) =>
+    (x, y, z) =>
+        (Math.hypot(x / width, (z + 0.02) / (z > -0.02 ? ahead + 0.02 : behind - 0.006)) - 1) * width +
+        Math.max(0, 1.39 - y);
 
 export const not =
     (keep) =>
@@ -123,18 +125,25 @@ export function panel(field, corners, options) {
     return trim(field, [...sides, (x, y, z) => z], { box, ...options });
 }
 
-export const neckband = (field, width, ahead, options) =>
-    trim(field, [outsideNeckline(width - 0.004, ahead - 0.004), not(outsideNeckline(width + 0.014, ahead + 0.012))], {
-        box: [
-            [-1, 1.36, -0.13],
-            [0.14, 1.54, 0.15],
+export const neckband = (field, width, ahead, { behind = width, ...options } = {}) =>
+    trim(
+        field,
+        [
+            outsideNeckline(width - 0.004, ahead - 0.004, behind - 0.004),
+            not(outsideNeckline(width + 0.014, ahead + 0.012, behind + 0.012)),
         ],
-        cell: 0.0025,
-        lift: 0.004,
-        triangles: [90, 0],
-        shade: 0.7,
-        ...options,
-    });
+        {
+            box: [
+                [-1, 1.36, -0.13],
+                [0.14, 1.54, 0.15],
+            ],
+            cell: 0.0025,
+            lift: 0.004,
+            triangles: [90, 0],
+            shade: 0.7,
+            ...options,
+        },
+    );
 
 export const cuff = (field, end, length, options) =>
     trim(field, [sleeveTo(end + 0.002), not(sleeveTo(end - length))], {
@@ -187,6 +196,8 @@ export function collar(field, { opening, radius = 0.06, height = 1.528, spread =
             [Math.sin(flare) * footRadius, 1.3, Math.cos(flare) * footRadius - 0.016],
             [0, 1, 0],
         );
+        // The back falls away too steeply for a collar to follow it down.
+        foot[1] = Math.max(foot[1], height - 0.042 - 0.12 * ramp(0.9, 0, share));
         const edge = plus(foot, [0, 0.008, 0.006 * front]);
         return [
             { point: plus(edge, [0, -0.012, -0.008 * front]), shade: 0.3 },
@@ -205,9 +216,9 @@ export function collar(field, { opening, radius = 0.06, height = 1.528, spread =
 }
 
 /** Cloth that hangs round both legs from `top`, through rows of [y, half width, front, back]. */
-export function skirt(rows, { top, hem, pleat = 0.006, keep = [], ...options }) {
+function skirt(rows, { top, hem, pleat = 0.006, keep = [], squareness = 2.3, ...options }) {
     const pleats = (x, y, z) => pleat * Math.cos(Math.atan2(x, z) * 12) * ramp(top, hem, y);
-    const field = inflated(trunk(rows, 2.3), pleats);
+    const field = inflated(trunk(rows, squareness), pleats);
     const box = [
         [-1, hem - 0.02, -0.26],
         [0.34, top + 0.02, 0.26],
@@ -225,6 +236,18 @@ export function skirt(rows, { top, hem, pleat = 0.006, keep = [], ...options }) 
         () => ({ drape: 0.13 }),
     );
 }
+
+const THIGH_ROWS = [
+    [0.4, 0.216, 0.078, -0.078],
+    [0.55, 0.208, 0.078, -0.078],
+    [0.72, 0.2, 0.09, -0.092],
+];
+
+/** A skirt as it hangs, and as it lies on the thighs of someone who sits or lies down. */
+export const skirtsOf = (rows, options) => ({
+    hanging: skirt(rows, options),
+    lapped: skirt([...THIGH_ROWS, ...rows.filter(([y]) => y > 0.9)], { ...options, pleat: 0.003, squareness: 3 }),
+});
 
 const SEAT = trunk([...PELVIS_ROWS, [1.04, 0.151, 0.103, -0.101], [1.1, 0.148, 0.1, -0.098]]);
 const TROUSER_LEG = inflated(legOf(0.083, 0.083, 0.076, 0.068, 0.063, 0.062, 0.059, 0.055, 0.053), (...point) => {

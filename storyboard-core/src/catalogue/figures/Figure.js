@@ -5,13 +5,16 @@ import FigureGeometry from './FigureGeometry.js';
 import { capsulesAround } from './landmarks.js';
 import { proportionsOf } from './proportions.js';
 import Rig from './rig.js';
+import { fallOf } from './wardrobe.js';
 
 // Room for hair and clothes beyond the body's capsules, in metres.
 const BOUNDS_MARGIN = 0.04;
 
 class Figure extends SkinnedMesh {
     #look;
-    #geometries = {};
+    #geometries = { hanging: {}, lapped: {} };
+    #detail = 'near';
+    #fall = 'hanging';
     #joints = null;
     #sliders = {};
 
@@ -23,18 +26,20 @@ class Figure extends SkinnedMesh {
         this.bind(new Rig(), new Matrix4());
         this.boundingBox = new Box3();
         this.boundingSphere = new Sphere();
-        this.setDetail('near');
     }
 
     /** 'near' holds a close-up; 'far' is for a figure that is small in the frame. */
     setDetail(detail) {
-        this.geometry = this.#geometries[detail] ??= new FigureGeometry(this.#look, detail);
+        this.#detail = detail;
+        const geometries = this.#geometries[this.#fall];
+        this.geometry = geometries[detail] ??= new FigureGeometry(this.#look, detail, this.#fall);
         this.geometry.showExpression(this.#sliders);
     }
 
     act(joints, sliders) {
         this.#sliders = sliders;
-        this.geometry.showExpression(sliders);
+        this.#fall = fallOf(this.#look, joints);
+        this.setDetail(this.#detail);
         if (joints === this.#joints) return;
         this.#joints = joints;
         this.skeleton.follow(joints, proportionsOf(this.#look));
@@ -47,7 +52,7 @@ class Figure extends SkinnedMesh {
     }
 
     dispose() {
-        for (const geometry of Object.values(this.#geometries)) geometry.dispose();
+        for (const geometry of Object.values(this.#geometries).flatMap(Object.values)) geometry.dispose();
         this.skeleton.dispose();
     }
 }

@@ -45,9 +45,9 @@ export default class FigureGeometry extends BufferGeometry {
     #resting;
     #sliders = null;
 
-    constructor(look, detail) {
+    constructor(look, detail, fall) {
         super();
-        const meshes = partsOf(look).flatMap((part) => meshesOf(part[detail]));
+        const meshes = partsOf(look, fall).flatMap((part) => meshesOf(part[detail]));
         const count = meshes.reduce((sum, mesh) => sum + mesh.vertexCount, 0);
         const [positions, normals, colors, finishes] = [0, 1, 2, 3].map(() => new Float32Array(count * 3));
         const [bones, weights] = [0, 1].map(() => new Uint8Array(count * 4));

@@ -31,10 +31,11 @@ export function seatCharacter(character, prop, seatIndex = 0) {
     const { kind, position, facing, astride } = seatsOf(prop)[seatIndex];
     const pose = poseById(character.poseId);
     const suits = kind === 'lie' ? pose.group === 'lying' : pose.needsChair && Boolean(pose.isAstride) === astride;
+    const riding = propById(prop.assetId).category === 'vehicles' ? 'ride-bike' : 'ride';
     return {
         position: [position[0], prop.position[1], position[2]],
         rotation: [0, facing, 0],
-        poseId: suits ? pose.id : { sit: astride ? 'ride' : 'sit', lie: 'lie-back' }[kind],
+        poseId: suits ? pose.id : { sit: astride ? riding : 'sit', lie: 'lie-back' }[kind],
         poseAdjust: suits ? (character.poseAdjust ?? null) : null,
     };
 }

@@ -5,9 +5,11 @@ import { placementOf } from './seats.js';
 
 const AT_ORIGIN = { position: [0, 0, 0], rotation: [0, 0, 0], scale: [1, 1, 1] };
 
-function seatFor({ needsChair, isAstride }) {
+const SEAT_FOR = { ride: 'horse', 'ride-bike': 'bicycle' };
+
+function seatFor({ id: poseId, needsChair }) {
     if (!needsChair) return [];
-    const { id, seats } = propById(isAstride ? 'horse' : 'chair') ?? propById('chair');
+    const { id, seats } = propById(SEAT_FOR[poseId] ?? 'chair');
     const [x, , z] = seats[0].position;
     return [{ ...AT_ORIGIN, id: 'seat', kind: 'prop', assetId: id, position: [-x, 0, -z] }];
 }

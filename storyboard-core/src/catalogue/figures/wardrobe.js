@@ -2,8 +2,11 @@ import { Color } from 'three';
 import hair from './baked/hair.js';
 import heads from './baked/heads.js';
 import limbs from './baked/limbs.js';
+import skirts from './baked/skirts.js';
 import tops from './baked/tops.js';
 import { frameOf } from './proportions.js';
+import { axisOf } from './rotations.js';
+import { SIDES } from './skeleton.js';
 
 const WORN_WITH = {
     tshirt: ['arm', 'trousersUnderTop', 'trainers'],
@@ -15,15 +18,27 @@ const WORN_WITH = {
     tunic: ['trousersInBoots', 'boots'],
 };
 
+const SKIRTED = new Set(Object.keys(skirts).map((name) => name.split(' ')[0]));
+// The sine of the steepest slope at which a thigh still holds cloth up.
+const LAP_SLOPE = 0.6;
+
+/** How a look's skirt falls in a posture: 'lapped' on level thighs, and otherwise 'hanging'. */
+export function fallOf(look, joints) {
+    const isLevel = ({ side }) => Math.abs(axisOf(joints[`${side}Thigh`].rotation, 0, 1, 0).y) < LAP_SLOPE;
+    return SKIRTED.has(look.outfit) && SIDES.every(isLevel) ? 'lapped' : 'hanging';
+}
+
 /** The baked parts of a look, those that change with expression first. An unknown outfit shows as a T-shirt. */
-export function partsOf(look) {
+export function partsOf(look, fall) {
     const frame = frameOf(look);
     const outfit = Object.hasOwn(WORN_WITH, look.outfit) ? look.outfit : 'tshirt';
+    const cut = `${outfit} ${frame === 'female' ? 'curved' : 'flat'}`;
     return [
         heads[frame],
         look.beard && heads.beard,
         Object.hasOwn(hair, look.hairStyle) && hair[look.hairStyle],
-        tops[`${outfit} ${frame === 'female' ? 'curved' : 'flat'}`],
+        tops[cut],
+        skirts[`${cut} ${fall}`] ?? skirts[`${outfit} ${fall}`],
         ...['neck', 'hand', ...WORN_WITH[outfit]].map((name) => limbs[name]),
     ].filter(Boolean);
 }

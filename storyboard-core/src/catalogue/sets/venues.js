@@ -20,8 +20,11 @@ export const VENUES = [
                 ['bar-shelf', 0.9],
                 ['jukebox', 3],
                 ['barrel', -3.2],
+                ['portrait', -3.1],
+                ['wall-clock', 3],
             ],
             left: [
+                ['mirror', -2.6],
                 ['wall-lamp', -1.6],
                 ['painting', -0.4],
                 ['wall-lamp', 0.8],
@@ -30,7 +33,16 @@ export const VENUES = [
             right: [
                 ['window', -1.4],
                 ['booth', 0.4],
+                ['wall-lamp', 0.4],
+                ['noticeboard', -2.8],
                 ['window', 2.2],
+            ],
+            front: [
+                ['painting', -2.4],
+                ['wall-lamp', -1.2],
+                ['mirror', 0],
+                ['wall-lamp', 1.2],
+                ['portrait', 2.4],
             ],
         },
         pieces: [

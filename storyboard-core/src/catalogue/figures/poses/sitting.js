@@ -68,6 +68,14 @@ export default [
         arms: gripping([-0.12, -0.56, 0.6]),
         legs: plant([0.3, -0.74, 0.16], { splay: 20, knee: [0.7, 0, 1] }),
     }),
+    onChair('ride-bike', 'Riding a bike', {
+        isAstride: true,
+        hips: [14, 0, 0],
+        spine: [26, 0, 0],
+        head: [-32, 0, 0],
+        arms: gripping([0.14, -0.64, 0.54], { fingers: [0, -0.3, 1], palm: [0, -1, -0.3] }),
+        legs: plant([0.16, -0.7, 0.2], { knee: [0.25, 0, 1] }),
+    }),
     pose('sit-floor', 'Cross-legged', {
         hips: [-10, 0, 0],
         spine: [20, 0, 0],

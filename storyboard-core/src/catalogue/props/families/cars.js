@@ -25,7 +25,6 @@ function glasshouse({ width, waist, height, pillars, isOpen }) {
         frame,
         screen(last),
         box('linen', [2 * high - 4, 1.5, first[1] - last[1]], [0, top - 3.5, (first[1] + last[1]) / 2]),
-        ,
         mirror(sheet('glass', [edge(first), edge(last)])),
         box('main', [2 * high + 10, 7, first[1] - last[1] + 12], [0, top - 2, (first[1] + last[1]) / 2], { round: 3 }),
     ];
@@ -65,7 +64,7 @@ function bodywork(car) {
         mirror(side('main', flank, 16, [half - 8, 0, 0], { round: 4, shell: true })),
         side('main', [[dash, sill], ...bonnet], width - 26, [0, -1, -1.5]),
         !car.hasBed && side('main', [[back, sill], ...boot], width - 26, [0, -1, 1]),
-        box('black', [width - 36, 6, length - 30], [0, sill - 3, 0]),
+        box('black', [width - 31, 6, length - 30], [0, sill - 3, 0]),
         axles.map((z) => mirror(wheel(tyre, 20, [half - 11, z]))),
         ends(box('iron', [width - 6, 13, 14], [0, sill + 3, end - 4]), patch('white', [36, 9], [0, sill + 5, end + 4])),
         box('black', [width * 0.4, 13, 8], [0, nose - 23, end - 3]),

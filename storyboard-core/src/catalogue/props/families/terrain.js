@@ -24,7 +24,8 @@ const vault = (width, height, z, seed) =>
 
 const DUNE_CREST = '-450,0,70 -220,95,-40 40,165,-90 260,100,20 450,0,170';
 
-const swell = (z, height) => times(9, (i) => [i * 150 - 600, height, z + Math.sin(i * 1.3) * 28]);
+// One whole wave from end to end, so that copies join side by side.
+const swell = (z, height) => times(9, (i) => [i * 150 - 600, height, z + Math.sin((i * Math.PI) / 4) * 28]);
 
 export default {
     rock: {
