@@ -10,6 +10,8 @@ const sum = (a = NONE, b = NONE) => a.map((value, axis) => value + b[axis]);
 const flipped = ([pitch, yaw, roll] = NONE) => [pitch, -yaw, -roll];
 // On a seat too high for the legs, the feet drop by no more than this share of a leg, and dangle.
 const DANGLE = 0.04;
+// A mattress gives, by at most this share of a leg, so that a body on it does not balance on its deepest point.
+const MATTRESS_GIVE = 0.07;
 
 function adjusted(pose, adjust) {
     if (!adjust) return pose;
@@ -84,7 +86,9 @@ export function solvePosture(proportions, cataloguePose, { adjust, isMirrored, s
     });
 
     const lowest = Math.min(floor, lowestOfArms(joints));
-    const rise = isOnChair ? Math.max(seatHeight - lowestOfSeat(joints), -lowest) : seatHeight - lowest;
+    const onHips = seatHeight - lowestOfSeat(joints);
+    const give = pose.group === 'lying' ? Math.min(seatHeight, MATTRESS_GIVE * proportions.legLength) : 0;
+    const rise = isOnChair ? Math.max(onHips, -lowest) : Math.max(onHips - give / 4, seatHeight - lowest - give);
     const shift = new Vector3(...(pose.shift ?? NONE)).multiplyScalar(proportions.legLength).setY(rise);
     for (const { position } of Object.values(joints)) position.add(shift);
     return joints;
