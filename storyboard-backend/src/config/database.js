@@ -14,6 +14,9 @@ export async function openSqlite(filename) {
         connection.pragma('journal_mode = WAL');
         // An acknowledged edit must outlive a power cut.
         connection.pragma('synchronous = FULL');
+        // 64 MB each. With the defaults, every push of a large upload rereads and rewrites the same index pages.
+        connection.pragma('wal_autocheckpoint = 16000');
+        connection.pragma('cache_size = -65536');
         done();
     };
     const db = knex({
