@@ -158,6 +158,13 @@ test('a sword lies flat on a table and points up in a hand, and a pistol points 
     assert.ok(held('pistol').max.z > 0.14 && held('pistol').min.z > -0.05);
 });
 
+test('a phone lies flat in either palm', () => {
+    for (const hand of ['left', 'right']) {
+        const { min, max } = boundsOf('phone').applyMatrix4(gripMatrix(propById('phone'), hand));
+        assert.ok(max.x - min.x < 0.02 && max.z > 0.07, hand);
+    }
+});
+
 test('doors, vehicles and animals move between shots, and wall props know their height', () => {
     assert.deepEqual(
         ['door', 'car', 'horse', 'sofa', 'mast'].map((id) => propById(id).moves),

@@ -34,11 +34,15 @@ export function newProp(id) {
     return { kind, assetId: id, name, moves };
 }
 
+// A flat thing lies in the palm, its face away from it and its top between the thumb and the fingertips.
+const inPalm = (hand) => new Euler(1.1, hand === 'left' ? -Math.PI / 2 : Math.PI / 2, 0, 'XYZ');
+
 /** Takes a prop into a hand's space: grip at the origin, handle along +Y, muzzle or front towards +Z. */
-export function gripMatrix({ grip, size }) {
+export function gripMatrix({ grip, size }, hand) {
     const [x, y, z] = grip?.position ?? [0, size[1] / 2, 0];
     const upright = new Euler(...(grip?.rotation ?? [0, 0, 0]), 'YXZ');
-    return new Matrix4().makeRotationFromEuler(upright).multiply(new Matrix4().makeTranslation(-x, -y, -z));
+    const matrix = new Matrix4().makeRotationFromEuler(upright).multiply(new Matrix4().makeTranslation(-x, -y, -z));
+    return grip?.isInPalm ? matrix.premultiply(new Matrix4().makeRotationFromEuler(inPalm(hand))) : matrix;
 }
 
 const built = { near: new Map(), far: new Map() };

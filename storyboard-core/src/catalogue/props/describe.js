@@ -47,7 +47,9 @@ export function describeProp({ id, category, recipe }, { size, shift, boxes, top
         // In the recipe's order, so that a bed is first for lying on and a sofa for sitting.
         seats: Object.keys(recipe).flatMap((key) => (key in SEAT_KINDS ? seats(recipe[key], SEAT_KINDS[key]) : [])),
         surfaces: tops.map(boxOf).map(surfaceOf),
-        grip: recipe.grip ? { position: locate(recipe.grip), rotation: uprightRotation(recipe) } : null,
+        grip: recipe.grip
+            ? { position: locate(recipe.grip), rotation: uprightRotation(recipe), isInPalm: recipe.inPalm }
+            : null,
         mount: mountOf(recipe),
         opening: recipe.opening ?? null,
     };

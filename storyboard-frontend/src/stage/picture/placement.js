@@ -42,7 +42,8 @@ function matrixOf(object, take) {
               .makeRotationFromEuler(new Euler(...rotationOf(object, take), 'YXZ'))
               .setPosition(...object.position);
     if (isScaled(object)) matrix.scale(vector(object.scale));
-    return holder ? matrix.multiply(gripMatrix(propById(object.assetId) ?? { size: unscaledSize(object) })) : matrix;
+    if (!holder) return matrix;
+    return matrix.multiply(gripMatrix(propById(object.assetId) ?? { size: unscaledSize(object) }, object.heldBy.hand));
 }
 
 export const unscaledSize = (object) => sizeOf({ ...object, scale: [1, 1, 1] });

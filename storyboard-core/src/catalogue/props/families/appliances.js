@@ -75,6 +75,7 @@ export default {
         color: 'black',
         rests: 'back',
         grip: [0, 6, 0],
+        inPalm: true,
         parts: () => [
             box('main', [7.4, 15, 0.9], [0, 0, 0], { round: 0.4 }),
             patch('screen', [6.4, 13.4], [0, 0.8, 0.7]),
