@@ -8,7 +8,7 @@ import SaveStatus, { useSaveStatusText } from '../components/saving/SaveStatus.j
 import ScreenFrame from '../components/ScreenFrame.js';
 import Tabs from '../components/Tabs.js';
 import { scenesInScope } from '../utilities/export/boardShots.js';
-import { showingErrors } from '../utilities/messages.js';
+import { showingBusy, showingErrors } from '../utilities/messages.js';
 import { useCanEdit, useProject, useSession, useSessionState } from '../utilities/projectHooks.js';
 import useIsShort from '../utilities/useIsShort.js';
 
@@ -29,9 +29,11 @@ export default function Project({ navigation }) {
     const isShort = useIsShort();
     const [tab, setTab] = useState('scenes');
 
+    const undo = showingErrors(() => showingBusy('Undoing…', session.undo()));
+    const redo = showingErrors(() => showingBusy('Redoing…', session.redo()));
     const history = [
-        { icon: 'undo', label: 'Undo', disabled: !undoLabel, onPress: showingErrors(() => session.undo()) },
-        { icon: 'redo', label: 'Redo', disabled: !redoLabel, onPress: showingErrors(() => session.redo()) },
+        { icon: 'undo', label: 'Undo', disabled: !undoLabel, onPress: undo },
+        { icon: 'redo', label: 'Redo', disabled: !redoLabel, onPress: redo },
     ];
     const actions = canEdit ? [...history, { icon: 'dots-vertical', label: 'Project menu', onPress: showMenu }] : [];
     const opens = (screen, params) => () => navigation.navigate(screen, { projectId: session.projectId, ...params });

@@ -1,14 +1,12 @@
 import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { LIMITS } from 'storyboard-core/project/limits.js';
 import Refusal from 'storyboard-core/project/Refusal.js';
-import { showMessage } from './messages.js';
+import { showingBusy } from './messages.js';
 import { explainRefusedPermission } from './permissions.js';
 import { mayTakePhotoFrom } from './photoPermission';
 import { storePicture } from './pictures.js';
 import { useSession } from './projectHooks.js';
 import useMenu from './useMenu.js';
-
-const NOTICEABLE_MS = 700;
 
 const SOURCES = {
     library: {
@@ -48,8 +46,7 @@ export default function usePhotoPicker() {
             const name = photo.fileName?.replace(/\.\w+$/, '') || 'Photo';
             const mayBeClear = !/jpe?g|hei[cf]/.test(photo.mimeType);
             const storing = storePicture(session, photo.uri, { name, keepsAlpha: keepsAlpha && mayBeClear });
-            const notice = setTimeout(() => showMessage('Preparing the picture…'), NOTICEABLE_MS);
-            onAsset(await storing.finally(() => clearTimeout(notice)));
+            onAsset(await showingBusy('Preparing the picture…', storing));
         };
         const sources = Object.entries(SOURCES).map(([source, { label }]) => ({
             label,

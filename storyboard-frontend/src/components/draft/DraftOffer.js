@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { draftScenes, scenesToDraft } from 'storyboard-core/camera/coverage/draftScenes.js';
 import { counted } from 'storyboard-core/screenplay/words.js';
 import { palette, shared } from '../../styles/theme.js';
-import { showMessage, showingErrors } from '../../utilities/messages.js';
+import { showMessage, showingBusy, showingErrors } from '../../utilities/messages.js';
 import { passPaywall, planAllows, useHasPlan } from '../../utilities/plan.js';
 import { useCanEdit, useEdit, useSession, useSessionState } from '../../utilities/projectHooks.js';
 import AppText from '../AppText.js';
@@ -49,7 +49,8 @@ export default function DraftOffer() {
         if (!made.scenes && running.current.signal.aborted) return;
         if (!made.scenes) return showMessage('Nothing was drafted. Scenes that are being set up are left alone.');
         // The message can outlast the next edit, which it must not undo.
-        const undoDraft = () => session.store.getState().undoLabel === EDIT_LABEL && session.undo();
+        const undoDraft = () =>
+            session.store.getState().undoLabel === EDIT_LABEL && showingBusy('Undoing…', session.undo());
         const undo = { label: 'Undo', onPress: showingErrors(undoDraft) };
         showMessage(`Drafted ${counted(made.shots, 'shot')} in ${counted(made.scenes, 'scene')}`, undo);
     });

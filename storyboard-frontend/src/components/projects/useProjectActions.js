@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { titleSchema } from 'storyboard-core/project/records/indexRecords.js';
 import { library } from '../../storage/library.js';
 import { askForm, askToConfirm } from '../../utilities/dialogs.js';
-import { showingErrors } from '../../utilities/messages.js';
+import { showingBusy, showingErrors } from '../../utilities/messages.js';
 import { passPaywall } from '../../utilities/plan.js';
 import { useSettings } from '../../utilities/settings.js';
 import useMenu from '../../utilities/useMenu.js';
@@ -76,7 +76,7 @@ export default function useProjectActions() {
         {
             icon: 'content-copy',
             label: 'Duplicate',
-            onPress: () => asAnotherProject(() => library.duplicate(project.id)),
+            onPress: () => asAnotherProject(() => showingBusy('Duplicating…', library.duplicate(project.id))),
         },
         ...savingItems(project),
     ];

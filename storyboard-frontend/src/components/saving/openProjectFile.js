@@ -2,7 +2,7 @@ import { LIMITS } from 'storyboard-core/project/limits.js';
 import { readProjectFile } from 'storyboard-core/project/projectFile.js';
 import { breathe } from '../../storage/breathe.js';
 import { library } from '../../storage/library.js';
-import { showMessage } from '../../utilities/messages.js';
+import { showingBusy } from '../../utilities/messages.js';
 import { pickFiles } from '../../utilities/pickFile.js';
 import { planAllows } from '../../utilities/plan.js';
 
@@ -16,7 +16,6 @@ const VIEW_ONLY = {
 export default async function openProjectFile() {
     const [file] = await pickFiles({ maxBytes: LIMITS.projectFileBytes, what: 'project file' });
     if (!file) return null;
-    showMessage('Opening the project file…');
     const meta = planAllows({ action: 'addProject' }) ? {} : VIEW_ONLY;
-    return (await library.add(meta, readProjectFile(file, breathe))).id;
+    return (await showingBusy('Opening the project file…', library.add(meta, readProjectFile(file, breathe)))).id;
 }

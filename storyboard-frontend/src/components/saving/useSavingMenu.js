@@ -4,7 +4,7 @@ import { fetchFileHost } from '../../api/account.js';
 import { breathe } from '../../storage/breathe.js';
 import { library, sync } from '../../storage/library.js';
 import { askChoice, askToConfirm } from '../../utilities/dialogs.js';
-import { showMessage, showingErrors } from '../../utilities/messages.js';
+import { showBusy, showMessage, showingErrors } from '../../utilities/messages.js';
 import { passPaywall } from '../../utilities/plan.js';
 import { shareFile } from '../../utilities/shareFile';
 import { STORAGE_PLACES } from '../../utilities/storagePlaces.js';
@@ -43,9 +43,18 @@ export const moveItem = (project, navigation) =>
         onPress: () => move(project, navigation),
     };
 
+/** The message ends with the packing, since the share sheet may then stay open. */
+async function* packed(projectId) {
+    const endBusy = showBusy('Packing the project file…');
+    try {
+        yield* writeProjectFile(await library.contents(projectId), breathe);
+    } finally {
+        endBusy();
+    }
+}
+
 export async function shareProjectFile({ id, title }) {
-    showMessage('Packing the project file…');
-    const pieces = writeProjectFile(await library.contents(id), breathe);
+    const pieces = packed(id);
     await shareFile({ name: `${title}.${PROJECT_FILE.extension}`, mimeType: PROJECT_FILE.mimeType, pieces });
 }
 
