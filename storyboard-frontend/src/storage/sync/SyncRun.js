@@ -8,14 +8,12 @@ import { assetsNotOnDevice, uploadAssets } from './assetTransfer.js';
 import ConflictedCopy from './ConflictedCopy.js';
 import { Interrupted } from './Connection.js';
 import { isLeaving } from './links.js';
-import { acknowledgements, echoesOf, nextChanges } from './outbox.js';
+import { acknowledgements, echoesOf, holdAround, nextChanges, partsOf } from './outbox.js';
 import takeRemote from './takeRemote.js';
 
 const MAX_CONFLICTS_IN_A_ROW = 10;
 
 const serverError = (status, code) => Object.assign(new Error(code), { status, code, isFromServer: true });
-
-const partsOf = (changes) => [...new Set(changes.map(({ part }) => part))];
 
 /** One pass that brings a replica and the server level. It may stop at any point and be run again. */
 export default class SyncRun {
@@ -29,6 +27,7 @@ export default class SyncRun {
     #hasPulled = false;
     #conflicts = 0;
     #wasRefused = false;
+    #pushHold = null;
 
     constructor({ library, connection, replica, shouldPull }) {
         this.#library = library;
@@ -39,7 +38,11 @@ export default class SyncRun {
     }
 
     /** Resolves to true if the project was taken off the server. */
-    async run() {
+    run() {
+        return this.#level().finally(() => this.#pushHold?.release());
+    }
+
+    async #level() {
         const replica = this.#replica;
         for (;;) {
             if (replica.meta.push) await this.#sendPush();
@@ -94,6 +97,9 @@ export default class SyncRun {
         const replica = this.#replica;
         const { push } = replica.meta;
         await replica.flush();
+        const lastHold = this.#pushHold;
+        this.#pushHold = holdAround(replica, push.changes);
+        lastHold?.release();
         try {
             this.state = await this.#call('putChanges', {
                 ...push,

@@ -3,6 +3,10 @@ import { depthOf } from 'storyboard-core/project/family.js';
 import { INDEX } from 'storyboard-core/project/ids.js';
 import { PAGE_BYTES, PAGE_RECORDS } from 'storyboard-core/project/syncProtocol.js';
 
+const PARTS_AHEAD = 10;
+
+export const partsOf = (changes) => [...new Set(changes.map(({ part }) => part))];
+
 const changeIn = (part, { records, editedAt }, id) => ({
     part,
     id,
@@ -49,6 +53,16 @@ export async function nextChanges(replica) {
         }
     }
     return changes;
+}
+
+/** Keeps a push's parts loaded for its answer, and loads the next ones while it travels. */
+export function holdAround(replica, changes) {
+    const sent = new Set(partsOf(changes));
+    const next = [...replica.unsentPartIds].filter((id) => !sent.has(id)).slice(0, PARTS_AHEAD);
+    const hold = replica.hold([...sent, ...next]);
+    // Whoever then needs a part that failed to load tries again, and meets the failure.
+    hold.loaded.catch(() => {});
+    return hold;
 }
 
 /** Takes acknowledged changes out of the outbox. A record edited again since stays, on a new base. */
