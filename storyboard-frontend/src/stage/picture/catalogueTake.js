@@ -6,6 +6,7 @@ import { posedBounds, vector } from './placement.js';
 
 const DEFAULT_SCENE = { timeOfDay: 'day', sunAngle: 0.7, groundColor: null, styleId: null, styleIntensity: 100 };
 const LENS = { sensor: 'ff35', focalMm: 85 };
+const SEAT_HEIGHT = 0.4;
 const SPREAD = 18 / LENS.focalMm;
 const ANGLES = {
     above: { yaw: 0.4, pitch: 0.75 },
@@ -30,10 +31,13 @@ export function sceneTake({ objects = [], camera, scene, backdrop = null }) {
 
 const boundsOfAll = (take) => take.objects.reduce((all, object) => all.union(posedBounds(object, take)), new Box3());
 
-/** Flat things read best from above, and long ones from the side. */
+/** Flat things read best from above, and long ones from the side, unless they lie on the floor. */
 function bestAngle(take) {
     const { x: width, y: height, z: depth } = boundsOfAll(take).getSize(new Vector3());
-    return { yaw: depth > 1.6 * width ? 0.95 : 0.55, pitch: height < 0.25 * Math.max(width, depth) ? 0.95 : 0.3 };
+    const isProp = take.objects.every(({ kind }) => kind === 'prop');
+    const isStanding = isProp && height > SEAT_HEIGHT;
+    const isFlat = !isStanding && height < 0.25 * Math.max(width, depth);
+    return { yaw: depth > 1.6 * width ? 0.95 : 0.55, pitch: isFlat ? 0.95 : 0.3 };
 }
 
 function headShot(take, { heads, drop }) {
