@@ -2,14 +2,9 @@ const path = require('node:path');
 
 const threeBuild = path.dirname(require.resolve('three'));
 
-// Packages that ship JSX, Flow, TypeScript or only ES modules, as prefixes of their names.
-const TRANSFORMED = [
-    'react-native',
-    '@react-native',
-    '@react-navigation',
-    'standard-navigation',
-    'expo',
-    '@expo',
+// Prefixes of the names of packages that ship JSX, Flow or TypeScript, and of those that ship only ES modules.
+const NEEDS_BABEL = ['react-native', '@react-native', '@react-navigation', 'standard-navigation', 'expo', '@expo'];
+const PLAIN_MODULES = [
     'three',
     '@exodus',
     '@noble',
@@ -27,11 +22,13 @@ function projectFor(platform) {
         ...preset,
         testMatch: ['<rootDir>/test/phone/**/*.test.js'],
         transform: {
+            [`/(storyboard-core/|node_modules/(${PLAIN_MODULES.join('|')})).*\\.js$`]:
+                '<rootDir>/test/phone/harness/plainModules.cjs',
             ...preset.transform,
             '\\.[jt]sx?$': ['babel-jest', { ...babelOptions, presets: ['babel-preset-expo'] }],
         },
         transformIgnorePatterns: [
-            `/node_modules/(?!${TRANSFORMED.join('|')})`,
+            `/node_modules/(?!${[...NEEDS_BABEL, ...PLAIN_MODULES].join('|')})`,
             '/node_modules/@react-native/babel-preset/',
         ],
         moduleNameMapper: {
