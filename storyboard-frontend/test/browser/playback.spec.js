@@ -40,6 +40,8 @@ test('acceptance 12: at 2× a shot of 2 s is shown for 1 s', async ({ page }) =>
     await page.clock.resume();
     await button(page, 'Pause').tap();
     await page.setViewportSize({ width: 844, height: 390 });
+    // The scrubber moves when the screen is laid out sideways, with the caption beside the frame.
+    await expect.poll(async () => (await page.getByTestId('shot-number').boundingBox()).x).toBeGreaterThan(422);
     await page.getByRole('slider', { name: 'Time' }).tap();
     await expect(page.getByTestId('shot-number')).toHaveText('2B');
     await expectAccessibleControls(page);
