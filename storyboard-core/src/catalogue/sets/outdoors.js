@@ -66,7 +66,7 @@ export const OUTDOORS = [
     {
         id: 'park',
         name: 'Park',
-        words: 'park, playground, campus, university, college, quad, graveside, orchard, cemetery, graveyard, grounds, parque, парк',
+        words: 'park, playground, campus, university, college, quad, orchard, grounds, parque, парк',
         ground: GRASS,
         pieces: [
             ['park-bench', 0.2, -2.4],
@@ -98,6 +98,33 @@ export const OUTDOORS = [
             ]),
         ],
         lamps: [[-2, 3, -2.3]],
+    },
+    {
+        id: 'cemetery',
+        name: 'Cemetery',
+        words: 'cemetery, graveyard, churchyard, graveside, grave, funeral, cementerio, friedhof, кладбище',
+        ground: '#748c5c',
+        pieces: [
+            ['gravestone', 1.9, -2.4],
+            ['bouquet', 2.5, -2.9],
+            ...[-4.8, -8, -11.2].flatMap((z, row) =>
+                [-7, -4.6, -2.2, 4.2, 6.6].map((x) => ['gravestone', x + row * 0.5, z]),
+            ),
+            ...[-6, -3.9, 4.4, 6.6].map((x) => ['gravestone', x, 0.4]),
+            ['statue', 1.2, -13],
+            ['church', -13, -28, 25],
+            ['oak-tree', 11, -15],
+            ['dead-tree', -10, -4],
+            ...scattered('cypress', [
+                [-4, -16],
+                [5, -17],
+                [10, -6],
+                [12, 2],
+                [-12, 4],
+                [-8, 9],
+                [7, 10],
+            ]),
+        ],
     },
     {
         id: 'forest',
@@ -150,7 +177,7 @@ export const OUTDOORS = [
     {
         id: 'beach',
         name: 'Beach',
-        words: 'beach, shore, coast, bay, island, harbor, harbour, dock, pier, quay, jetty, fjord, lake, river, riverbank, riverside, lakeside, creek, praia, playa, plage, strand, пляж, берег',
+        words: 'beach, shore, coast, bay, island, jetty, fjord, lake, river, riverbank, riverside, lakeside, creek, praia, playa, plage, strand, пляж, берег',
         ground: '#dccb9f',
         deck: { size: [400, 200], at: [0, -107], color: '#3f87a6' },
         pieces: [
@@ -178,6 +205,31 @@ export const OUTDOORS = [
             ]),
             ['hill', -50, -90, 0, { scale: 3 }],
         ],
+    },
+    {
+        id: 'harbour',
+        name: 'Harbour',
+        words: 'harbour, harbor, port, dock, dockside, pier, quay, quayside, wharf, marina, waterfront, puerto, hafen, порт, причал',
+        ground: '#9b9890',
+        deck: { size: [400, 200], at: [0, -104.5], color: '#3c6f8c' },
+        pieces: [
+            ...[-9, -6, -3, 0, 3, 6, 9].map((x) => ['bollard', x, -4.1]),
+            ['jetty', 4.5, -7.4],
+            ['motorboat', 7.2, -8.2, 10],
+            ['sailboat', -5, -9, 70],
+            ['sailboat', 14, -24, -50],
+            ['lighthouse', -24, -48],
+            ['boulder', -24, -44, 0, { scale: 2 }],
+            ['warehouse', -24, 5, 90],
+            ['warehouse', 25, 6, -90],
+            ['crate', -3.4, -2.6, 15],
+            ['crate', -4.6, -2.4, -10, { top: [['crate', 0, 0, 25]] }],
+            ['barrel', 3.6, -2.8],
+            ['rope', 2.4, -3.4],
+            ['anchor', 7.5, -2],
+            ['lamppost', 1.5, -3.7],
+        ],
+        lamps: [[1.5, 3, -3.2]],
     },
     {
         id: 'road',

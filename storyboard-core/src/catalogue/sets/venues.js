@@ -4,6 +4,26 @@ const tableForTwo = ([x, z]) => [
     ['chair', x + 0.75, z, -90],
 ];
 
+const boothForFour = ([x, z]) => [
+    [
+        'dining-table',
+        x,
+        z,
+        90,
+        {
+            color: '#e9e4d8',
+            scale: 0.85,
+            top: [
+                ['cup', -0.25, 0.2],
+                ['cup', -0.3, -0.2],
+                ['plate', 0.3, 0],
+            ],
+        },
+    ],
+    ['booth', x - 0.72, z, 90],
+    ['booth', x + 0.72, z, -90],
+];
+
 export const VENUES = [
     {
         id: 'bar',
@@ -74,7 +94,7 @@ export const VENUES = [
     {
         id: 'restaurant',
         name: 'Restaurant',
-        words: 'restaurant, diner, cafe, coffee shop, cafeteria, canteen, bistro, restaurante, кафе, ресторан',
+        words: 'restaurant, cafe, coffee shop, cafeteria, canteen, bistro, restaurante, кафе, ресторан',
         isSeated: true,
         room: {
             size: [9, 8],
@@ -132,6 +152,50 @@ export const VENUES = [
         lamps: [
             [0, 2.4, 0.8],
             [0, 2.1, -2.4],
+        ],
+    },
+    {
+        id: 'diner',
+        name: 'Diner',
+        words: 'diner, truck stop, burger joint, fast food, закусочная',
+        isSeated: true,
+        room: {
+            size: [8.4, 7.4],
+            height: 3,
+            walls: '#bfdcd3',
+            floor: '#b9b2a6',
+            back: [
+                ['kitchen-counter', -1.6, { top: [['coffee-maker', 0, 0]] }],
+                ['fridge', -0.2],
+                ['stove', 0.7],
+                ['noticeboard', 2],
+                ['jukebox', 3.5],
+                ['wall-clock', -1.6],
+            ],
+            left: [
+                ['window', -1.8, { width: 1.9 }],
+                ['window', 0.4, { width: 1.9 }],
+                ['doorway', 2.4],
+            ],
+            right: [
+                ['window', -1.8, { width: 1.9 }],
+                ['window', 0.4, { width: 1.9 }],
+                ['coat-rack', 2.4],
+            ],
+        },
+        pieces: [
+            ...[
+                [0, 0],
+                [3.1, -0.9],
+            ].flatMap(boothForFour),
+            ['shop-counter', -2.3, -2.3, 0, { top: [['cash-register', -0.5, 0]] }],
+            ['shop-counter', -0.44, -2.3, 0, { top: [['cake', 0.3, 0]] }],
+            ...[-2.7, -1.9, -1.1].map((x) => ['bar-stool', x, -1.7, 150]),
+            ...[-2.3, -0.4].map((x) => ['pendant-lamp', x, -2.3]),
+        ],
+        lamps: [
+            [0, 2.4, 0.9],
+            [-1.3, 2.1, -2.2],
         ],
     },
     {

@@ -4,7 +4,7 @@ export const WORKPLACES = [
     {
         id: 'office',
         name: 'Office',
-        words: 'office, study, library, lab, laboratory, studio, precinct, police station, newsroom, conference room, bank, bureau, buro, oficina, escritorio, офис, кабинет',
+        words: 'office, study, library, lab, laboratory, studio, precinct, police station, newsroom, bank, bureau, buro, oficina, escritorio, офис, кабинет',
         room: {
             size: [6.8, 6],
             walls: '#cdd3d9',
@@ -49,6 +49,79 @@ export const WORKPLACES = [
         lamps: [
             [0, 2.4, 0.9],
             [-1.2, 1.5, -2.1],
+        ],
+    },
+    {
+        id: 'meeting-room',
+        name: 'Meeting room',
+        words: 'meeting room, conference room, boardroom, board room, briefing room, situation room, jury room, переговорная',
+        isSeated: true,
+        room: {
+            size: [7.6, 6.4],
+            walls: '#d5d2cb',
+            floor: '#56626e',
+            back: [
+                ['window', -1.9, { width: 2.2 }],
+                ['window', 0.7, { width: 2.2 }],
+                ['potted-plant', 3.1],
+            ],
+            left: [
+                ['whiteboard', -0.6],
+                ['wall-clock', 1.2],
+            ],
+            right: [
+                ['painting', -1],
+                ['water-cooler', 0.3],
+                ['doorway', 1.6],
+            ],
+        },
+        pieces: [
+            [
+                'conference-table',
+                0,
+                0,
+                0,
+                {
+                    top: [
+                        ['laptop', 0.45, -0.3, 180],
+                        ['papers', -0.5, -0.3],
+                        ['jug', 0, 0.15],
+                        ['cup', -1.3, 0.2],
+                    ],
+                },
+            ],
+            ['office-chair', -2.05, 0, 90],
+            ['office-chair', 2.05, 0, -90],
+            ...[-1.3, -0.45, 0.45, 1.3].map((x) => ['office-chair', x, -1]),
+            ['strip-light', 0, -0.4],
+        ],
+        lamps: [[0, 2.4, 0.9]],
+    },
+    {
+        id: 'interrogation-room',
+        name: 'Interrogation room',
+        words: 'interrogation room, interrogation, interview room, visiting room, допросная',
+        room: {
+            size: [5.2, 5.4],
+            walls: '#8f9a9b',
+            floor: '#686c6e',
+            back: [
+                ['security-camera', -2],
+                ['wall-clock', 1.7],
+            ],
+            left: [['radiator', -0.6]],
+            right: [['doorway', 0.9]],
+        },
+        pieces: [
+            ['dining-table', 0, -1.3, 90, { color: '#8b9094', top: [['papers', 0.1, 0.1]] }],
+            ['folding-chair', -0.8, -1.3, 90],
+            ['folding-chair', 0.8, -1.3, -90],
+            ['folding-chair', 0.8, -1.95, -80],
+            ['pendant-lamp', 0, -1.3],
+        ],
+        lamps: [
+            [0, 2.4, 0.6],
+            [0, 1.7, -1.3],
         ],
     },
     {
@@ -216,7 +289,7 @@ export const WORKPLACES = [
     {
         id: 'cell',
         name: 'Cell',
-        words: 'cell, prison, jail, dungeon, interrogation room, тюрьма, камера',
+        words: 'cell, prison, jail, dungeon, тюрьма, камера',
         room: {
             size: [5.2, 5.2],
             walls: '#8e938e',
