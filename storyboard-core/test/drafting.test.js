@@ -2,35 +2,24 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { draftedProject, importedProject, takesByScene } from '../../tools/draft/draftedProject.js';
+import { importedProject, takesByScene } from '../../tools/draft/draftedProject.js';
 import { isBlocked } from '../../tools/draft/sightLines.js';
 import { lineCrossings } from '../src/camera/axis.js';
 import { draftScene } from '../src/camera/coverage/draftScene.js';
 import { draftScenes } from '../src/camera/coverage/draftScenes.js';
 import { mix } from '../src/camera/vectors.js';
-import { newCharacter, poseById } from '../src/catalogue/figures.js';
+import { newCharacter } from '../src/catalogue/figures.js';
 import { newProp } from '../src/catalogue/props.js';
 import { addObject } from '../src/project/objectEdits.js';
 import Refusal from '../src/project/Refusal.js';
 import { linesOf, scenesOf } from '../src/project/selectors.js';
 import { runEdit } from '../src/project/transaction.js';
 import { isClearSpot } from '../src/set/marks.js';
+import { actor, draft, namesIn, poseGroup, takesOf } from './support/drafts.js';
 import { anyStory, asFountain } from './support/screenplays.js';
 import { workingScene } from './support/workingScene.js';
 
 const SAMPLE = readFileSync(new URL('./screenplays/low-water.fountain', import.meta.url));
-const TALK = 'INES\nWell?\n\nTOMAS\nNot yet.\n';
-
-const draft = (text) => draftedProject(Buffer.from(text), 'Test');
-const takesOf = async (action, heading = 'INT. KITCHEN - DAY') =>
-    takesByScene(await draft(`${heading}\n\n${action}\n\n${TALK}`))[0];
-const actorsIn = (take) => take.objects.filter(({ kind }) => kind === 'character');
-const namesIn = (take) =>
-    actorsIn(take)
-        .map(({ name }) => name)
-        .sort();
-const actor = (take, name) => actorsIn(take).find((each) => each.name === name);
-const poseGroup = (take, name) => poseById(actor(take, name).poseId).group;
 
 test('a script drafts the same each time', async () => {
     const withoutIds = (value) =>

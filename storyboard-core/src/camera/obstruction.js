@@ -48,6 +48,7 @@ function figureObstacle(character, take) {
     const { hips, stature } = bodyOf(character, take);
     return {
         id: character.id,
+        isFigure: true,
         centre: hips,
         radius: stature * 0.7,
         contains: (point, margin) =>
@@ -103,6 +104,14 @@ export function sightOf(take, camera, clearance = CLEARANCE_M.framing) {
         const isHidden = (point) =>
             inTheWay.some((obstacle) => blocks(obstacle, point) && !obstacle.contains(points[0], 0));
         return points.filter(isHidden).length;
+    };
+
+    /** Whether furniture hides someone up to the shoulders, so that only a head shows over it. */
+    sight.isBehindFurniture = ({ eyes, chest }) => {
+        const collar = mix(chest, eyes, 0.4);
+        return near(collar, 0).some(
+            (obstacle) => !obstacle.isFigure && blocks(obstacle, collar) && !obstacle.contains(collar, 0),
+        );
     };
 
     /** From 0 for a clear face to 1, by its cheeks and mouth as well as its eyes. */

@@ -15,6 +15,8 @@ const HORSESHOE = [
     [2, -0.2],
 ];
 const BESIDE = { reaches: [1.1, 1.5, 2], angles: [1.3, -1.3, 0.9, -0.9, 1.8, -1.8, 2.4, -2.4] };
+// Where those are all on a dais or a table, people stand back and face the seat.
+const BEFORE = { reaches: [2.4, 3, 3.6], angles: [0.45, -0.45] };
 const SPARE_STEP = 0.8;
 const SPARE_RINGS = 12;
 const ELBOW_ROOM = 0.28;
@@ -56,9 +58,17 @@ export function isClearSpot(objects, point, margin = ELBOW_ROOM) {
 /** Spots in front of a seat or bed, those that put both people in profile to the master first. */
 function spotsBeside({ position: [x, , z], facing, kind }, y) {
     const angles = BESIDE.angles.filter((angle) => kind === 'lie' || Math.cos(angle - facing) > 0.1);
-    return BESIDE.reaches.flatMap((reach) =>
-        angles.map((angle) => [x + reach * Math.sin(angle), y, z + reach * Math.cos(angle)]),
-    );
+    const spots = (reaches, bearings) =>
+        reaches.flatMap((reach) =>
+            bearings.map((angle) => [x + reach * Math.sin(angle), y, z + reach * Math.cos(angle)]),
+        );
+    return [
+        ...spots(BESIDE.reaches, angles),
+        ...spots(
+            BEFORE.reaches,
+            BEFORE.angles.map((angle) => facing + angle),
+        ),
+    ];
 }
 
 /**
@@ -81,11 +91,14 @@ export function standingMarks(objects, count, seat) {
     return marks.map((position) => ({ position, rotation: [0, bearing(position, focus), 0] }));
 }
 
-/** The seats and beds within reach of the acting area, each `{ prop, index, kind, position }`. */
-export function seatMarks(objects) {
+/** All of a set's seats and beds, each `{ prop, index, kind, position, isNear }`. */
+export function seatsOfSet(objects) {
     const centre = centreOf(objects);
     return objects
         .filter(({ kind }) => kind === 'prop')
         .flatMap((prop) => seatsOf(prop).map((seat, index) => ({ ...seat, prop, index })))
-        .filter(({ position }) => groundDistance(position, centre) < FARTHEST_SEAT);
+        .map((seat) => ({ ...seat, isNear: groundDistance(seat.position, centre) < FARTHEST_SEAT }));
 }
+
+/** Those within reach of the acting area. */
+export const seatMarks = (objects) => seatsOfSet(objects).filter(({ isNear }) => isNear);

@@ -1,12 +1,26 @@
 import { propsNamedIn } from '../../catalogue/props.js';
 import { castLookup, isUnseen } from '../../screenplay/speakers.js';
 import { wordsOf } from '../../screenplay/words.js';
-import { DRIVES, ENTERS, EXITS, EXPRESSIONS, GESTURES, HANGS_UP, NOBODY, POSTURES, TAKES_HOLD } from './directions.js';
+import {
+    DRIVES,
+    ENTERS,
+    EXITS,
+    EXPRESSIONS,
+    GESTURES,
+    HANGS_UP,
+    NOBODY,
+    POSTURES,
+    TAKES_HOLD,
+    WAKES,
+    isResting,
+} from './directions.js';
 import { doersOf, membersNamedIn } from './mentions.js';
+import { placeIn } from './places.js';
 
 const DIRECTIONS = {
     enters: [[true, ENTERS]],
     exits: [[true, EXITS]],
+    wakes: [[true, WAKES]],
     hangsUp: [[true, HANGS_UP]],
     drives: [[true, DRIVES]],
     posture: POSTURES,
@@ -32,18 +46,22 @@ const ELSEWHERE =
 
 function directionsIn(text, doersAt) {
     return Object.entries(DIRECTIONS).flatMap(([kind, list]) => {
-        const values = new Map();
+        const found = new Map();
         for (const [value, pattern] of list) {
             const index = text.search(pattern);
             if (index < 0) continue;
             const lead = text.slice(Math.max(0, index - 12), index);
             if (NOT_DONE.test(lead) || (kind !== 'expression' && NOT_A_VERB.test(lead))) continue;
-            for (const member of doersAt(index)) if (!values.has(member)) values.set(member, value);
+            for (const member of doersAt(index)) if (!found.has(member)) found.set(member, { value, index });
         }
-        return [...values].flatMap(([member, value]) => [
-            { member, kind, value },
-            ...(value === 'phone' ? [{ member, kind: 'holds', value: PHONE_ID }] : []),
-        ]);
+        return [...found].flatMap(([member, { value, index }]) => {
+            const place = isResting(value) && placeIn(text.slice(index));
+            return [
+                { member, kind, value },
+                ...(value === 'phone' ? [{ member, kind: 'holds', value: PHONE_ID }] : []),
+                ...(place ? [{ member, kind: 'place', value: place }] : []),
+            ];
+        });
     });
 }
 

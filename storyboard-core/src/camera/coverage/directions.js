@@ -14,6 +14,7 @@ export const EXITS = verbs(
 export const REVEALS = verbs('reveals?|revealing|discovers?');
 export const NOTICES = verbs('sees|spots|notices|(?:looks|stares|glances) at|eyes|examines');
 export const DRIVES = verbs('drives|driving|(?:at|behind) the wheel');
+export const WAKES = verbs('wakes?|awakens?|awakes|stirs|opens (?:his|her|their) eyes');
 export const HANGS_UP = verbs('(?:hangs|hanging) up');
 
 /** These last until the script says otherwise. */
@@ -25,10 +26,22 @@ export const POSTURES = [
             '(?:lies?|lying|lays) (?:down|on|in|back|asleep|awake|dead|still|beside|there)|asleep|sleeps?|sleeping|in bed|collapses?|sprawled|falls (?:dead|face)',
         ),
     ],
-    ['sit', verbs('sits?|sitting|seated|takes? a seat|slumps?|slumped|perched')],
+    [
+        'sit',
+        verbs(
+            'sits?|sitting|seated|takes? a seat|slumps?|slumped|perched|(?:sinks?|flops?|settles?|slides?) (?:into|onto)(?= \\w+ (?:\\w+ )?(?:\\w*chair|seat|sofa|couch|booth))',
+        ),
+    ],
+    [
+        'sit',
+        verbs('(?:eats?|eating|dines?|types?|works?|writes?|is|are) (?:\\w+ ){0,2}at \\w+ (?:\\w+ )?(?:table|desk)'),
+    ],
     ['kneel', verbs('kneels?|kneeling|to (?:his|her|their) knees')],
     ['crouch', verbs('crouch(?:es|ed|ing)?|squats?|ducks (?:down|behind)')],
 ];
+
+/** Whether a posture takes a seat or a bed, if there is one. */
+export const isResting = (posture) => posture === 'sit' || posture === 'lie';
 
 /** These last for one shot, and need an actor who is standing. */
 export const GESTURES = [
@@ -119,6 +132,10 @@ export const ROLE = new RegExp(
         thug witch giant clown messenger`.replace(/\s+/g, '|')})$`,
     'i',
 );
+
+/** Those who stay on their feet where everyone else starts seated. */
+export const STAFF =
+    /\b(?:waiter|waitress|server|barista|bartender|barman|hostess|steward|stewardess|attendant|conductor|butler|maid|servant)\b/i;
 
 /** People whom the action shows but does not name: how many, and who. */
 export const EXTRAS = [

@@ -18,11 +18,12 @@ const ACTING_AREA = { offset: [0, 0, 1.2], scale: [3.4, 2, 5.6] };
 // A script's "table" is satisfied by the set's round table.
 const familyOf = (id) => id.split('-').at(-1).replace(/^step/, '');
 
+/** Whether an object of the set will do for a catalogue prop that the script names. */
+export const isLike = ({ kind, assetId }, { id }) => kind === 'prop' && familyOf(assetId) === familyOf(id);
+
 /** The pieces of a set that are the named `props`, in their order. */
 export const piecesNamed = (objects, props) =>
-    props.flatMap(
-        ({ id }) => objects.find(({ kind, assetId }) => kind === 'prop' && familyOf(assetId) === familyOf(id)) ?? [],
-    );
+    props.flatMap((prop) => objects.find((object) => isLike(object, prop)) ?? []);
 
 function belongs(prop, floor) {
     if (GROUND.includes(prop.id) || prop.opening || prop.mount?.on === 'ceiling') return false;
@@ -73,10 +74,11 @@ function spotFor(piece, objects, side) {
 /** Object fields for the props that the action names, or the heading's `landmarks`, and the set lacks, placed where they block no mark. */
 export function dressingFor(beats, setObjects, landmarks) {
     const floor = stageFloorOf(setObjects);
-    const heldIds = beats.flatMap(({ directions }) =>
-        directions.filter(({ kind }) => kind === 'holds').map(({ value }) => value),
-    );
-    const named = [...new Set([...heldIds.map(propById), ...landmarks, ...beats.flatMap(({ props }) => props)])];
+    const directed = (wanted) =>
+        beats.flatMap(({ directions }) => directions.filter(({ kind }) => kind === wanted).map(({ value }) => value));
+    const heldIds = directed('holds');
+    const used = [...heldIds.map(propById), ...directed('place').flatMap(({ prop }) => prop ?? [])];
+    const named = [...new Set([...used, ...landmarks, ...beats.flatMap(({ props }) => props)])];
     const added = [];
     for (const prop of named) {
         const objects = [...setObjects, ...added];

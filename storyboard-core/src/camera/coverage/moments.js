@@ -1,4 +1,4 @@
-import { REVEALS, isTravelling, isVigorous } from './directions.js';
+import { REVEALS, STAFF, isResting, isTravelling, isVigorous } from './directions.js';
 
 const FEWEST_SHOTS = 3;
 const IN_A_SEAT = ['expression', 'holds', 'drives'];
@@ -41,6 +41,10 @@ function addresseeOf(speaker, beats, allBeats, present) {
 function follow(states, beats, { isConfined }) {
     for (const { speakers, named, directions } of beats) {
         for (const member of [...speakers, ...named]) if (states.has(member)) states.get(member).isAway = false;
+        // A sleeper sleeps until they speak, or the action has them do something.
+        for (const member of [...speakers, ...directions.map((direction) => direction.member)]) {
+            if (states.get(member)?.expression === 'asleep') states.get(member).expression = undefined;
+        }
         for (const { member, kind, value } of directions) {
             const state = states.get(member);
             if (!state || (isConfined && !IN_A_SEAT.includes(kind))) continue;
@@ -71,10 +75,12 @@ function lingers(member, laterBeats) {
  * the `subject` whom the shot is about, their `partner`, and its `lines`.
  */
 export function momentsOf(passages, actors, set) {
-    const startingPosture = set.isSeated ? 'sit' : 'stand';
+    const startsSeated = ({ name }) => set.isConfined || (set.isSeated && !STAFF.test(name));
     const late = latecomers(passages);
     const allBeats = passages.flat();
-    let states = new Map(actors.map((member) => [member, { posture: startingPosture, isAway: late.has(member) }]));
+    let states = new Map(
+        actors.map((member) => [member, { posture: startsSeated(member) ? 'sit' : 'stand', isAway: late.has(member) }]),
+    );
     let previous = null;
     // A short scene is still covered: the extra shots are reactions and details, with no lines of their own.
     const padded = [...passages, ...Array(Math.max(0, FEWEST_SHOTS - passages.length)).fill([])];
@@ -105,15 +111,17 @@ export function momentsOf(passages, actors, set) {
             partner: subject && addresseeOf(subject, beats, allBeats, present),
         };
         previous = index === 0 ? null : subject;
-        const carriedOver = ([member, { posture, holds, isAway, exits, gesture }]) => {
+        const carriedOver = ([member, { posture, place, holds, isAway, exits, gesture, expression }]) => {
             const hasLeft = Boolean(exits) && !lingers(member, passages.slice(index + 1).flat());
             return [
                 member,
                 {
                     posture,
+                    place: isResting(posture) ? place : undefined,
                     holds: gesture === 'throw' ? undefined : holds,
                     isAway: isAway || hasLeft,
                     ...(gesture === 'phone' && { gesture }),
+                    ...(expression === 'asleep' && { expression }),
                 },
             ];
         };

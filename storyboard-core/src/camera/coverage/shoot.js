@@ -1,7 +1,9 @@
 import { jointsOf, poseById } from '../../catalogue/figures.js';
+import { sizeOf } from '../../set/footprint.js';
 import { lineCrossings, sideToKeep } from '../axis.js';
+import { bodyOf } from '../body.js';
 import { frameSubject } from '../framing.js';
-import { shotProblem } from '../obstruction.js';
+import { shotProblem, sightOf } from '../obstruction.js';
 import { dolly, placementOf } from '../operate.js';
 import { objectsWithIds } from '../subject.js';
 import { distance } from '../vectors.js';
@@ -12,11 +14,25 @@ const PLAIN_LENS_CHANGE = 0.3;
 const HEAD_M = 0.22;
 const SHOULDERS_M = 0.4;
 const FACES_THAT_MATTER = 5;
+const LONG_PROP_M = 0.7;
 const PUSH_IN = 0.22;
 
-/** There is no shoulder to look over when two people sit side by side, or the nearer lies down. */
-const hasShoulder = ([seen, near]) =>
-    Math.cos(seen.rotation[1] - near.rotation[1]) < 0.5 && poseById(near.poseId).group !== 'lying';
+/** There is no shoulder to look over when two people sit side by side, or the nearer lies down or holds up a sword. */
+function hasShoulder(take, objectIds) {
+    const [seen, near] = objectsWithIds(take, objectIds);
+    const isInTheWay = (object) => object.heldBy?.characterId === near.id && Math.max(...sizeOf(object)) > LONG_PROP_M;
+    const isFacing = Math.cos(seen.rotation[1] - near.rotation[1]) < 0.5;
+    return isFacing && poseById(near.poseId).group !== 'lying' && !take.objects.some(isInTheWay);
+}
+
+/** Whether the set hides all but the head of someone whom a shot is of, or over whose shoulder it looks. */
+function isCluttered(take) {
+    const { framing, objectIds } = take.camera.subject;
+    const sight = sightOf(take, take.camera);
+    return objectsWithIds(take, objectIds.slice(0, framing === 'single' ? 1 : 2))
+        .map((object) => bodyOf(object, take))
+        .some((body) => body.isCharacter && !body.isLying && sight.isBehindFurniture(body));
+}
 
 const isOnePortrait = (a, b) =>
     a.framing === 'single' &&
@@ -71,7 +87,7 @@ export function shoot(take, requests, earlier, { mayReturn }) {
     const masterPlace = (earlier[0] ?? take).camera.camPosition;
     let best = { faults: Infinity };
     for (const request of requests) {
-        if (request.framing === 'overShoulder' && !hasShoulder(objectsWithIds(take, request.objectIds))) continue;
+        if (request.framing === 'overShoulder' && !hasShoulder(take, request.objectIds)) continue;
         const pair = request.objectIds.slice(0, 2);
         const sideOf = (pair.length === 2 && sideToKeep(earlier, take, pair)) || masterPlace;
         const camera = { ...take.camera, ...matchedFraming(take, { ...request, sideOf }, earlier) };
@@ -82,7 +98,7 @@ export function shoot(take, requests, earlier, { mayReturn }) {
             8 * crosses +
             4 * Boolean(shotProblem(framed)) +
             repeats +
-            isMasked(framed) +
+            (isMasked(framed) || isCluttered(framed)) +
             2 * (request.isLastResort ?? 0);
         if (faults < best.faults) best = { faults, framed };
         if (!faults || (request.isLastResort && best.faults <= 2)) break;

@@ -22,10 +22,13 @@ const group = (who, size, angle) => ({ framing: 'group', who, size, angle });
 
 const principalsOf = (states) => [...states.keys()].filter((member) => !member.isBackground);
 
-function masterChoices(everyone, { room, isSeated }) {
+function masterChoices({ states }, { room, isSeated }) {
+    const everyone = principalsOf(states);
     const size =
         isSeated && everyone.length ? (room ? 'mediumWide' : 'medium') : room && everyone.length ? 'full' : 'wide';
-    return [group(everyone, size), group(everyone, size, 'high')];
+    const choices = [group(everyone, size), group(everyone, size, 'high')];
+    // From eye level, someone lying down shows their soles and no face.
+    return everyone.some((member) => states.get(member).posture === 'lie') ? choices.reverse() : choices;
 }
 
 function speechChoices({ subject, partner }, place, count) {
@@ -83,7 +86,7 @@ export function shotChoices(moments, { set, detailsFor }) {
     const speeches = moments.slice(1).filter(isSpeech);
     return moments.map((moment, index) => {
         const firstChoices = () => {
-            if (index === 0) return masterChoices(principalsOf(moment.states), set);
+            if (index === 0) return masterChoices(moment, set);
             if (isSpeech(moment)) return speechChoices(moment, speeches.indexOf(moment), speeches.length);
             const details = detailsFor(moment).map((prop) => ({
                 framing: 'single',

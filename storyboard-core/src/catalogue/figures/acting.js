@@ -21,7 +21,7 @@ function fullHandsOf(character, objects) {
     return heldAmong
         .get(objects)
         .filter(({ heldBy }) => heldBy.characterId === character.id)
-        .map(({ heldBy }) => heldBy.hand);
+        .map(({ heldBy, assetId }) => ({ hand: heldBy.hand, isAloft: propById(assetId)?.grip?.isAloft }));
 }
 
 /** A character's joints in figure space before any gaze. Results are shared: never change them. */

@@ -1,7 +1,7 @@
 import { Vector3 } from 'three';
 import { lowestOfArms, lowestOfBody, lowestOfSeat } from './floorContact.js';
 import { placeArm, placeLeg } from './limbs.js';
-import { CARRYING, HANGING } from './poses/notation.js';
+import { CARRYING, HANGING, HOLDING_UP } from './poses/notation.js';
 import { childJoint, turnOf } from './rotations.js';
 import { SIDES } from './skeleton.js';
 
@@ -42,7 +42,10 @@ const mirrored = (pose) => ({
     legs: [pose.legs[1], pose.legs[0]],
 });
 
-const holding = (arm) => (arm === HANGING ? CARRYING : { ...arm, shape: 'grip' });
+function holding(arm, { isAloft }) {
+    if (arm !== HANGING) return { ...arm, shape: 'grip' };
+    return isAloft ? HOLDING_UP : CARRYING;
+}
 
 function placeTrunk(proportions, pose, frame) {
     const rotation = frame.clone().multiply(turnOf(pose.hips));
@@ -81,7 +84,8 @@ export function solvePosture(proportions, cataloguePose, { adjust, isMirrored, s
 
     const floor = lowestOfBody(joints);
     SIDES.forEach((limb, index) => {
-        const arm = fullHands.includes(limb.side) ? holding(pose.arms[index]) : pose.arms[index];
+        const held = fullHands.find(({ hand }) => hand === limb.side);
+        const arm = held ? holding(pose.arms[index], held) : pose.arms[index];
         placeArm(joints, proportions, arm, limb, { frame, floor, shrug: pose.shrug ?? 0 });
     });
 

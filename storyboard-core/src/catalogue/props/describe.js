@@ -48,7 +48,12 @@ export function describeProp({ id, category, recipe }, { size, shift, boxes, top
         seats: Object.keys(recipe).flatMap((key) => (key in SEAT_KINDS ? seats(recipe[key], SEAT_KINDS[key]) : [])),
         surfaces: tops.map(boxOf).map(surfaceOf),
         grip: recipe.grip
-            ? { position: locate(recipe.grip), rotation: uprightRotation(recipe), isInPalm: recipe.inPalm }
+            ? {
+                  position: locate(recipe.grip),
+                  rotation: uprightRotation(recipe),
+                  isInPalm: recipe.inPalm,
+                  isAloft: recipe.aloft,
+              }
             : null,
         mount: mountOf(recipe),
         opening: recipe.opening ?? null,

@@ -21,7 +21,7 @@ const UNRELIABLE = setOf(`stand stage platform keep home building street road pa
 // These are props only as "a safe" or "the well"; "his chest" and "his palm" are not.
 const ONLY_AFTER = {
     a: setOf(
-        'safe key chest cross swing slide rock plant ball target well column arch glass fire sign counter tank drink saw temple',
+        'safe key chest cross swing slide rock plant ball target well column arch glass fire sign counter booth tank drink saw temple',
     ),
     the: setOf('safe key well column arch glass fire counter bar booth ball rock shower temple'),
     his: setOf('key drink'),

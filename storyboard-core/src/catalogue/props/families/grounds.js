@@ -183,6 +183,7 @@ export default {
     umbrella: {
         color: 'navy',
         grip: [0, 10, 0],
+        aloft: true,
         parts: () => [
             rod('black', 0.9, '8,6,0 7,1,0 2,0,0 0,5,0 0,92,0'),
             lathe('main', '52,62 40,76 20,84 0,86', [0, 0, 0], { sides: 8, facets: true }),

@@ -110,6 +110,7 @@ export default {
         words: 'flaming torch, firebrand',
         color: 'walnut',
         grip: [0, 16, 0],
+        aloft: true,
         parts: () => [
             drum('main', 1.6, 48, [0, 0, 0], { tip: 2.2 }),
             lathe('black', '2.4,44 4.5,48 4.5,57'),
