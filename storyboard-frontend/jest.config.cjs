@@ -2,9 +2,13 @@ const path = require('node:path');
 
 const threeBuild = path.dirname(require.resolve('three'));
 
-// Prefixes of the names of packages that ship JSX, Flow or TypeScript, and of those that ship only ES modules.
-const NEEDS_BABEL = ['react-native', '@react-native', '@react-navigation', 'standard-navigation', 'expo', '@expo'];
+// Prefixes of the names of packages that need Flow or Expo's Babel plugins, and of those that esbuild can read.
+const NEEDS_BABEL = ['react-native', '@react-native', 'expo', '@expo'];
 const PLAIN_MODULES = [
+    '@react-navigation',
+    'standard-navigation',
+    'react-native-reanimated',
+    'react-native-svg',
     'three',
     '@exodus',
     '@noble',
@@ -22,7 +26,7 @@ function projectFor(platform) {
         ...preset,
         testMatch: ['<rootDir>/test/phone/**/*.test.js'],
         transform: {
-            [`/(storyboard-core/|node_modules/(${PLAIN_MODULES.join('|')})).*\\.js$`]:
+            [`/(storyboard-core/|node_modules/(${PLAIN_MODULES.join('|')})).*\\.[jt]sx?$`]:
                 '<rootDir>/test/phone/harness/plainModules.cjs',
             ...preset.transform,
             '\\.[jt]sx?$': ['babel-jest', { ...babelOptions, presets: ['babel-preset-expo'] }],

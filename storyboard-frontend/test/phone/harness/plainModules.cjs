@@ -1,5 +1,15 @@
+const path = require('node:path');
 const { transformSync } = require('esbuild');
 
-/** A Jest transformer for ES modules with no JSX or Flow, which Babel would take minutes over. */
+const LOADERS = { '.js': 'jsx', '.ts': 'ts', '.tsx': 'tsx' };
+
+/** A Jest transformer for modules with no Flow, which Babel would take minutes over. */
 exports.process = (source, sourcefile) =>
-    transformSync(source, { sourcefile, format: 'cjs', sourcemap: true, supported: { 'dynamic-import': false } });
+    transformSync(source, {
+        sourcefile,
+        loader: LOADERS[path.extname(sourcefile)],
+        jsx: 'automatic',
+        format: 'cjs',
+        sourcemap: true,
+        supported: { 'dynamic-import': false },
+    });
