@@ -16,6 +16,7 @@ const browserGlobals = barred(
     'window document location localStorage sessionStorage indexedDB OffscreenCanvas createImageBitmap',
 );
 const ioGlobals = barred('Core does no I/O.', 'fetch XMLHttpRequest WebSocket navigator process console');
+const wholeLibraries = barred('Metro would bundle all of it: import from a subpath.', 'date-fns');
 const nodeImports = { regex: `^(node:|(${builtinModules.join('|')})$)`, message: 'A phone has no Node modules.' };
 
 // Expo also turns on the React Compiler's rules. The app is not compiled with it, and the stage mutates by design.
@@ -56,7 +57,7 @@ export default defineConfig([
         ignores: ['**/*.web.js'],
         rules: {
             'no-restricted-globals': ['error', ...hermesGlobals, ...browserGlobals],
-            'no-restricted-imports': ['error', { patterns: [nodeImports] }],
+            'no-restricted-imports': ['error', { paths: wholeLibraries, patterns: [nodeImports] }],
             'no-restricted-properties': [
                 'error',
                 ...barredOn(

@@ -1,5 +1,5 @@
 import { chromium } from '@playwright/test';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { boardPage } from 'storyboard-core/board/boardPage.js';
 import { boardShot } from 'storyboard-core/board/boardShot.js';
 import { USUAL_FIELDS } from 'storyboard-core/board/fields.js';

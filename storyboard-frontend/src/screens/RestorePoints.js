@@ -1,4 +1,6 @@
-import { format, isToday, isYesterday } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isToday } from 'date-fns/isToday';
+import { isYesterday } from 'date-fns/isYesterday';
 import { useState } from 'react';
 import { projectOf } from 'storyboard-core/project/selectors.js';
 import { counted } from 'storyboard-core/screenplay/words.js';

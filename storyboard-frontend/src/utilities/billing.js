@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { addYears, max } from 'date-fns';
+import { addYears } from 'date-fns/addYears';
+import { max } from 'date-fns/max';
 import { isEntitled } from 'storyboard-core/project/freeTier.js';
 
 const PURCHASE_KEY = 'localStorePurchase';

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { isEntitled } from 'storyboard-core/project/freeTier.js';
 import Refusal from 'storyboard-core/project/Refusal.js';
 import { billing } from './billing.js';

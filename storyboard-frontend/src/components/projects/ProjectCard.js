@@ -1,4 +1,5 @@
-import { format, isToday } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isToday } from 'date-fns/isToday';
 import { StyleSheet, View } from 'react-native';
 import ProjectCover from '../../stage/ProjectCover.js';
 import { palette, shared } from '../../styles/theme.js';

@@ -1,4 +1,4 @@
-import { format as formatDate } from 'date-fns';
+import { format as formatDate } from 'date-fns/format';
 import { isEntitled } from 'storyboard-core/project/freeTier.js';
 import { changeScene } from 'storyboard-core/project/sceneEdits.js';
 import { projectOf, sceneOf, shotNumberOf } from 'storyboard-core/project/selectors.js';
