@@ -95,6 +95,8 @@ test('staff stay on their feet, and no shot peers over the back of a booth', asy
         assert.deepEqual([poseGroup(take, 'INES'), actor(take, 'WAITRESS').poseId === 'sit'], ['sitting', false]);
         assert.ok(!sightOf(take, take.camera).isBehindFurniture(bodyOf(subjectOf(take), take)));
     }
+    const [master] = takes;
+    assert.ok(!sightOf(master, master.camera).hasForeground(bodyOf(actor(master, 'INES'), master)));
 });
 
 test('a sleeper sleeps until they wake or speak', async () => {

@@ -106,13 +106,14 @@ export function sightOf(take, camera, clearance = CLEARANCE_M.framing) {
         return points.filter(isHidden).length;
     };
 
+    const isBehindScenery = (point, seen) =>
+        near(point, 0).some((obstacle) => !obstacle.isFigure && blocks(obstacle, point) && !obstacle.contains(seen, 0));
+
     /** Whether furniture hides someone up to the shoulders, so that only a head shows over it. */
-    sight.isBehindFurniture = ({ eyes, chest }) => {
-        const collar = mix(chest, eyes, 0.4);
-        return near(collar, 0).some(
-            (obstacle) => !obstacle.isFigure && blocks(obstacle, collar) && !obstacle.contains(collar, 0),
-        );
-    };
+    sight.isBehindFurniture = ({ eyes, chest }) => isBehindScenery(mix(chest, eyes, 0.4), chest);
+
+    /** Whether something nearer to the lens than to a body hides its lower half, and so looms in the frame. */
+    sight.hasForeground = ({ hips }) => isBehindScenery(mix(lens, hips, 0.55), hips);
 
     /** From 0 for a clear face to 1, by its cheeks and mouth as well as its eyes. */
     sight.faceHidden = (body) => {

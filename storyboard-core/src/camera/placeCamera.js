@@ -13,6 +13,7 @@ const COSTS = {
     inside: 100,
     facesHidden: 40,
     chestHidden: 1,
+    foreground: 2.5,
     intruder: 1.8,
     headlessIntruder: 3.4,
     wildWall: 0.5,
@@ -81,6 +82,9 @@ function faultsOf(camera, shot, enough) {
     const [first] = bodies;
     if (bodies.length === 1 && size.reach >= REACH.chest) {
         cost += sight.countHidden(first, [first.chest]) * COSTS.chestHidden;
+    }
+    for (const body of bodies.length > 1 && size.reach >= REACH.waist ? bodies.slice(0, 2) : []) {
+        if (sight.hasForeground(body)) cost += COSTS.foreground;
     }
     return total() + (sight.isInside() ? COSTS.inside : 0);
 }

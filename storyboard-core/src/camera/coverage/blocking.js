@@ -12,13 +12,18 @@ const CHEAT = 0.22;
 const WALK_LENGTHS = [1.5, 1, 0.6];
 
 /** Two actors who would pass each other on the way to their seats swap marks, and so keep their sides of the frame. */
-function uncross(marks, seated) {
-    const walkFrom = (mark, member) =>
-        seated.reduce((sum, rest) => sum + (rest.member === member ? (rest.seat.position[0] - mark[0]) ** 2 : 0), 0);
+function uncross(marks, seated, needsMark) {
     const [first, second] = marks.keys();
     const [a, b] = marks.values();
-    if (second && walkFrom(b, first) + walkFrom(a, second) < walkFrom(a, first) + walkFrom(b, second))
-        marks.set(first, b).set(second, a);
+    const standingAndSeated = (member, mark) => {
+        const [seatX] = seated.find((rest) => rest.member === member)?.seat.position ?? mark;
+        return [needsMark(member) ? mark[0] : seatX, seatX];
+    };
+    const wouldPass = (...places) => {
+        const [one, other] = [first, second].map((member, at) => standingAndSeated(member, places[at]));
+        return (one[0] - other[0]) * (one[1] - other[1]) < 0;
+    };
+    if (second && wouldPass(a, b) && !wouldPass(b, a)) marks.set(first, b).set(second, a);
 }
 
 /** Hands out marks and seats. An actor keeps their mark for the whole scene. */
@@ -31,10 +36,7 @@ export function markKeeper(setObjects, actors, moments, staging) {
         moments.some(({ states }) => states.has(member) && !seatOf(member, states.get(member)));
     const inOrder = [...actors].sort((a, b) => needsMark(b) - needsMark(a));
     const marks = new Map(inOrder.map((member, at) => [member, standing[at].position]));
-    uncross(
-        marks,
-        seated.filter(({ member }) => needsMark(member)),
-    );
+    uncross(marks, seated, needsMark);
     const markOf = (member) => marks.get(member);
     const offMarkOf = (member) => {
         const mark = markOf(member);

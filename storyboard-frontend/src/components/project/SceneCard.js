@@ -26,7 +26,7 @@ export default function SceneCard({ scene, shotCount, height, pictureHeight, con
         <View style={[shared.card, styles.card, { height }]}>
             <Touchable
                 label={`Scene ${displayNumber}: ${heading}, ${status.join(', ')}`}
-                style={styles.body}
+                style={[styles.body, !control && styles.alone]}
                 onPress={() => onOpen(scene)}
             >
                 <ScenePicture
@@ -57,6 +57,8 @@ export default function SceneCard({ scene, shotCount, height, pictureHeight, con
 const styles = StyleSheet.create({
     card: { flexDirection: 'row', alignItems: 'center' },
     body: { flex: 1, alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: 10, paddingLeft: 8 },
+    // Without a control, nothing keeps the text off the card's edge.
+    alone: { paddingRight: 10 },
     picture: { aspectRatio: 1.7, borderRadius: 6, overflow: 'hidden' },
     heading: { fontSize: 15, lineHeight: 20 },
     omitted: { textDecorationLine: 'line-through', color: palette.slate },
