@@ -60,6 +60,8 @@ export default class ProjectLibrary {
     /** Makes a project from `contents`, as projectFolders.js describes them, and returns its replica. */
     async add(meta, contents, id = newProjectId()) {
         await this.load();
+        // With the folders unread, a project that sync brings could be written over its own unsent work.
+        if (this.store.getState().status === 'failed') throw new Refusal('Your projects could not be read.');
         await refusingWhenFull(() => writeProjectFolder(this.#files, id, meta, contents));
         return this.#adopt(await Replica.read(this.#files, id));
     }

@@ -256,3 +256,15 @@ test('before an account is deleted, its projects come down to stay', async () =>
         ['local', null, 'Chair'],
     );
 });
+
+test('a launch that could not list the projects downloads nothing over them', async (t) => {
+    const { owner, phone, nameChair, chairOn } = await cloudProject();
+    await nameChair(phone, 'Unsent');
+    phone.files.isKilled = true;
+    const relaunched = new Device(phone.files.disk);
+    t.mock.method(relaunched.files, 'list', () => Promise.reject(new Error('The disk is not ready')), { times: 1 });
+    await relaunched.sync.connect(accountOf(owner));
+    assert.equal(relaunched.library.store.getState().status, 'failed');
+    assert.deepEqual(relaunched.projects, []);
+    assert.equal(await chairOn(await relaunched.restart()), 'Unsent');
+});
