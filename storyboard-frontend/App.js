@@ -6,12 +6,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import AccountProvider from './src/components/account/AccountProvider.js';
 import DialogHost from './src/components/DialogHost.js';
 import OpenProject from './src/components/OpenProject.js';
 import { OverlayHost } from './src/components/Overlay';
+import ScreenFault from './src/components/ScreenFault.js';
 import ToastHost from './src/components/ToastHost.js';
 import AcceptInvitation from './src/screens/AcceptInvitation.js';
 import Account from './src/screens/Account.js';
@@ -45,10 +47,13 @@ const Stack = createNativeStackNavigator();
 // From iOS 26 a swipe anywhere goes back, which would take sideways drags from sliders and stages.
 const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
-const inProject = ({ route, children }) => <OpenProject projectId={route.params.projectId}>{children}</OpenProject>;
+const guarded = ({ children }) => <ErrorBoundary FallbackComponent={ScreenFault}>{children}</ErrorBoundary>;
+
+const inProject = ({ route, children }) =>
+    guarded({ children: <OpenProject projectId={route.params.projectId}>{children}</OpenProject> });
 
 export default function App() {
-    const [fontsLoaded] = useFonts({ DMSans_400Regular, DMSans_700Bold });
+    const [fontsLoaded, fontError] = useFonts({ DMSans_400Regular, DMSans_700Bold });
     const [settingsLoaded, setSettingsLoaded] = useState(false);
     useEffect(() => {
         rememberedStoresReady().then(() => {
@@ -56,7 +61,7 @@ export default function App() {
             refreshPlan();
         });
     }, []);
-    if (!fontsLoaded || !settingsLoaded) return null;
+    if (!(fontsLoaded || fontError) || !settingsLoaded) return null;
 
     return (
         <GestureHandlerRootView style={shared.fill}>
@@ -71,7 +76,11 @@ export default function App() {
                                 documentTitle={{ formatter: () => '3D Storyboard' }}
                             >
                                 <StatusBar style="light" />
-                                <Stack.Navigator initialRouteName="ProjectList" screenOptions={SCREEN_OPTIONS}>
+                                <Stack.Navigator
+                                    initialRouteName="ProjectList"
+                                    screenOptions={SCREEN_OPTIONS}
+                                    screenLayout={guarded}
+                                >
                                     <Stack.Group screenOptions={{ animation: 'none' }}>
                                         <Stack.Screen name="ProjectList" component={ProjectList} />
                                         <Stack.Screen name="Account" component={Account} />

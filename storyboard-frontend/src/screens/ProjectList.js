@@ -18,7 +18,11 @@ function Projects() {
     if (status === 'loading') return <Busy label="Loading projects" />;
     if (status === 'failed') {
         return (
-            <EmptyState icon="alert-circle-outline" title="Your projects could not be read" message={error.message} />
+            <EmptyState
+                icon="alert-circle-outline"
+                title="Your projects could not be read"
+                message={`${error.message}\n\nClose the app and open it again to retry.`}
+            />
         );
     }
     if (projects.length === 0) {

@@ -15,13 +15,23 @@ let hasUnsavedEdits = false;
 
 window.addEventListener('beforeunload', (event) => hasUnsavedEdits && event.preventDefault());
 
-const opening = openDB('3d-storyboard', 1, {
-    upgrade(database) {
-        // A file is its chunks, keyed by [path, place], so that appending costs only what is added.
-        database.createObjectStore('chunks');
-        database.createObjectStore('owner');
-    },
-}).then(async (database) => {
+function upgrade(database) {
+    // A file is its chunks, keyed by [path, place], so that appending costs only what is added.
+    database.createObjectStore('chunks');
+    database.createObjectStore('owner');
+}
+
+async function openDatabase() {
+    try {
+        return await openDB('3d-storyboard', 1, { upgrade });
+    } catch (cause) {
+        throw new Refusal('The browser would not open its storage. Check that it allows data for this site.', {
+            cause,
+        });
+    }
+}
+
+const opening = openDatabase().then(async (database) => {
     if (isSignInPopup) await new Promise(() => {});
     await database.put('owner', tabId, 'tab');
     tabs.postMessage(tabId);

@@ -74,3 +74,17 @@ test('a full disk is shown and loses nothing, and two tabs cannot overwrite each
     await expect(sceneCards(page)).toHaveCount(2);
     await expect(secondTab.getByRole('heading', { name: 'Open in another tab' })).toBeVisible();
 });
+
+test('a browser that blocks site data is told what to allow', async ({ page, errors }) => {
+    errors.allow(/Access is denied/);
+    await page.addInitScript(() => {
+        const deny = () => {
+            throw new DOMException('Access is denied', 'SecurityError');
+        };
+        IDBFactory.prototype.open = deny;
+        Object.defineProperty(window, 'localStorage', { get: deny });
+    });
+    await page.goto('/');
+    await expect(page.getByText(/allows data for this site/)).toBeVisible();
+    await saveScreenshot(page, 'saving-blocked');
+});

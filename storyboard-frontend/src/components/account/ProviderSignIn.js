@@ -5,8 +5,11 @@ import Refusal from 'storyboard-core/project/Refusal.js';
 import { showingErrors } from '../../utilities/messages.js';
 import Button from '../Button.js';
 
+const RETURN_PATH = 'signed-in';
+
 // On the web the provider sends people back to the app in a pop-up, which hands the answer to its opener.
-maybeCompleteAuthSession();
+// Anywhere else the call could only throw, in a browser that blocks site data.
+if (globalThis.location?.pathname.includes(RETURN_PATH)) maybeCompleteAuthSession();
 
 const SCOPES = ['openid', 'email', 'profile'];
 
@@ -14,7 +17,7 @@ const failed = (reason) => new Refusal(`Signing in did not work: ${reason}`);
 
 /** OpenID Connect, by the authorization code flow with PKCE. */
 export default function ProviderSignIn({ provider, onProof, buttonStyle }) {
-    const client = { clientId: provider.clientId, redirectUri: makeRedirectUri({ path: 'signed-in' }) };
+    const client = { clientId: provider.clientId, redirectUri: makeRedirectUri({ path: RETURN_PATH }) };
     const [request, , prompt] = useAuthRequest({ ...client, scopes: SCOPES }, provider);
     const [isBusy, setIsBusy] = useState(false);
 
