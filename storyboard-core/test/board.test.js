@@ -120,3 +120,19 @@ test('a CSV cell keeps its text, and never starts a formula', () => {
     for (const text of ['a, "b"\nc', '镜头 é', '']) assert.deepEqual(notesAfterTrip(text), [text]);
     for (const text of ['=SUM(A1)\nx', '+1', '-1', '@x']) assert.deepEqual(notesAfterTrip(text), [`'${text}`]);
 });
+
+test('whichever fields are chosen, long shot data gets all of its lines', () => {
+    const facts = {
+        ...factsOf('x'),
+        ...{ size: 'Medium close-up over-the-shoulder, high angle', lens: '135 mm', fStop: 'f/5.6', ratio: '2.39:1' },
+        ...{ sensor: 'Large-format open gate', height: '1.65 m', move: 'Dolly in, pan left', duration: '12.5 s' },
+    };
+    const property = fc.property(anyShot, anyOptions, ({ aspect }, options) => {
+        const plan = options.fields.includes('plan') ? '<svg/>' : null;
+        const { items } = boardPage([{ aspect, facts, plan }], { ...HEADER, ...options });
+        const printed = items.flatMap(({ text, lines }) => text?.split('\n').slice(0, lines) ?? []).join('\n');
+        for (const field of options.fields.filter((id) => facts[id] !== 'x'))
+            assert.ok(printed.includes(facts[field]), field);
+    });
+    fc.assert(property, { ...SEEDED, numRuns: 1000 });
+});

@@ -28,13 +28,15 @@ export const boardPageSize = ({ paper, perPage }) => pageSize(paper, LAYOUTS[per
 const DATA_FIELDS = ['size', 'lens', 'fStop', 'sensor', 'ratio', 'height', 'move', 'duration'];
 const TITLE_SCALE = 1.3;
 const SHORTEST_PLACE = 14;
+const MOST_EXTRA_LINES = 3;
+
+const titleLines = (fields) => (fields.includes('number') || fields.includes('heading') ? TITLE_SCALE : 0);
 
 /** The same for every shot of a board, so that its frames line up. */
 function linesReserved(fields) {
     const dataCount = DATA_FIELDS.filter((field) => fields.includes(field)).length;
-    const title = fields.includes('number') || fields.includes('heading') ? TITLE_SCALE : 0;
     const prose = ['notes', 'lines'].filter((field) => fields.includes(field)).length * 2;
-    return title + Math.ceil(dataCount / 6) + prose;
+    return titleLines(fields) + Math.ceil(dataCount / 6) + prose;
 }
 
 /** A heading that is too long loses the end of its place, since the crew needs its DAY or NIGHT. */
@@ -59,6 +61,13 @@ function titleItems({ number, heading }, { x, y, width }, size) {
     ].filter(Boolean);
 }
 
+function dataLines(facts, width, size) {
+    const data = DATA_FIELDS.filter((field) => facts[field]).map((field) =>
+        field === 'height' ? `Height ${facts.height}` : facts[field],
+    );
+    return packedLines(data, ' · ', width, size);
+}
+
 function captionItems(facts, box, size) {
     const lineHeight = size * LINE_SPACING;
     const items = titleItems(facts, box, size);
@@ -71,18 +80,20 @@ function captionItems(facts, box, size) {
         items.push(textItem(text, { x: box.x, y, width: box.width, size, lines, ...style }));
         y += lines * lineHeight;
     };
-    const data = DATA_FIELDS.filter((field) => facts[field]).map((field) =>
-        field === 'height' ? `Height ${facts.height}` : facts[field],
-    );
-    write(packedLines(data, ' · ', box.width, size).join('\n'), linesLeft(), { color: INK.soft });
+    write(dataLines(facts, box.width, size).join('\n'), linesLeft(), { color: INK.soft });
     // Notes and lines each get half of the room, and whatever the other does not need.
     write(facts.notes, Math.max(Math.ceil(linesLeft() / 2), linesLeft() - needs(facts.lines)));
     write(facts.lines, linesLeft(), { italic: true });
     return items;
 }
 
-function cellItems(shot, cell, fields, { columns, textSize: size, planSide }) {
-    const reserved = Math.max(linesReserved(fields) * size * LINE_SPACING, fields.includes('plan') ? planSide : 0);
+function cellItems(shot, cell, fields, layout, extraLines = 0) {
+    const { columns, textSize: size, planSide } = layout;
+    const lineHeight = size * LINE_SPACING;
+    const reserved = Math.max(
+        (linesReserved(fields) + extraLines) * lineHeight,
+        fields.includes('plan') ? planSide : 0,
+    );
     const fitted = letterbox({ width: cell.width, height: cell.height - (reserved && reserved + GAP) }, shot.aspect);
     // Frame and caption share a left edge. In a narrow cell the caption needs all of the width.
     const inset = reserved && columns > 1 ? 0 : fitted.x;
@@ -99,6 +110,10 @@ function cellItems(shot, cell, fields, { columns, textSize: size, planSide }) {
         caption.width -= planSide + GAP;
     }
     const facts = Object.fromEntries(fields.map((field) => [field, shot.facts[field]]));
+    // Notes may be cut short, but not the data: the frame gives way to it.
+    const isCramped =
+        (titleLines(fields) + dataLines(facts, caption.width, size).length) * lineHeight > caption.height + 0.01;
+    if (isCramped && extraLines < MOST_EXTRA_LINES) return cellItems(shot, cell, fields, layout, extraLines + 1);
     return [...items, ...captionItems(facts, caption, size)];
 }
 

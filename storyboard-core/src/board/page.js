@@ -12,12 +12,13 @@ export const LINE_SPACING = 1.35;
 const MARGIN = 28;
 const HEADER_HEIGHT = 26;
 
-// Generous widths in ems, so that an estimate errs towards spare room.
+// Widths in ems. They leave room for DejaVu Sans, which is wide, and stands in where there is no Helvetica or Arial.
 function glyphWidth(glyph) {
     if (glyph.codePointAt(0) >= 0x2e80) return 1;
-    if (/[ .,:;'!ijlI·]/.test(glyph)) return 0.3;
+    if (/[ .,:;'!ijlI·]/.test(glyph)) return 0.32;
     if (/[-frt()/\u0600-\u06ff]/.test(glyph)) return 0.45;
-    return /[A-Z@%mw]/.test(glyph) ? 0.74 : 0.57;
+    if (/[@%mwMW]/.test(glyph)) return 0.95;
+    return /[A-Z]/.test(glyph) ? 0.72 : 0.63;
 }
 
 export const textWidth = (text, size) => [...text].reduce((sum, glyph) => sum + glyphWidth(glyph), 0) * size;

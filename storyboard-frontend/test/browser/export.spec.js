@@ -1,7 +1,10 @@
 import { buffer } from 'node:stream/consumers';
 import { strFromU8, unzipSync } from 'fflate';
 import { PNG } from 'pngjs';
-import { boardPage } from 'storyboard-core/board/boardPage.js';
+import { SHOTS_PER_PAGE, boardPage } from 'storyboard-core/board/boardPage.js';
+import { USUAL_FIELDS } from 'storyboard-core/board/fields.js';
+import { pagesHtml } from 'storyboard-core/board/pagesHtml.js';
+import { shotListPages } from 'storyboard-core/board/shotList.js';
 import { readScreenplay } from 'storyboard-core/screenplay/readScreenplay.js';
 import { picturesIn } from '../../../storyboard-core/test/support/finalDraftPictures.js';
 import { joinPdfs } from '../../src/utilities/export/joinPdfs.js';
@@ -40,6 +43,27 @@ test('on a phone, frames go into the PDF as they are, and never through the prin
     expect(pictures).toEqual([40, 50, 60].map((width) => [width, 30]));
     expect(pages.map((text) => text.match(/Café \d+/g))).toEqual([['Café 40', 'Café 50'], ['Café 60']]);
     expect(shots.every(({ bytes }) => pdf.includes(bytes))).toBe(true);
+});
+
+test('a shot’s data is printed whole in the wide font that stands in for a missing Helvetica', async ({ page }) => {
+    const facts = {
+        ...{ number: '12A', scene: '12', heading: 'INT. CAFE - DAY', move: 'Dolly in' },
+        ...{ size: 'Medium over-the-shoulder', lens: '65 mm', sensor: 'Full frame 35mm', ratio: '16:9' },
+        ...{
+            notes: 'Hold on her hands as she moves the map round.',
+            lines: 'TOMAS: We embark on Monday, 23 May, at 0600.',
+        },
+    };
+    const options = { paper: 'a4', fields: USUAL_FIELDS, title: '', date: '', pageNumber: 1, pageCount: 1 };
+    const boards = SHOTS_PER_PAGE.map((perPage) => boardPage([{ aspect: 1.77, facts }], { ...options, perPage }));
+    await page.setContent(pagesHtml([...boards, ...shotListPages([facts], options)], '', () => ''));
+    await page.addStyleTag({ content: 'p { font-family: "DejaVu Sans", Verdana; }' });
+    const cut = await page
+        .locator('p')
+        .evaluateAll((all) =>
+            all.filter((text) => text.scrollHeight > text.clientHeight + 4).map((text) => text.innerText),
+        );
+    expect(cut).toEqual([]);
 });
 
 test('acceptance 11: six shots, four to a page, camera view only, make two pages with no data', async ({ page }) => {
