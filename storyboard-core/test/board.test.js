@@ -124,8 +124,14 @@ test('a CSV cell keeps its text, and never starts a formula', () => {
 test('whichever fields are chosen, long shot data gets all of its lines', () => {
     const facts = {
         ...factsOf('x'),
-        ...{ size: 'Medium close-up over-the-shoulder, high angle', lens: '135 mm', fStop: 'f/5.6', ratio: '2.39:1' },
-        ...{ sensor: 'Large-format open gate', height: '1.65 m', move: 'Dolly in, pan left', duration: '12.5 s' },
+        size: 'Medium close-up over-the-shoulder, high angle',
+        lens: '135 mm',
+        fStop: 'f/5.6',
+        ratio: '2.39:1',
+        sensor: 'Large-format open gate',
+        height: '1.65 m',
+        move: 'Dolly in, pan left',
+        duration: '12.5 s',
     };
     const property = fc.property(anyShot, anyOptions, ({ aspect }, options) => {
         const plan = options.fields.includes('plan') ? '<svg/>' : null;

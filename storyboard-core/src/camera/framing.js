@@ -9,7 +9,7 @@ import { placeCamera } from './placeCamera.js';
 import { equivalentOn, nearestPrime } from './primes.js';
 import { angleNamed, sizeNamed } from './sizes.js';
 import { charactersOf, featuredCount, featuredIn, objectsWithIds, partnerOf, rememberedSubject } from './subject.js';
-import { along, bearing, clamp, distance, middleOf, wrapAngle } from './vectors.js';
+import { along, bearing, clamp, distance, leastBy, middleOf, wrapAngle } from './vectors.js';
 import { axesOf, coverageOf, rotationTowards } from './view.js';
 import { frameHeightAtShoulder, overShoulder, single, together } from './viewpoints.js';
 
@@ -34,10 +34,8 @@ function castOf(take, objectIds, framing) {
 /** A set with nobody on it is framed as if someone stood in its acting area, or by its nearest piece if that is far. */
 function middleOfSet(take) {
     const centre = centreOf(take.objects);
-    const [nearest] = take.objects
-        .filter(({ kind }) => kind !== 'light')
-        .map(({ position }) => position)
-        .sort((a, b) => distance(a, centre) - distance(b, centre));
+    const places = take.objects.filter(({ kind }) => kind !== 'light').map(({ position }) => position);
+    const nearest = leastBy(places, (place) => distance(place, centre));
     const [x, , z] = nearest && distance(nearest, centre) > ACTING_AREA_M ? nearest : centre;
     return standInAt([x, 0, z], bearing([x, 0, z], take.camera.camPosition));
 }

@@ -83,8 +83,8 @@ function faultsOf(camera, shot, enough) {
     if (bodies.length === 1 && size.reach >= REACH.chest) {
         cost += sight.countHidden(first, [first.chest]) * COSTS.chestHidden;
     }
-    for (const body of bodies.length > 1 && size.reach >= REACH.waist ? bodies.slice(0, 2) : []) {
-        if (sight.hasForeground(body)) cost += COSTS.foreground;
+    if (bodies.length > 1 && size.reach >= REACH.waist) {
+        for (const body of bodies.slice(0, 2)) if (sight.hasForeground(body)) cost += COSTS.foreground;
     }
     return total() + (sight.isInside() ? COSTS.inside : 0);
 }

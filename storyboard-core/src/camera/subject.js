@@ -1,5 +1,5 @@
 import { bodyOf } from './body.js';
-import { bearing, distance, groundDistance, middleOf, wrapAngle } from './vectors.js';
+import { bearing, distance, groundDistance, leastBy, middleOf, wrapAngle } from './vectors.js';
 import { isInFrame, projectorOf } from './view.js';
 
 const MOVED_M = 0.15;
@@ -66,7 +66,7 @@ export function partnerOf(character, take) {
         groundDistance(character.position, position) *
         (1 + Math.abs(wrapAngle(bearing(character.position, position) - facing)));
     const near = others.filter(({ position }) => groundDistance(character.position, position) < FARTHEST_PARTNER_M);
-    return near.sort((a, b) => remoteness(a) - remoteness(b))[0] ?? null;
+    return leastBy(near, remoteness) ?? null;
 }
 
 /** Whether someone whom the shot was framed on has since walked, sat or stood up. */

@@ -17,6 +17,12 @@ export const middleOf = (points) => points.reduce((sum, point) => along(sum, poi
 
 export const clamp = (value, min, max) => Math.max(min, Math.min(max, value));
 
+/** The first of the items that cost least, or undefined if there are none. */
+export function leastBy(items, costOf) {
+    const costs = items.map(costOf);
+    return items[costs.indexOf(Math.min(...costs))];
+}
+
 /** The same angle, between -π and π. */
 export const wrapAngle = (radians) => Math.atan2(Math.sin(radians), Math.cos(radians));
 

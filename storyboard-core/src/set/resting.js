@@ -1,4 +1,4 @@
-import { along, groundDistance } from '../camera/vectors.js';
+import { along, groundDistance, leastBy } from '../camera/vectors.js';
 import { poseById, seatCharacter, seatsOf } from '../catalogue/figures.js';
 import { propById } from '../catalogue/props.js';
 import { covers, sizeOf, toWorld } from './footprint.js';
@@ -78,10 +78,10 @@ export function takeSeat(character, point, seating, others) {
     if (!prop) return null;
     const isTaken = (seat) =>
         others.some((other) => isSeatedOn(other, prop) && groundDistance(other.position, seat) < 0.3);
-    const [nearest] = seatsOf(prop)
+    const free = seatsOf(prop)
         .map((seat, index) => ({ ...seat, index }))
-        .filter(({ position }) => !isTaken(position))
-        .sort((a, b) => groundDistance(a.position, point) - groundDistance(b.position, point));
+        .filter(({ position }) => !isTaken(position));
+    const nearest = leastBy(free, ({ position }) => groundDistance(position, point));
     if (!nearest) return null;
     const seated = seatCharacter(character, prop, nearest.index);
     // Someone who already sits their own way goes on doing so.

@@ -1,4 +1,4 @@
-import { clamp, groundDistance, mix } from '../camera/vectors.js';
+import { clamp, groundDistance, leastBy, mix } from '../camera/vectors.js';
 import Refusal from '../project/Refusal.js';
 import { boxAround, covers, footprintOf, toLocal, toWorld } from './footprint.js';
 
@@ -44,7 +44,7 @@ function distanceToWall(wall, point) {
 
 export function nearestWall(objects, point, within) {
     const near = wallsOf(objects).filter((wall) => distanceToWall(wall, point) <= within);
-    return near.sort((a, b) => distanceToWall(a, point) - distanceToWall(b, point))[0] ?? null;
+    return leastBy(near, (wall) => distanceToWall(wall, point)) ?? null;
 }
 
 /** A floor and its walls between two opposite corners. A side that already has a wall shares it. */
@@ -76,10 +76,10 @@ export function withNewOpening(wall, type, offset = 0) {
     const openings = wall.openings ?? [];
     const at = (place) => fitOpening(wall, { type, offset: place, ...OPENINGS[type] });
     const gap = (other) => (other.width + at(offset).width) / 2 + JAMB;
-    const opening = [offset, ...openings.flatMap((other) => [other.offset - gap(other), other.offset + gap(other)])]
+    const clear = [offset, ...openings.flatMap((other) => [other.offset - gap(other), other.offset + gap(other)])]
         .map(at)
-        .filter((tried) => openings.every((other) => Math.abs(tried.offset - other.offset) > gap(other) - JAMB / 2))
-        .sort((a, b) => Math.abs(a.offset - offset) - Math.abs(b.offset - offset))[0];
+        .filter((tried) => openings.every((other) => Math.abs(tried.offset - other.offset) > gap(other) - JAMB / 2));
+    const opening = leastBy(clear, (tried) => Math.abs(tried.offset - offset));
     if (!opening || openings.length >= 50) throw new Refusal(`This wall has no room for another ${type}.`);
     return [...openings, opening];
 }

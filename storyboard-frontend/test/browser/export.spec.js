@@ -47,12 +47,16 @@ test('on a phone, frames go into the PDF as they are, and never through the prin
 
 test('a shot’s data is printed whole in the wide font that stands in for a missing Helvetica', async ({ page }) => {
     const facts = {
-        ...{ number: '12A', scene: '12', heading: 'INT. CAFE - DAY', move: 'Dolly in' },
-        ...{ size: 'Medium over-the-shoulder', lens: '65 mm', sensor: 'Full frame 35mm', ratio: '16:9' },
-        ...{
-            notes: 'Hold on her hands as she moves the map round.',
-            lines: 'TOMAS: We embark on Monday, 23 May, at 0600.',
-        },
+        number: '12A',
+        scene: '12',
+        heading: 'INT. CAFE - DAY',
+        move: 'Dolly in',
+        size: 'Medium over-the-shoulder',
+        lens: '65 mm',
+        sensor: 'Full frame 35mm',
+        ratio: '16:9',
+        notes: 'Hold on her hands as she moves the map round.',
+        lines: 'TOMAS: We embark on Monday, 23 May, at 0600.',
     };
     const options = { paper: 'a4', fields: USUAL_FIELDS, title: '', date: '', pageNumber: 1, pageCount: 1 };
     const boards = SHOTS_PER_PAGE.map((perPage) => boardPage([{ aspect: 1.77, facts }], { ...options, perPage }));

@@ -12,7 +12,7 @@ import {
     POSTURES,
     TAKES_HOLD,
     WAKES,
-    isResting,
+    wantsSeat,
 } from './directions.js';
 import { doersOf, membersNamedIn } from './mentions.js';
 import { placeIn } from './places.js';
@@ -55,7 +55,7 @@ function directionsIn(text, doersAt) {
             for (const member of doersAt(index)) if (!found.has(member)) found.set(member, { value, index });
         }
         return [...found].flatMap(([member, { value, index }]) => {
-            const place = isResting(value) && placeIn(text.slice(index));
+            const place = wantsSeat(value) && placeIn(text.slice(index));
             return [
                 { member, kind, value },
                 ...(value === 'phone' ? [{ member, kind: 'holds', value: PHONE_ID }] : []),

@@ -12,12 +12,12 @@ const CHEAT = 0.22;
 const WALK_LENGTHS = [1.5, 1, 0.6];
 
 /** Two actors who would pass each other on the way to their seats swap marks, and so keep their sides of the frame. */
-function uncross(marks, seated, needsMark) {
+function uncross(marks, seated, onMarks) {
     const [first, second] = marks.keys();
     const [a, b] = marks.values();
     const standingAndSeated = (member, mark) => {
         const [seatX] = seated.find((rest) => rest.member === member)?.seat.position ?? mark;
-        return [needsMark(member) ? mark[0] : seatX, seatX];
+        return [onMarks.includes(member) ? mark[0] : seatX, seatX];
     };
     const wouldPass = (...places) => {
         const [one, other] = [first, second].map((member, at) => standingAndSeated(member, places[at]));
@@ -30,13 +30,14 @@ function uncross(marks, seated, needsMark) {
 export function markKeeper(setObjects, actors, moments, staging) {
     const { mainRest, seated, seatOf } = seatingOf(setObjects, actors, moments, staging);
     const standing = standingMarks(setObjects, actors.length, mainRest?.seat);
-    // The best marks go to those who will be seen on them.
     const needsMark = (member) =>
         !(mainRest?.seat && member === mainRest.member) &&
         moments.some(({ states }) => states.has(member) && !seatOf(member, states.get(member)));
-    const inOrder = [...actors].sort((a, b) => needsMark(b) - needsMark(a));
+    // The best marks go to those who will be seen on them.
+    const onMarks = actors.filter(needsMark);
+    const inOrder = [...onMarks, ...actors.filter((member) => !onMarks.includes(member))];
     const marks = new Map(inOrder.map((member, at) => [member, standing[at].position]));
-    uncross(marks, seated, needsMark);
+    uncross(marks, seated, onMarks);
     const markOf = (member) => marks.get(member);
     const offMarkOf = (member) => {
         const mark = markOf(member);
@@ -68,18 +69,23 @@ function facing(from, to) {
     return [0, wrapAngle(yaw - Math.sign(yaw) * Math.min(CHEAT, Math.abs(yaw))), 0];
 }
 
-function idlePoseOf(member, { states, subject, speakers, lines }, billing) {
+const isTalking = (member, { subject, speakers }) => member === subject && speakers.includes(member);
+
+function idlePoseOf(member, moment, billing) {
+    const { states, lines } = moment;
     // Only a hanging arm rises to carry a thing upright.
     if (states.get(member).holds) return 'stand';
-    return member === subject && speakers.includes(member)
+    return isTalking(member, moment)
         ? TALKING_POSES[lines[0].text.length % TALKING_POSES.length]
         : LISTENING_POSES[billing % LISTENING_POSES.length];
 }
 
-function expressionOf(member, state, { speakers, subject, lines }) {
+function expressionOf(member, state, moment) {
     if (state.expression) return state.expression;
-    if (member !== subject || !speakers.includes(member)) return 'neutral';
-    return lines.some(({ kind, text }) => kind === 'dialogue' && /!{2}|[A-Z]{4}!/.test(text)) ? 'shouting' : 'talking';
+    if (!isTalking(member, moment)) return 'neutral';
+    return moment.lines.some(({ kind, text }) => kind === 'dialogue' && /!{2}|[A-Z]{4}!/.test(text))
+        ? 'shouting'
+        : 'talking';
 }
 
 /** Each present actor's place, pose, face and gaze in a moment, by object id. `characters` maps members to objects. */

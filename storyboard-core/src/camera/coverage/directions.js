@@ -41,7 +41,7 @@ export const POSTURES = [
 ];
 
 /** Whether a posture takes a seat or a bed, if there is one. */
-export const isResting = (posture) => posture === 'sit' || posture === 'lie';
+export const wantsSeat = (posture) => posture === 'sit' || posture === 'lie';
 
 /** These last for one shot, and need an actor who is standing. */
 export const GESTURES = [

@@ -1,4 +1,4 @@
-import { REVEALS, STAFF, isResting, isTravelling, isVigorous } from './directions.js';
+import { REVEALS, STAFF, isTravelling, isVigorous, wantsSeat } from './directions.js';
 
 const FEWEST_SHOTS = 3;
 const IN_A_SEAT = ['expression', 'holds', 'drives'];
@@ -117,7 +117,7 @@ export function momentsOf(passages, actors, set) {
                 member,
                 {
                     posture,
-                    place: isResting(posture) ? place : undefined,
+                    place: wantsSeat(posture) ? place : undefined,
                     holds: gesture === 'throw' ? undefined : holds,
                     isAway: isAway || hasLeft,
                     ...(gesture === 'phone' && { gesture }),

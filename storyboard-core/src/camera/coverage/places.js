@@ -14,6 +14,7 @@ const GROUND =
  * `{ prop, isOn }`, where one who is not on the prop is at or by it. It is null if the text names no such place.
  */
 export function placeIn(text) {
+    // The verb may itself end in -ing, and does not end its own clause.
     const [verb] = /^\S*/.exec(text);
     const clause = verb + text.slice(verb.length).split(NEXT_CLAUSE, 1)[0];
     const starts = [...clause.matchAll(WHERE)];

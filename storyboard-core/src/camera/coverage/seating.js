@@ -1,7 +1,7 @@
 import { covers } from '../../set/footprint.js';
 import { centreOf, seatsOfSet } from '../../set/marks.js';
-import { bearing, groundDistance } from '../vectors.js';
-import { isResting } from './directions.js';
+import { bearing, groundDistance, leastBy } from '../vectors.js';
+import { wantsSeat } from './directions.js';
 import { isLike } from './dressing.js';
 
 // How far from a table or a bed a seat is still at it, in metres.
@@ -10,7 +10,6 @@ const ALONGSIDE = 1;
 const SHARING = { sit: 0.8, lie: 3 };
 const OWNERS_SEATS = { desk: 'office-chair' };
 
-const leastBy = (items, costOf) => [...items].sort((a, b) => costOf(a) - costOf(b))[0];
 const nearestTo = ({ position }, seats) => leastBy(seats, (seat) => groundDistance(seat.position, position));
 const restOf = (rests, member, { posture, place }) =>
     rests.find((rest) => rest.member === member && rest.posture === posture && rest.place === place);
@@ -20,10 +19,12 @@ function restsIn(moments) {
     const rests = [];
     for (const moment of moments) {
         for (const [member, state] of moment.states) {
-            if (!isResting(state.posture)) continue;
-            if (!restOf(rests, member, state))
-                rests.push({ member, posture: state.posture, place: state.place, moments: [] });
-            const rest = restOf(rests, member, state);
+            if (!wantsSeat(state.posture)) continue;
+            let rest = restOf(rests, member, state);
+            if (!rest) {
+                rest = { member, posture: state.posture, place: state.place, moments: [] };
+                rests.push(rest);
+            }
             rest.moments.push(moment);
             rest.drives ||= state.drives;
         }
@@ -33,8 +34,8 @@ function restsIn(moments) {
 
 /** The rest, if any, in which a principal spends most of the scene. */
 function mainRestOf(rests, actors, moments) {
-    const longest = actors.slice(0, 3).flatMap((member) => rests.filter((rest) => rest.member === member));
-    return longest.find((rest) => 2 * rest.moments.length > moments.length);
+    const byBilling = actors.slice(0, 3).flatMap((member) => rests.filter((rest) => rest.member === member));
+    return byBilling.find((rest) => 2 * rest.moments.length > moments.length);
 }
 
 /** How poor a seat is for playing to someone at `company`: far from them, or with its back to them or to the master. */

@@ -1,7 +1,8 @@
 import { Vector3 } from 'three';
 import { lowestOfArms, lowestOfBody, lowestOfSeat } from './floorContact.js';
 import { placeArm, placeLeg } from './limbs.js';
-import { CARRYING, HANGING, HOLDING_UP } from './poses/notation.js';
+import { CARRYING, HOLDING_UP } from './poses/limbPlacings.js';
+import { HANGING } from './poses/notation.js';
 import { childJoint, turnOf } from './rotations.js';
 import { SIDES } from './skeleton.js';
 

@@ -35,6 +35,9 @@ export const fist = (at, more) => reach(at, { shape: 'fist', ...more });
 export const gripping = (at, more) => reach(at, { shape: 'grip', fingers: AHEAD, palm: IN, ...more });
 export const swinging = (ahead) => reach([0.14, -Math.sqrt(0.9 - ahead * ahead), ahead], { elbow: [0.2, -0.3, -1] });
 
+export const CARRYING = gripping([0.12, -0.56, 0.5]);
+export const HOLDING_UP = gripping([0.34, -0.06, 0.4], { elbow: [0.3, -1, 0] });
+
 export const APART = plant([0.13, -0.985, 0], { splay: 14 });
 export const AT_EASE = [plant([-0.04, -0.99, 0]), plant([0.17, -0.99, 0.1], { splay: 24, heel: 6 })];
 export const SEATED = plant([0.05, -0.51, 0.52]);

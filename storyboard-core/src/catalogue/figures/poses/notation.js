@@ -24,8 +24,6 @@ export const plant = (at, more) => ({ at, isPlanted: true, ...more });
 export const lift = (at, more) => ({ at, heel: 20, ...more });
 
 export const HANGING = reach([0.15, -0.97, 0.08], { elbow: [0.25, 0, -1] });
-export const CARRYING = reach([0.12, -0.56, 0.5], { fingers: AHEAD, palm: IN, shape: 'grip' });
-export const HOLDING_UP = reach([0.34, -0.06, 0.4], { fingers: AHEAD, palm: IN, shape: 'grip', elbow: [0.3, -1, 0] });
 const STANDING = plant([0.03, -0.997, 0]);
 
 const pair = (limbs) => (Array.isArray(limbs) ? limbs : [limbs, limbs]);
