@@ -27,6 +27,8 @@ export const boardPageSize = ({ paper, perPage }) => pageSize(paper, LAYOUTS[per
 
 const DATA_FIELDS = ['size', 'lens', 'fStop', 'sensor', 'ratio', 'height', 'move', 'duration'];
 const TITLE_SCALE = 1.3;
+// Bold letters are this much wider than textWidth allows for.
+const BOLD_WIDTH = 1.1;
 const SHORTEST_PLACE = 14;
 const MOST_EXTRA_LINES = 3;
 
@@ -57,7 +59,8 @@ function titleItems({ number, heading }, { x, y, width }, size) {
     return [
         number &&
             textItem(number, { x, y, width: numberWidth, size: size * TITLE_SCALE, bold: true, color: INK.accent }),
-        heading && textItem(fittedHeading(heading, headingBox.width, size), { ...headingBox, size, bold: true }),
+        heading &&
+            textItem(fittedHeading(heading, headingBox.width / BOLD_WIDTH, size), { ...headingBox, size, bold: true }),
     ].filter(Boolean);
 }
 

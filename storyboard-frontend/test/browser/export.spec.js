@@ -49,7 +49,7 @@ test('a shot’s data is printed whole in the wide font that stands in for a mis
     const facts = {
         number: '12A',
         scene: '12',
-        heading: 'INT. CAFE - DAY',
+        heading: "INT. MARA'S APARTMENT - KITCHEN - MORNING",
         move: 'Dolly in',
         size: 'Medium over-the-shoulder',
         lens: '65 mm',
